@@ -1,0 +1,40 @@
+const expo = require('jest-expo/jest-preset');
+
+const ES_MODULES = [
+    '(jest-)?react-native',
+    '@react-native',
+    '@?expo',
+    '@react-navigation',
+    'standard-navigation',
+    'react-redux',
+    '@reduxjs',
+    'immer',
+    '@peculiar',
+    'asn1js',
+];
+
+const shared = {
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`, ...expo.transformIgnorePatterns.slice(1)],
+    moduleNameMapper: {
+        '^~/(.*)$': '<rootDir>/src/$1',
+        '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+};
+
+const inNode = (displayName, ...testMatch) => ({ ...shared, displayName, testMatch, transform: expo.transform });
+
+module.exports = {
+    projects: [
+        inNode('logic', '<rootDir>/src/{dns,tools,store}/**/*.test.js', '<rootDir>/test/standIns/**/*.test.js'),
+        inNode('interop', '<rootDir>/test/interop/**/*.test.js'),
+        inNode('native', '<rootDir>/test/native/**/*.test.js'),
+        inNode('bundles', '<rootDir>/test/bundles/**/*.test.js'),
+        {
+            ...shared,
+            displayName: 'app',
+            preset: 'jest-expo',
+            testMatch: ['<rootDir>/src/{components,global,pages,services}/**/*.test.js'],
+            setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.js'],
+        },
+    ],
+};

@@ -1,0 +1,30 @@
+import { configOf, endpointOf, nameKey, obstacleTo } from './resolver';
+import { compileRules } from './rules';
+
+/**
+ * Decides beforehand all that the tile and the actions may be asked while the app is closed.
+ *
+ * @returns {import('~/services/sharedContainer').Plan}
+ */
+export function buildPlan({ resolvers, settings, protocols, presetProtocol, locationDenied }) {
+    const keys = resolvers.map(({ name }) => nameKey(name));
+    const shared = new Set(keys.filter((key, index) => keys.indexOf(key) < index));
+    return {
+        version: 1,
+        onRules: compileRules({ ...settings, enabled: true }, { locationDenied }),
+        offRules: compileRules({ ...settings, enabled: false }),
+        resolvers: resolvers.map((resolver, index) => {
+            const { id, name } = resolver;
+            const key = keys[index];
+            const obstacle = obstacleTo(resolver, protocols);
+            return {
+                id,
+                name,
+                key,
+                config: obstacle ? null : configOf(endpointOf(resolver, presetProtocol)),
+                error: shared.has(key) ? `More than one resolver is named ${name}. Rename one in Sotto.` : obstacle,
+            };
+        }),
+        automationToken: settings.automationToken,
+    };
+}

@@ -1,0 +1,39 @@
+import { AppState } from 'react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { applicationId, nativeApplicationVersion } from 'expo-application';
+import { getRandomValues, randomUUID } from 'expo-crypto';
+
+import { dnsApplier } from './dnsApplier';
+import { networkMonitor } from './networkMonitor';
+import { sharedContainer } from './sharedContainer';
+import { syncStore } from './syncStore';
+import { transport } from './transport';
+
+/**
+ * @typedef {object} Services All that the app asks of the phone. Thunks get it as their extra argument.
+ * @property {import('./dnsApplier').DnsApplier} dnsApplier
+ * @property {import('./networkMonitor').NetworkMonitor} networkMonitor
+ * @property {import('./sharedContainer').SharedContainer} sharedContainer
+ * @property {import('./syncStore').SyncStore} syncStore
+ * @property {import('./transport').Transport} transport
+ * @property {{ getItem(key: string): Promise<string | null>, setItem(key: string, text: string): Promise<void> }} storage
+ * @property {{ uuid(): string, bytes(count: number): Uint8Array }} random
+ * @property {{ id: string, version: string, onForeground(listener: () => void): () => void }} application
+ */
+
+function onForeground(listener) {
+    const subscription = AppState.addEventListener('change', state => state === 'active' && listener());
+    return () => subscription.remove();
+}
+
+/** @type {Services} */
+export const deviceServices = {
+    dnsApplier,
+    networkMonitor,
+    sharedContainer,
+    syncStore,
+    transport,
+    storage: AsyncStorage,
+    random: { uuid: randomUUID, bytes: count => getRandomValues(new Uint8Array(count)) },
+    application: { id: applicationId, version: nativeApplicationVersion, onForeground },
+};

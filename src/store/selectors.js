@@ -1,0 +1,42 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { buildPlan } from '~/dns/plan';
+import { PRESETS } from '~/dns/presets';
+import { endpointOf } from '~/dns/resolver';
+
+export const selectSettings = state => state.settings;
+export const selectCustomResolvers = state => state.resolvers;
+export const selectWish = state => state.protection.wish;
+export const selectVerdict = state => state.protection.verdict;
+
+/** @returns {import('~/services/dnsApplier').DnsStatus} */
+export const selectOs = state => state.protection.os;
+
+/** @returns {import('~/services/networkMonitor').Network} */
+export const selectNetwork = state => state.protection.network;
+
+export const selectResolvers = createSelector([selectCustomResolvers], custom => [...PRESETS, ...custom]);
+
+export const selectResolver = (state, id) => selectResolvers(state).find(resolver => resolver.id === id);
+
+export const selectActiveResolver = state => selectResolver(state, selectWish(state).resolverId) ?? PRESETS[0];
+
+/** The protocol that presets really use: the user's choice, if this phone has it. */
+export function selectPresetProtocol(state) {
+    const { protocols } = selectOs(state);
+    return protocols.find(protocol => protocol === state.settings.presetProtocol) ?? protocols[0];
+}
+
+export const selectActiveEndpoint = createSelector([selectActiveResolver, selectPresetProtocol], endpointOf);
+
+export const selectPlan = createSelector(
+    [
+        selectResolvers,
+        selectSettings,
+        state => selectOs(state).protocols,
+        selectPresetProtocol,
+        state => selectNetwork(state).location === 'denied',
+    ],
+    (resolvers, settings, protocols, presetProtocol, locationDenied) =>
+        buildPlan({ resolvers, settings, protocols, presetProtocol, locationDenied }),
+);
