@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { DarkTheme } from '@react-navigation/native';
 import { MD3DarkTheme } from 'react-native-paper';
 
@@ -35,6 +36,12 @@ export const type = {
     label: { fontSize: 14, lineHeight: 20, fontWeight: '500', color: colors.text },
     note: { fontSize: 14, lineHeight: 20, color: colors.muted },
     badge: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
+    code: {
+        fontSize: 14,
+        lineHeight: 20,
+        fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+        color: colors.text,
+    },
 };
 
 export const paperTheme = {

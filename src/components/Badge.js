@@ -1,0 +1,16 @@
+import { StyleSheet, Text, View } from 'react-native';
+
+import { radius, tones, type } from '~/global/theme';
+
+export default function Badge({ tone = 'neutral', children }) {
+    const { ink, wash } = tones[tone];
+    return (
+        <View style={[styles.badge, { backgroundColor: wash }]}>
+            <Text style={[type.badge, { color: ink }]}>{children}</Text>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    badge: { borderRadius: radius.badge, paddingHorizontal: 7, paddingVertical: 1 },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet, Text, View } from 'react-native';
+import Check from 'lucide-react-native/icons/check';
+import { TouchableRipple } from 'react-native-paper';
+
+import { colors, radius, size, space, tones, type } from '~/global/theme';
+
+/** Picks one of a few short `options`, each `{ value, label }`. They share a line, and wrap when they do not fit. */
+export default function Choices({ label, options, value, onChange }) {
+    return (
+        <View role="radiogroup" aria-label={label} style={styles.group}>
+            {options.map(option => {
+                const checked = option.value === value;
+                return (
+                    <TouchableRipple
+                        key={option.value}
+                        role="radio"
+                        aria-checked={checked}
+                        borderless
+                        style={[styles.choice, checked && styles.checked]}
+                        onPress={() => onChange(option.value)}
+                    >
+                        <View style={styles.content}>
+                            {checked && <Check size={16} color={colors.accent} />}
+                            <Text style={[type.label, checked ? styles.checkedLabel : styles.label]}>{option.label}</Text>
+                        </View>
+                    </TouchableRipple>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    choice: { flexGrow: 1, borderRadius: radius.field, backgroundColor: colors.surface },
+    checked: { backgroundColor: tones.good.wash },
+    content: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: space.xs,
+        minHeight: size.touch,
+        paddingHorizontal: space.sm,
+    },
+    // As wide as the tick and its gap, so that choosing moves nothing.
+    label: { paddingHorizontal: 10 },
+    checkedLabel: { color: colors.accent },
+});

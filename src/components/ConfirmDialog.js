@@ -1,0 +1,42 @@
+import { StyleSheet, Text } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { colors, type } from '~/global/theme';
+
+import Button from './Button';
+
+/** Asks before something that cannot be undone. */
+export default function ConfirmDialog({
+    visible,
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = 'Cancel',
+    onConfirm,
+    onCancel,
+}) {
+    return (
+        <Portal>
+            <Dialog visible={visible} onDismiss={onCancel} style={styles.dialog}>
+                <Dialog.Title style={type.title}>{title}</Dialog.Title>
+                <Dialog.Content>
+                    <Text style={styles.message}>{message}</Text>
+                </Dialog.Content>
+                <Dialog.Actions style={styles.actions}>
+                    <Button kind="text" onPress={onCancel}>
+                        {cancelLabel}
+                    </Button>
+                    <Button kind="danger" onPress={onConfirm}>
+                        {confirmLabel}
+                    </Button>
+                </Dialog.Actions>
+            </Dialog>
+        </Portal>
+    );
+}
+
+const styles = StyleSheet.create({
+    dialog: { alignSelf: 'center', width: '88%', maxWidth: 420 },
+    message: { ...type.body, color: colors.muted },
+    actions: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,43 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { colors, radius, space, type } from '~/global/theme';
+
+/**
+ * A labelled input with its hint or error beneath. Names and addresses must arrive exactly as typed, so it does not
+ * capitalise or correct; on iOS, switching spell check off is also what stops smart quotes and dashes.
+ */
+export default function Field({ label, hint, error, style, ...props }) {
+    return (
+        <View style={[styles.field, style]}>
+            <TextInput
+                mode="outlined"
+                label={label}
+                aria-label={label}
+                error={Boolean(error)}
+                autoCapitalize="none"
+                autoComplete="off"
+                autoCorrect={false}
+                spellCheck={false}
+                smartInsertDelete={false}
+                keyboardAppearance="dark"
+                outlineStyle={styles.outline}
+                {...props}
+            />
+            {error ? (
+                <Text role="alert" style={[styles.note, styles.error]}>
+                    {error}
+                </Text>
+            ) : (
+                hint && <Text style={styles.note}>{hint}</Text>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { gap: space.xs },
+    outline: { borderRadius: radius.field },
+    note: { ...type.note, paddingHorizontal: space.xs },
+    error: { color: colors.danger },
+});

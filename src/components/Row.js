@@ -1,0 +1,62 @@
+import { StyleSheet, Text, View } from 'react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { TouchableRipple } from 'react-native-paper';
+
+import { colors, size, space, type } from '~/global/theme';
+
+const chevron = <ChevronRight size={size.icon} color={colors.muted} />;
+
+/**
+ * One line of a card. With `onPress` it is a button and ends in a chevron, unless `trailing` is given (null for nothing).
+ * `badge` sits beside the title, and children beneath the subtitle.
+ */
+export default function Row({
+    icon: Icon,
+    iconColor = colors.accent,
+    title,
+    badge,
+    subtitle,
+    onPress,
+    trailing = onPress && chevron,
+    children,
+    ...props
+}) {
+    const content = (
+        <View style={styles.row}>
+            {Icon && (
+                <View>
+                    <Icon size={size.icon} color={iconColor} />
+                </View>
+            )}
+            <View style={styles.words}>
+                <View style={styles.heading}>
+                    <Text style={styles.title}>{title}</Text>
+                    {badge}
+                </View>
+                {subtitle ? <Text style={type.note}>{subtitle}</Text> : null}
+                {children}
+            </View>
+            {trailing && <View>{trailing}</View>}
+        </View>
+    );
+    if (!onPress) return content;
+    return (
+        <TouchableRipple role="button" onPress={onPress} {...props}>
+            {content}
+        </TouchableRipple>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.lg,
+        minHeight: 52,
+        paddingHorizontal: space.lg,
+        paddingVertical: space.md,
+    },
+    words: { flex: 1 },
+    heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+    title: { ...type.body, flexShrink: 1 },
+});
