@@ -1,0 +1,3 @@
+export { decodeMessage } from './decode';
+export { encodeQuery } from './encode';
+export { DnsFormatError } from './error';

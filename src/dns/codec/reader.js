@@ -1,0 +1,109 @@
+import { DnsFormatError } from './error';
+import { LABEL_TEXT } from './text';
+
+export const MAX_LABEL_BYTES = 63;
+export const MAX_NAME_BYTES = 255;
+const POINTER = 0xc0;
+// A name has at most 127 labels, and needs no more than one pointer for each.
+const MAX_POINTERS = 127;
+
+/** A cursor over one message. No read goes past `end`, which `within` narrows to one record or option. */
+export class Reader {
+    constructor(bytes) {
+        this.bytes = bytes;
+        this.offset = 0;
+        this.end = bytes.length;
+        // Records come in sets with one owner, so most names are a pointer to where the last such pointer led.
+        this.lastTarget = -1;
+        this.lastName = '';
+    }
+
+    get remaining() {
+        return this.end - this.offset;
+    }
+
+    /** Moves past `count` bytes, and returns where they start. */
+    skip(count) {
+        const start = this.offset;
+        if (start + count > this.end) throw new DnsFormatError('a record is cut short or missing');
+        this.offset = start + count;
+        return start;
+    }
+
+    u8() {
+        return this.bytes[this.skip(1)];
+    }
+
+    u16() {
+        const at = this.skip(2);
+        return (this.bytes[at] << 8) | this.bytes[at + 1];
+    }
+
+    u32() {
+        return this.u16() * 0x10000 + this.u16();
+    }
+
+    take(count = this.remaining) {
+        return this.bytes.subarray(this.skip(count), this.offset);
+    }
+
+    /** One character a byte, not yet escaped. */
+    chars(count) {
+        return String.fromCharCode.apply(null, this.take(count));
+    }
+
+    /** Reads a 16-bit length, then has `read` consume exactly that many bytes. */
+    within(read) {
+        const outerEnd = this.end;
+        const start = this.skip(this.u16());
+        this.end = this.offset;
+        this.offset = start;
+        const value = read(this);
+        if (this.offset < this.end) throw new DnsFormatError('a record is longer than its type allows');
+        this.end = outerEnd;
+        return value;
+    }
+
+    untilEnd(read) {
+        const values = [];
+        while (this.offset < this.end) values.push(read(this));
+        return values;
+    }
+
+    /** An absolute name with its final dot, in the case that the server sent. */
+    name() {
+        if (this.bytes[this.offset] < POINTER) return this.labels();
+        const start = this.offset;
+        const target = this.u16();
+        if (target !== this.lastTarget) {
+            this.offset = start;
+            this.lastName = this.labels();
+            this.lastTarget = target;
+        }
+        return this.lastName;
+    }
+
+    labels() {
+        const { bytes } = this;
+        let text = '';
+        let size = 1;
+        let pointers = 0;
+        let resumeAt;
+        for (let length = this.u8(); length > 0; length = this.u8()) {
+            if (length >= POINTER) {
+                const target = ((length - POINTER) << 8) | this.u8();
+                if (target >= this.offset - 2 || ++pointers > MAX_POINTERS)
+                    throw new DnsFormatError('a name’s pointers loop or lead forward');
+                resumeAt ??= this.offset;
+                this.offset = target;
+            } else {
+                size += length + 1;
+                if (length > MAX_LABEL_BYTES || size > MAX_NAME_BYTES) throw new DnsFormatError('a name is too long');
+                for (let at = this.skip(length); at < this.offset; at++) text += LABEL_TEXT[bytes[at]];
+                text += '.';
+            }
+        }
+        this.offset = resumeAt ?? this.offset;
+        return text || '.';
+    }
+}
