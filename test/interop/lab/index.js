@@ -1,0 +1,101 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { PRESETS } from '~/dns/presets';
+import { endpointOf, peerOf } from '~/dns/resolver';
+
+import { createAuthority } from './authority';
+import { kdig, optionsFor } from './kdig';
+import { listen } from './loopback';
+import { createNetwork } from './network';
+import { NETWORK_DNS, startSystemResolver } from './stubby';
+import { createNodeTransport } from './transport';
+import { startUnbound } from './unbound';
+
+export { CLOSED } from './network';
+export { NETWORK_DNS };
+
+/** Every name and address at which an endpoint may be dialled. */
+export const hostsOf = endpoint => [peerOf(endpoint).host, ...endpoint.bootstrapIps];
+
+const PRESET_ENDPOINTS = PRESETS.flatMap(preset => [endpointOf(preset, 'doh'), endpointOf(preset, 'dot')]);
+
+async function build({ roundTripMs = 0 }, onStop) {
+    const folder = await mkdtemp(join(tmpdir(), 'sotto-lab-'));
+    onStop(() => rm(folder, { recursive: true }));
+    const network = createNetwork({ roundTripMs });
+    onStop(network.close);
+    const authority = await createAuthority(folder, 'Lab');
+    const userAuthority = await createAuthority(folder, 'Office');
+    const caFile = authority.root.certFile;
+
+    async function startResolver(options) {
+        const unbound = await startUnbound(folder, options);
+        onStop(unbound.stop);
+        return unbound;
+    }
+
+    const names = new Set(PRESET_ENDPOINTS.map(endpoint => peerOf(endpoint).host));
+    const { ports } = await startResolver({ identity: await authority.issue([...names]) });
+    PRESET_ENDPOINTS.forEach(endpoint => network.route(hostsOf(endpoint), peerOf(endpoint).port, ports[endpoint.protocol]));
+    network.route([NETWORK_DNS], 53, ports.plain);
+
+    const system = await startSystemResolver(folder, { network, caFile });
+    onStop(system.stop);
+
+    function createTransport({ dialsHttps }) {
+        const roots = { system: authority.root.cert, user: userAuthority.root.cert };
+        const transport = createNodeTransport({ network, system, roots, dialsHttps });
+        onStop(transport.closeIdle);
+        return transport;
+    }
+
+    return {
+        network,
+        system,
+        /** The CA that the phone came with. */
+        authority,
+        /** A CA that the user or an administrator installed. */
+        userAuthority,
+        transport: createTransport({ dialsHttps: true }),
+        createTransport,
+        /** Starts one more unbound from `{ identity, path?, zones? }`. Routing to its `ports` is left to the caller. */
+        startResolver,
+
+        /** Puts a Node server that is not yet listening on the network. */
+        async serve(hosts, port, server) {
+            const listening = await listen(server);
+            onStop(listening.close);
+            network.route(hosts, port, listening.port);
+        },
+
+        /** Has kdig ask an endpoint each `[name, type]`, across the network. */
+        async kdig(endpoint, ...questions) {
+            const port = await network.portFor({ by: 'kdig', ...peerOf(endpoint) });
+            return kdig(port, questions, optionsFor(endpoint, caFile));
+        },
+
+        /** Looks a name up as any other app on the phone would. */
+        lookUp: async name => (await kdig(system.port, [[name, 'A']], ['+timeout=10']))[0],
+    };
+}
+
+/**
+ * A small internet on loopback, made of software that is not ours. One unbound answers for all the presets and for the
+ * network's own DNS server, and stubby is the phone's resolver.
+ *
+ * @param {{ roundTripMs?: number }} [options]
+ */
+export async function startLab(options = {}) {
+    const cleanUps = [];
+    async function stop() {
+        while (cleanUps.length > 0) await cleanUps.pop()();
+    }
+    try {
+        return { ...(await build(options, cleanUp => cleanUps.push(cleanUp))), stop };
+    } catch (error) {
+        await stop();
+        throw error;
+    }
+}
