@@ -1,0 +1,2 @@
+export { NETWORKS, traitsOf } from './networks';
+export { createTransport } from './transport';

@@ -1,0 +1,35 @@
+import { firstLabel } from './names';
+import { RELAY_ADDRESS } from './networks';
+import { providerNamed } from './providers';
+import { found, lookUp, record } from './zones';
+
+// A resolver is `(name, type) => Answer`.
+
+function providerAddresses(name, type) {
+    const addresses = providerNamed(name)?.addresses.filter(address => type === (address.includes(':') ? 'AAAA' : 'A'));
+    return addresses?.length > 0 ? found(...addresses.map(address => record(name, type, address))) : undefined;
+}
+
+function resolverOf(checkNames, { operator, filters = [] }, protocol) {
+    return (name, type) =>
+        checkNames.answer(name, type, { operator, protocol }) ??
+        filters.map(filter => filter(name, type)).find(Boolean) ??
+        providerAddresses(name, type) ??
+        lookUp(name, type);
+}
+
+/** The resolver at the far end of a DoH or DoT connection. One that belongs to no known provider filters nothing. */
+export function encryptedResolver(checkNames, { host, provider = {} }, protocol) {
+    if (firstLabel(host) === 'refusing') return () => ({ rcode: 'REFUSED', answers: [], ede: 18, recursive: false });
+    return resolverOf(checkNames, provider, protocol);
+}
+
+/** The network's own resolver, with whatever tampering the network goes in for. */
+export function plainResolver(checkNames, { forgesAnswers, rewritesNxdomain }) {
+    const honest = resolverOf(checkNames, {}, 'udp');
+    return (name, type) => {
+        const answer = honest(name, type);
+        const tampers = type === 'A' && (answer.rcode === 'NXDOMAIN' ? rewritesNxdomain : forgesAnswers);
+        return tampers ? found(record(name, 'A', RELAY_ADDRESS, 30)) : answer;
+    };
+}

@@ -1,0 +1,137 @@
+import { Failure } from '~/dns/failure';
+
+import { chainOf } from './certificates';
+import { createCheckNames } from './checkNames';
+import { isAddress } from './names';
+import { traitsOf } from './networks';
+import { whoisServer } from './registries';
+import { encryptedResolver, plainResolver } from './resolvers';
+import { judge, parseUrl, route } from './route';
+import { createSockets } from './sockets';
+import { addressesIn, createSystemResolver } from './systemResolver';
+import { serve } from './web';
+import { framedServer, replyTo } from './wire';
+
+const WHOIS_PORT = 43;
+const RECORD_TEXT = { A: data => data, CNAME: data => `${data}.`, TXT: data => `"${data}"` };
+
+/**
+ * A `Transport` whose far end is simulated. It opens no real socket.
+ *
+ * @param {object} options
+ * @param {'iphone' | 'android'} options.kind
+ * @param {() => string | Partial<import('./networks').Traits>} options.network
+ * @param {() => import('~/services/dnsApplier').Config | null} options.systemResolver Where the OS would send a lookup at
+ *     this moment. Null means the network's plain DNS.
+ * @param {(contact: { by: 'app' | 'system', host: string, port: number, readable: string | null }) => void}
+ *     [options.onTraffic] `readable` is the name, URL or query that went in the clear, and null if nothing did.
+ * @param {number} [options.latency] Scales every simulated delay, but not the caller's timeouts. With 0 there is none.
+ * @returns {import('~/services/transport').Transport & { openSockets(): number }}
+ */
+export function createTransport({ kind, network, systemResolver, onTraffic = () => {}, latency = 1 }) {
+    const dialsHttps = kind === 'android';
+    const traits = () => traitsOf(network());
+    const checkNames = createCheckNames();
+    const askSystem = createSystemResolver({ kind, traits, config: systemResolver, checkNames, onTraffic });
+    const sockets = createSockets(latency);
+    const keptAlive = new Set();
+
+    const report = ({ host, port }, readable = null) => onTraffic({ by: 'app', host, port, readable });
+
+    async function lookUp(name, type, travel, roundTrips) {
+        const lookup = askSystem(name.toLowerCase().replace(/\.$/, ''), type);
+        await travel(lookup, roundTrips);
+        if (!['NOERROR', 'NXDOMAIN'].includes(lookup.answer.rcode)) throw new Failure('refused');
+        return lookup;
+    }
+
+    async function locate({ host, port, address: given }, travel, roundTrips) {
+        const known = given ?? (isAddress(host) ? host : null);
+        const address = known ?? addressesIn((await lookUp(host, 'A', travel, roundTrips)).answer)[0];
+        if (!address) throw new Failure('refused');
+        return route({ host, address, port }, traits());
+    }
+
+    function demandTrust(link) {
+        if (!judge(link, kind, traits()).trusted) throw new Failure('tls');
+    }
+
+    const overheardResolver = link => (name, type) => {
+        report(link, name);
+        return plainResolver(checkNames, traits())(name, type);
+    };
+
+    function serverAt(link, tls) {
+        if (tls) return framedServer(encryptedResolver(checkNames, link, 'dot'));
+        if (link.port !== WHOIS_PORT) return framedServer(overheardResolver(link));
+        const server = whoisServer(link.host);
+        return bytes => {
+            report(link, new TextDecoder().decode(bytes).trim());
+            return server(bytes);
+        };
+    }
+
+    async function request(options, travel) {
+        const target = parseUrl(options.url);
+        const address = target.secure && !dialsHttps ? undefined : options.address;
+        // A second request to a server saves the time of the lookup and the handshakes, but fails wherever they would.
+        const connection = `${target.host} ${target.port} ${address}`;
+        const cold = !keptAlive.has(connection);
+
+        const link = await locate({ ...target, address }, travel, cold ? 1 : 0);
+        report(link, target.secure ? null : options.url);
+        await travel(link, cold ? 3 : 1);
+        if (target.secure) demandTrust(link);
+        keptAlive.add(connection);
+
+        const { status, headers, body } = serve({ ...options, ...target }, link, { traits: traits(), checkNames });
+        const { maxBytes } = options;
+        return { status, headers, body: body.slice(0, maxBytes), truncated: maxBytes > 0 && body.length > maxBytes };
+    }
+
+    async function connect({ tls, ...peer }, travel) {
+        const link = await locate(peer, travel);
+        report(link);
+        await travel(link, tls ? 2 : 1);
+        if (tls) demandTrust(link);
+        return link;
+    }
+
+    async function exchange({ address, port, body }, travel) {
+        const link = route({ host: address, address, port }, traits());
+        const reply = replyTo(body, overheardResolver(link));
+        await travel(link);
+        return reply;
+    }
+
+    async function inspect(peer, travel) {
+        const link = await locate(peer, travel);
+        report(link);
+        await travel(link, 2);
+        return { chain: chainOf(link.identity), ...judge(link, kind, traits()) };
+    }
+
+    async function systemLookup({ name, type }, travel) {
+        const { answer, encrypted } = await lookUp(name, type, travel);
+        const used = encrypted ? 'encrypted' : 'plain';
+        return {
+            answers: answer.answers.map(record => ({ type: record.type, text: RECORD_TEXT[record.type](record.data) })),
+            transport: traits().namesTransport ? used : 'unknown',
+        };
+    }
+
+    const limited = work => options => sockets.call(options, travel => work(options, travel));
+
+    return {
+        dialsHttps,
+        request: limited(request),
+        async connect(options) {
+            const link = await limited(connect)(options);
+            return sockets.openStream(() => route(link, traits()), serverAt(link, options.tls));
+        },
+        exchange: limited(exchange),
+        inspect: limited(inspect),
+        lookup: limited(systemLookup),
+        openSockets: sockets.count,
+    };
+}
