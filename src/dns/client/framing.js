@@ -33,7 +33,8 @@ export function frameMessages(stream) {
         await stream.write(concat([query.length >> 8, query.length & 0xff], query), limits);
         for (;;) {
             const message = await take(firstWord(await take(2, limits)), limits);
-            if (firstWord(message) === firstWord(query)) return message;
+            // One that is too short to have an id is the codec's to refuse.
+            if (message.length < 2 || firstWord(message) === firstWord(query)) return message;
         }
     }
 

@@ -1,0 +1,53 @@
+import packet from 'dns-packet';
+import fc from 'fast-check';
+
+import { decodeMessage, DnsFormatError, encodeQuery } from '..';
+
+const readBack = query => packet.decode(Buffer.from(encodeQuery(query)));
+const nameOfLength = length => 'a'.repeat(length).replace(/(a{49})a(?=a)/g, '$1.');
+
+test('a query is byte for byte what dns-packet writes', () => {
+    const theirs = packet.encode({
+        id: 0xbeef,
+        flags: packet.RECURSION_DESIRED,
+        questions: [{ name: '_sip._tcp.Example.com', type: 'SRV' }],
+        additionals: [{ type: 'OPT', name: '.', udpPayloadSize: 1232 }],
+    });
+    expect(Buffer.from(encodeQuery({ id: 0xbeef, name: '_sip._tcp.Example.com', type: 'SRV' }))).toEqual(theirs);
+});
+
+test.each([
+    ['example.com', 'example.com.'],
+    ['example.com.', 'example.com.'],
+    ['.', '.'],
+])('"%s" is asked as "%s"', (name, asked) => {
+    expect(decodeMessage(encodeQuery({ id: 0, name, type: 'HTTPS' })).questions).toEqual([{ name: asked, type: 'HTTPS' }]);
+});
+
+test('padding brings a name of any length to the next 128 bytes, with zeros', () => {
+    const property = fc.property(fc.integer({ min: 1, max: 253 }), length => {
+        const query = { id: 0, name: nameOfLength(length), type: 'A', padded: true };
+        const needed = encodeQuery({ ...query, padded: false }).length + 4;
+        expect(encodeQuery(query)).toHaveLength(Math.ceil(needed / 128) * 128);
+
+        const { questions, additionals } = readBack(query);
+        expect(questions[0].name).toBe(query.name);
+        expect(additionals[0].options).toMatchObject([
+            { type: 'PADDING', data: Buffer.alloc(encodeQuery(query).length - needed) },
+        ]);
+    });
+    // At 94, the option's own four bytes exactly fill the block.
+    fc.assert(property, { seed: 1, examples: [[94], [95], [253]] });
+});
+
+test.each([
+    ['an empty name', '', 'A'],
+    ['an empty label', 'a..b', 'A'],
+    ['a space', 'a b.com', 'A'],
+    ['a name that is not ASCII', 'bücher.de', 'A'],
+    ['a label of 64 characters', `${'a'.repeat(64)}.com`, 'A'],
+    ['a name of 254 characters', nameOfLength(254), 'A'],
+    ['an unknown type', 'example.com', 'AAA'],
+])('refuses %s', (_, name, type) => {
+    expect(() => encodeQuery({ id: 0, name, type })).toThrow(DnsFormatError);
+});
