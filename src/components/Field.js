@@ -5,7 +5,7 @@ import { colors, radius, space, type } from '~/global/theme';
 
 /**
  * A labelled input with its hint or error beneath. Names and addresses must arrive exactly as typed, so it does not
- * capitalise or correct; on iOS, switching spell check off is also what stops smart quotes and dashes.
+ * capitalise or correct. iOS stops its smart quotes and dashes only for the keyboard types 'url' and 'ascii-capable'.
  */
 export default function Field({ label, hint, error, style, ...props }) {
     return (

@@ -3,6 +3,8 @@ const MESSAGES = {
     tls: 'The secure connection could not be verified.',
     refused: 'The connection was refused, or the server could not be found.',
     disabled_by_os: 'The phone did not accept the DNS configuration.',
+    unconfirmed: 'The phone did not report its DNS setting.',
+    storage: 'That could not be saved. Free some space on the phone, then try again.',
     cancelled: 'Cancelled.',
 };
 

@@ -4,6 +4,7 @@ import { buildPlan } from '~/dns/plan';
 import { PRESETS } from '~/dns/presets';
 import { endpointOf } from '~/dns/resolver';
 
+export const selectApplication = state => state.app.application;
 export const selectSettings = state => state.settings;
 export const selectCustomResolvers = state => state.resolvers;
 export const selectWish = state => state.protection.wish;
@@ -40,3 +41,15 @@ export const selectPlan = createSelector(
     (resolvers, settings, protocols, presetProtocol, locationDenied) =>
         buildPlan({ resolvers, settings, protocols, presetProtocol, locationDenied }),
 );
+
+/** @returns {import('~/dns/verdict').Situation} */
+export const selectSituation = createSelector(
+    [selectWish, selectPlan, selectOs, selectNetwork],
+    (wish, plan, os, network) => ({ wish, plan, os, network }),
+);
+
+/** The resolver that was active before this one since launch, if it is still there. */
+export function selectPreviousResolver(state) {
+    const previous = selectResolver(state, state.protection.previousResolverId);
+    return previous === selectActiveResolver(state) ? undefined : previous;
+}

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { restore, storageLoaded } from './app';
+import { storageLoaded } from './app';
 
 const slice = createSlice({
     name: 'settings',
@@ -17,7 +17,11 @@ const slice = createSlice({
     reducers: {
         settingsChanged: (state, { payload }) => ({ ...state, ...payload }),
     },
-    extraReducers: builder => builder.addCase(storageLoaded, restore('settings')),
+    extraReducers: builder =>
+        builder.addCase(storageLoaded, (state, { payload: { data, troubles } }) => {
+            // Whoever has unreadable data is no newcomer, and must reach Home to be told.
+            return data.settings ?? { ...state, onboarded: 'data' in troubles };
+        }),
 });
 
 export const { settingsChanged } = slice.actions;

@@ -1,0 +1,65 @@
+import { dequal } from 'dequal';
+
+import { withDeadline } from '~/dns/deadline';
+import { Failure } from '~/dns/failure';
+import { wishedConfig } from '~/dns/verdict';
+
+import { osRead } from '../reducers/protection';
+import { selectPlan, selectSituation } from '../selectors';
+
+const OS_TIMEOUT_MS = 10_000;
+
+/** Makes a call to the phone. One that fails or hangs becomes a Failure with this code, so it cannot block the next. */
+export const callPhone = (code, call) =>
+    withDeadline({ timeoutMs: OS_TIMEOUT_MS }, call).catch(() => {
+        throw new Failure(code);
+    });
+
+export async function readPhone({ sharedContainer, dnsApplier, networkMonitor }) {
+    const [wish, os, network] = await callPhone('unconfirmed', () =>
+        Promise.all([sharedContainer.readWish(), dnsApplier.status(), networkMonitor.current()]),
+    );
+    return { wish, os, network };
+}
+
+/** Reads what the OS holds now, and resolves with the situation. */
+export const readBack =
+    () =>
+    async (dispatch, getState, { dnsApplier }) => {
+        dispatch(osRead(await callPhone('unconfirmed', () => dnsApplier.status())));
+        return selectSituation(getState());
+    };
+
+export const writePlan =
+    () =>
+    async (dispatch, getState, { sharedContainer, tasks }) => {
+        const plan = selectPlan(getState());
+        if (dequal(plan, tasks.publishedPlan)) return;
+        tasks.publishedPlan = null;
+        await callPhone('storage', () => sharedContainer.writePlan(plan));
+        tasks.publishedPlan = plan;
+    };
+
+/**
+ * The call that makes the OS match the wish, or null if there is none to make.
+ *
+ * @param {import('~/dns/verdict').Situation} situation
+ * @param {import('./switch').Intent} intent
+ * @returns {((dnsApplier: import('~/services/dnsApplier').DnsApplier) => Promise<void>) | null}
+ */
+export function orderFor(situation, intent) {
+    const { wish, plan, os } = situation;
+    if (!os.canWrite) return null;
+    if (intent === 'remove') return dnsApplier => dnsApplier.remove();
+
+    // Off must work even if the wished-for resolver is gone. On never picks another.
+    const config = wishedConfig(situation) ?? (wish.enabled ? null : (os.lastApplied?.config ?? os.config));
+    const rules = wish.enabled ? plan.onRules : plan.offRules;
+    const installed = wish.enabled || os.lastApplied !== null;
+    const due = {
+        install: true,
+        apply: installed || os.config !== null,
+        follow: installed && !os.overridden && !dequal(os.lastApplied, { config, rules }),
+    };
+    return config && due[intent] ? dnsApplier => dnsApplier.apply(config, rules) : null;
+}

@@ -1,0 +1,24 @@
+import { followPhone, launch } from '~/store/actions/launch';
+import { selectVerdict } from '~/store/selectors';
+import { createStore } from '~/store/store';
+
+/** Launches the real store on a phone's services, as App does. `settled` resolves with the verdict once there is one. */
+export async function startApp({ services }) {
+    const store = createStore(services);
+    const stop = store.dispatch(followPhone());
+    await store.dispatch(launch());
+
+    const settled = () =>
+        new Promise(resolve => {
+            const unsubscribe = store.subscribe(look);
+            function look() {
+                const verdict = selectVerdict(store.getState());
+                if (verdict.state === 'checking') return;
+                unsubscribe();
+                resolve(verdict);
+            }
+            look();
+        });
+
+    return { ...store, settled, stop };
+}
