@@ -1,0 +1,88 @@
+import { useEffect, useState } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { Provider, useDispatch, useSelector } from 'react-redux';
+
+import Breakdown from '~/components/Breakdown';
+import ErrorBoundary from '~/components/ErrorBoundary';
+import IconButton from '~/components/IconButton';
+import ToastHost from '~/components/ToastHost';
+import { colors, navigationTheme, paperTheme, space, type } from '~/global/theme';
+import { routes as home } from '~/pages/home/routes';
+import { routes as resolvers } from '~/pages/resolvers/routes';
+import { routes as rules } from '~/pages/rules/routes';
+import { routes as settings } from '~/pages/settings/routes';
+import { routes as tools } from '~/pages/tools/routes';
+import { followPhone, launch } from '~/store/actions/launch';
+import { createStore } from '~/store/store';
+
+preventAutoHideAsync();
+
+const Stack = createStackNavigator();
+const routes = [...home, ...resolvers, ...rules, ...tools, ...settings];
+
+// Any web page can fire a link, so a link opens a screen and does no more.
+const linking = { prefixes: ['sotto://'], config: { screens: { Home: 'home' } } };
+
+const screenOptions = {
+    cardStyle: { flex: 1 },
+    headerShadowVisible: false,
+    headerTitleAlign: 'left',
+    headerTitleStyle: type.title,
+    headerLeftContainerStyle: { paddingLeft: space.xs },
+    headerRightContainerStyle: { paddingRight: space.sm },
+    headerLeft: ({ canGoBack, onPress }) => canGoBack && <IconButton icon={ArrowLeft} label="Back" onPress={onPress} />,
+};
+
+function Navigator() {
+    const dispatch = useDispatch();
+    const phase = useSelector(state => state.app.phase);
+    const onboarded = useSelector(state => state.settings.onboarded);
+
+    useEffect(() => {
+        if (phase !== 'loading') hideSplash();
+    }, [phase]);
+
+    if (phase === 'loading') return null;
+    if (phase === 'failed') return <Breakdown onRetry={() => dispatch(launch())} />;
+    return (
+        <NavigationContainer theme={navigationTheme} linking={linking}>
+            <Stack.Navigator initialRouteName={onboarded ? 'Home' : 'Onboarding'} screenOptions={screenOptions}>
+                {routes.map(route => (
+                    <Stack.Screen key={route.name} {...route} />
+                ))}
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}
+
+/** @param {{ services: import('~/services/device').Services }} props */
+export default function App({ services }) {
+    const [store] = useState(() => createStore(services));
+
+    useEffect(() => {
+        store.dispatch(launch());
+        return store.dispatch(followPhone());
+    }, [store]);
+
+    return (
+        <GestureHandlerRootView style={styles.root}>
+            <StatusBar barStyle="light-content" />
+            <Provider store={store}>
+                <PaperProvider theme={paperTheme}>
+                    <ErrorBoundary>
+                        <Navigator />
+                    </ErrorBoundary>
+                    <ToastHost />
+                </PaperProvider>
+            </Provider>
+        </GestureHandlerRootView>
+    );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.ground } });

@@ -1,0 +1,39 @@
+import { NETWORKS } from '../test/standIns/internet';
+import { createPhone } from '../test/standIns/phone';
+
+/** What the query string may set. The first of each is the default. */
+export const OPTIONS = {
+    phone: ['iphone', 'android'],
+    permission: ['granted', 'missing'],
+    location: ['granted', 'denied', 'undetermined'],
+    network: Object.keys(NETWORKS),
+};
+
+/**
+ * A stand-in phone whose memory lives in localStorage, so that reloading the page is relaunching the app. Each `phone` and
+ * `device` in the query string is a phone of its own.
+ */
+export function openBrowserPhone(query) {
+    const chosen = Object.entries(OPTIONS).map(([name, values]) => [
+        name,
+        values.find(value => value === query.get(name)) ?? values[0],
+    ]);
+    const { phone: kind, ...start } = Object.fromEntries(chosen);
+    const key = `sotto-preview/${kind}/${query.get('device') ?? 'a'}`;
+
+    const memory = { storage: {}, ...JSON.parse(localStorage.getItem(key)) };
+    // A new query string sets the scene. A reload keeps what the panel has changed since.
+    if (memory.query !== query.toString()) Object.assign(memory, start, { query: query.toString() });
+
+    const traffic = [];
+    const phone = createPhone({ kind, memory, onTraffic: contact => traffic.push(contact) });
+    const stopSaving = phone.onChange(() => localStorage.setItem(key, JSON.stringify(memory)));
+
+    function erase() {
+        stopSaving();
+        localStorage.removeItem(key);
+        location.reload();
+    }
+
+    return { ...phone, traffic, erase };
+}

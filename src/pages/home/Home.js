@@ -1,0 +1,69 @@
+import EthernetPort from 'lucide-react-native/icons/ethernet-port';
+import Server from 'lucide-react-native/icons/server';
+import Signal from 'lucide-react-native/icons/signal';
+import Wifi from 'lucide-react-native/icons/wifi';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useSelector } from 'react-redux';
+
+import Badge from '~/components/Badge';
+import Banner from '~/components/Banner';
+import Card from '~/components/Card';
+import Row from '~/components/Row';
+import Screen from '~/components/Screen';
+import { PROTOCOL_NAMES } from '~/dns/resolver';
+import { networkLabel, ruleLabel } from '~/dns/ruleWording';
+import { selectActiveEndpoint, selectActiveResolver, selectSettings, selectSituation } from '~/store/selectors';
+
+import Hero from './Hero';
+import { selectStatus } from './selectStatus';
+import StorageNotices from './StorageNotices';
+import useRemedies from './useRemedies';
+
+const NETWORK_ICONS = { wifi: Wifi, cellular: Signal, other: EthernetPort, none: WifiOff };
+
+export default function Home({ navigation: { navigate } }) {
+    const status = useSelector(selectStatus);
+    const resolver = useSelector(selectActiveResolver);
+    const { protocol } = useSelector(selectActiveEndpoint);
+    const { os, plan, network } = useSelector(selectSituation);
+    const settings = useSelector(selectSettings);
+    const remedies = useRemedies(status);
+    const { notice } = status;
+    const rulesInert = !os.canWrite && plan.onRules.length > 1;
+
+    return (
+        <Screen>
+            <StorageNotices />
+            <Hero status={status} />
+            {notice && (
+                <Banner tone={notice.tone ?? status.tone} title={notice.title} message={notice.message} actions={remedies} />
+            )}
+            <Card>
+                <Row
+                    icon={Server}
+                    title={resolver.name}
+                    badge={<Badge tone="good">{PROTOCOL_NAMES[protocol]}</Badge>}
+                    subtitle={resolver.summary ?? 'Custom resolver'}
+                    accessibilityHint="Opens Resolvers"
+                    testID="resolver-row"
+                    onPress={() => navigate('Resolvers')}
+                />
+                <Row
+                    icon={NETWORK_ICONS[network.type]}
+                    title={networkLabel(network)}
+                    subtitle={rulesInert ? 'Rules need the one-time permission' : ruleLabel(settings, network)}
+                    accessibilityHint="Opens Rules"
+                    testID="network-row"
+                    onPress={() => navigate('Rules')}
+                />
+                <Row
+                    icon={Wrench}
+                    title="Tools"
+                    subtitle="Test this network and look things up"
+                    onPress={() => navigate('Tools')}
+                />
+            </Card>
+        </Screen>
+    );
+}

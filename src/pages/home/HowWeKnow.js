@@ -1,0 +1,42 @@
+import { Text } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import Button from '~/components/Button';
+import Card from '~/components/Card';
+import OutcomeRow from '~/components/OutcomeRow';
+import Screen from '~/components/Screen';
+import { describeFacts } from '~/dns/facts';
+import { type } from '~/global/theme';
+import { refresh } from '~/store/actions/protection';
+import { selectActiveEndpoint, selectActiveResolver, selectVerdict } from '~/store/selectors';
+
+import StatusLine from './StatusLine';
+
+export default function HowWeKnow() {
+    const dispatch = useDispatch();
+    const verdict = useSelector(selectVerdict);
+    const resolver = useSelector(selectActiveResolver);
+    const endpoint = useSelector(selectActiveEndpoint);
+    const checking = verdict.state === 'checking';
+
+    return (
+        <Screen>
+            <StatusLine />
+            <Text style={type.note}>
+                A resolver can be up while the phone ignores it. So Sotto checks four things before it says “Connected”.
+            </Text>
+            <Card>
+                {describeFacts(verdict, { resolver, endpoint }).map(({ label, outcome, detail }) => (
+                    <OutcomeRow key={label} title={label} outcome={checking ? 'pending' : outcome} detail={detail} />
+                ))}
+            </Card>
+            <Button loading={checking} onPress={() => dispatch(refresh())}>
+                Check again
+            </Button>
+            <Text style={type.note}>
+                Encrypted DNS hides the names you look up. The network still sees the addresses you connect to, and often the
+                site’s name as a connection starts. The resolver sees your lookups.
+            </Text>
+        </Screen>
+    );
+}

@@ -1,0 +1,39 @@
+import { StyleSheet, Text, View } from 'react-native';
+
+import Card from '~/components/Card';
+import CopyBox from '~/components/CopyBox';
+import { colors, radius, space, tones, type } from '~/global/theme';
+
+/** Numbered instructions, each `{ text, note?, copy? }`. */
+export default function Steps({ steps }) {
+    return (
+        <Card>
+            {steps.map(({ text, note, copy }, index) => (
+                <View key={text} style={styles.step}>
+                    <View style={styles.marker}>
+                        <Text style={styles.number}>{index + 1}</Text>
+                    </View>
+                    <View style={styles.words}>
+                        <Text style={type.body}>{text}</Text>
+                        {copy && <CopyBox {...copy} />}
+                        {note && <Text style={type.note}>{note}</Text>}
+                    </View>
+                </View>
+            ))}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    step: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, padding: space.lg },
+    marker: {
+        minWidth: 24,
+        minHeight: 24,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radius.round,
+        backgroundColor: tones.good.wash,
+    },
+    number: { ...type.label, color: colors.accent },
+    words: { flex: 1, gap: space.sm },
+});
