@@ -1,0 +1,23 @@
+import cases from '../../../test/fixtures/ruleCases.json';
+import { compileRules, hangsOnUnreadName, matchRule } from '../rules';
+
+// Android's watcher is held to the same table.
+test.each(cases)('$name', ({ settings, locationDenied, rules, network, action }) => {
+    expect(compileRules(settings, { locationDenied })).toStrictEqual(rules);
+    expect(matchRule(rules, network).action).toBe(action);
+});
+
+test('an empty list gives no rule, since iOS does not say what an empty match means', () => {
+    expect(compileRules({ ruleMode: 'ssids', includeSsids: [], excludeSsids: [] })).toStrictEqual([
+        { action: 'disconnect', interface: 'any' },
+    ]);
+});
+
+test.each([
+    [['Home'], { type: 'wifi', ssid: null }, true],
+    [['Home'], { type: 'wifi', ssid: 'Cafe' }, false],
+    [['Home'], { type: 'cellular', ssid: null }, false],
+    [[], { type: 'wifi', ssid: null }, false],
+])('with %j trusted, whether the rules hang on the name of %j is %s', (excludeSsids, network, hangs) => {
+    expect(hangsOnUnreadName(compileRules({ ruleMode: 'always', includeSsids: [], excludeSsids }), network)).toBe(hangs);
+});

@@ -1,0 +1,59 @@
+import { compileRules, hangsOnUnreadName, matchRule } from './rules';
+
+export const NAME_UNAVAILABLE = 'Network name unavailable';
+
+const LINK_LABELS = { wifi: NAME_UNAVAILABLE, cellular: 'Cellular', other: 'Other network', none: 'No network' };
+const LINK_PLACES = { wifi: 'this Wi-Fi', cellular: 'cellular', other: 'this network' };
+
+/** Each mode's `title` in the picker, its `label` after "Rule:", and its `reason` for the outcome on a network. */
+export const MODE_WORDS = {
+    always: { title: 'Always on', label: 'always on', reason: 'as on every network that you do not trust' },
+    wifi: { title: 'Wi-Fi only', label: 'Wi-Fi only', reason: 'because the rule is Wi-Fi only' },
+    cellular: { title: 'Cellular only', label: 'cellular only', reason: 'because the rule is cellular only' },
+    ssids: {
+        title: 'Specific Wi-Fi networks',
+        label: 'specific Wi-Fi only',
+        reason: 'because the rule is your included networks only',
+    },
+};
+
+/** What mode 'ssids' becomes without location. */
+const FALLBACK_WORDS = { label: 'any Wi-Fi without location', reason: 'because without location the rule is Wi-Fi only' };
+
+function decide(settings, network) {
+    const locationDenied = network.location === 'denied';
+    const rules = compileRules(settings, { locationDenied });
+    const { action, ssids } = matchRule(rules, network);
+    const applies = action === 'connect';
+    return {
+        ...(settings.ruleMode === 'ssids' && locationDenied ? FALLBACK_WORDS : MODE_WORDS[settings.ruleMode]),
+        applies,
+        trusted: !applies && ssids !== undefined,
+        guessed: applies && hangsOnUnreadName(rules, network),
+    };
+}
+
+export const networkLabel = ({ type, ssid }) => (type === 'wifi' && ssid !== null ? ssid : LINK_LABELS[type]);
+
+/** The rule that decides on this network, in a few words. */
+export function ruleLabel(settings, network) {
+    const { label, applies, trusted } = decide(settings, network);
+    if (trusted) return 'Excluded as a trusted network';
+    return applies || network.type === 'none' ? `Rule: ${label}` : `Rule: ${label}, so off here`;
+}
+
+/**
+ * What the rules mean on this network, in one sentence.
+ *
+ * @param {{ osReadsNames: boolean }} phone Whether the OS matches Wi-Fi names itself, as iOS does without any permission.
+ */
+export function ruleSentence(settings, network, { osReadsNames }) {
+    if (network.type === 'none') return 'There is no network now, so these rules start with the next one.';
+
+    const { reason, applies, trusted, guessed } = decide(settings, network);
+    const place = network.ssid === null ? LINK_PLACES[network.type] : `“${network.ssid}”`;
+    if (trusted) return `Protection does not apply on ${place}, because you trust it.`;
+    if (guessed && osReadsNames) return 'Sotto cannot read the name of this Wi-Fi, but the phone still follows your lists.';
+    if (guessed) return `Protection applies on ${place}, because its name cannot be read.`;
+    return `Protection ${applies ? 'applies' : 'does not apply'} on ${place}, ${reason}.`;
+}
