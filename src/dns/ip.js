@@ -15,3 +15,15 @@ export function parseIp(text) {
     if (bare.includes('%') || !ipaddr.IPv6.isValid(bare)) return null;
     return ipaddr.IPv6.parse(bare).toRFC5952String();
 }
+
+/**
+ * @param {string} text Addresses between commas, semicolons, spaces or line breaks.
+ * @returns {{ ips: string[] } | { stray: string }} Each address once, in order, or the first item that is not one.
+ */
+export function parseIpList(text) {
+    const items = foldWidth(visibleText(text))
+        .split(/[\s,;、"'“”‘’]+/)
+        .filter(Boolean);
+    const ips = items.map(parseIp);
+    return ips.includes(null) ? { stray: items[ips.indexOf(null)] } : { ips: [...new Set(ips)] };
+}
