@@ -3,6 +3,7 @@ import { LABEL_TEXT } from './text';
 
 export const MAX_LABEL_BYTES = 63;
 export const MAX_NAME_BYTES = 255;
+const QUESTION_OFFSET = 12;
 const POINTER = 0xc0;
 // A name has at most 127 labels, and needs no more than one pointer for each.
 const MAX_POINTERS = 127;
@@ -13,9 +14,7 @@ export class Reader {
         this.bytes = bytes;
         this.offset = 0;
         this.end = bytes.length;
-        // Records come in sets with one owner, so most names are a pointer to where the last such pointer led.
-        this.lastTarget = -1;
-        this.lastName = '';
+        this.askedName = null;
     }
 
     get remaining() {
@@ -72,15 +71,12 @@ export class Reader {
 
     /** An absolute name with its final dot, in the case that the server sent. */
     name() {
-        if (this.bytes[this.offset] < POINTER) return this.labels();
-        const start = this.offset;
-        const target = this.u16();
-        if (target !== this.lastTarget) {
-            this.offset = start;
-            this.lastName = this.labels();
-            this.lastTarget = target;
-        }
-        return this.lastName;
+        const { bytes, offset, askedName } = this;
+        if (offset === QUESTION_OFFSET) return (this.askedName = this.labels());
+        // Most names in a reply are nothing but a pointer to the question's.
+        if (bytes[offset] !== POINTER || bytes[offset + 1] !== QUESTION_OFFSET) return this.labels();
+        this.skip(2);
+        return askedName;
     }
 
     labels() {

@@ -1,5 +1,6 @@
 import packet from 'dns-packet';
 import fc from 'fast-check';
+import ipaddr from 'ipaddr.js';
 
 import { decodeMessage, DnsFormatError } from '..';
 import { DNS_REPLIES } from '../../../../test/fixtures/dnsReplies';
@@ -42,6 +43,14 @@ describe('what those replies lack', () => {
         ['CNAME', record(5, '0162 c00c'), 'b.a.'],
     ])('%s data', (type, hex, text) => {
         expect(decodeMessage(replyWith(hex)).answers).toEqual([{ name: 'a.', ttl: 60, type, text }]);
+    });
+
+    test('every pattern of zero groups in an IPv6 address is shortened as ipaddr.js shortens it', () => {
+        for (let pattern = 0; pattern < 256; pattern++) {
+            const groups = Array.from({ length: 8 }, (_, index) => ((pattern >> index) & 1) * 0xab0);
+            const [{ text }] = decodeMessage(replyWith(record(28, groups.map(word).join('')))).answers;
+            expect(text).toBe(new ipaddr.IPv6(groups).toRFC5952String());
+        }
     });
 
     const withOpt = opt =>
