@@ -19,6 +19,7 @@ export { NETWORK_DNS };
 /** Every name and address at which an endpoint may be dialled. */
 export const hostsOf = endpoint => [peerOf(endpoint).host, ...endpoint.bootstrapIps];
 
+const KDIG_NO_REPLY = 1;
 const PRESET_ENDPOINTS = PRESETS.flatMap(preset => [endpointOf(preset, 'doh'), endpointOf(preset, 'dot')]);
 
 async function build({ roundTripMs = 0 }, onStop) {
@@ -76,8 +77,14 @@ async function build({ roundTripMs = 0 }, onStop) {
             return kdig(port, questions, optionsFor(endpoint, caFile));
         },
 
-        /** Looks a name up as any other app on the phone would. */
-        lookUp: async name => (await kdig(system.port, [[name, 'A']], ['+timeout=10']))[0],
+        /** Looks a name up as any other app on the phone would. Gives its address, or null if none came. */
+        async lookUp(name) {
+            const [reply] = await kdig(system.port, [[name, 'A']], ['+timeout=3']).catch(error => {
+                if (error.code === KDIG_NO_REPLY) return [];
+                throw error;
+            });
+            return reply?.answers[0]?.text ?? null;
+        },
     };
 }
 

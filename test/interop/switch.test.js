@@ -1,0 +1,113 @@
+import { PRESETS } from '~/dns/presets';
+import { endpointOf } from '~/dns/resolver';
+import { chooseResolver, setProtection } from '~/store/actions/protection';
+
+import { startApp } from '../support/startApp';
+import { FAULTS } from './faults';
+import { hostsOf, NETWORK_DNS, startLab } from './lab';
+import { createLabPhone } from './lab/phone';
+
+const [CLOUDFLARE] = PRESETS;
+const SECRET = 'my-diagnosis';
+const ITS_ADDRESS = '192.0.2.2';
+
+const dotHostsOf = resolver => hostsOf(endpointOf(resolver, 'dot'));
+
+jest.setTimeout(60_000);
+
+describe.each(['iphone', 'android'])('the switch on an %s, with stubby as its resolver', kind => {
+    let lab, phone, app;
+
+    beforeEach(async () => {
+        lab = await startLab();
+        phone = createLabPhone(lab, kind);
+        app = await startApp(phone);
+        await app.settled();
+    });
+
+    afterEach(() => {
+        app?.stop();
+        return lab?.stop();
+    });
+
+    const lookUpSecret = () => lab.lookUp(`${SECRET}.any.lab.test`);
+
+    async function act(thunk) {
+        await app.dispatch(thunk);
+        return app.settled();
+    }
+
+    /** Nothing readable has crossed the network, and nothing at all but DoT to these resolvers. */
+    function expectOnlyDotTo(...resolvers) {
+        const allowed = resolvers.flatMap(dotHostsOf);
+        const { contacts } = lab.network;
+        expect(contacts).not.toEqual([]);
+        expect(contacts.filter(({ host, port, udp }) => udp || port !== 853 || !allowed.includes(host))).toEqual([]);
+        expect([SECRET, 'example', 'root-servers'].flatMap(lab.network.revealing)).toEqual([]);
+    }
+
+    test('while it is off, the network reads a looked-up name and the app sends nothing', async () => {
+        expect(await app.settled()).toMatchObject({ state: 'off' });
+        expect(await lookUpSecret()).toBe(ITS_ADDRESS);
+        expect(lab.network.contacts).toMatchObject([{ by: 'system', host: NETWORK_DNS, port: 53 }]);
+        expect(lab.network.revealing(SECRET)).toEqual(lab.network.contacts);
+    });
+
+    test('after one toggle, the network cannot read it', async () => {
+        expect(await act(setProtection(true))).toMatchObject({
+            state: 'connected',
+            facts: { probe: { ok: true }, lookup: 'encrypted' },
+        });
+        expect(await lookUpSecret()).toBe(ITS_ADDRESS);
+        expectOnlyDotTo(CLOUDFLARE);
+    });
+
+    test('a lookup never passes through the app, and works once the app is gone', async () => {
+        const chunksBy = who => lab.network.contacts.filter(({ by }) => by === who).flatMap(({ chunks }) => chunks).length;
+        const { transport } = phone.services;
+        await act(setProtection(true));
+        const calls = ['request', 'connect', 'exchange', 'inspect', 'lookup'].map(method => jest.spyOn(transport, method));
+        expect(transport.openSockets()).toBe(0);
+        expect(await lookUpSecret()).toBe(ITS_ADDRESS);
+
+        app.stop();
+        expect(phone.listenerCount()).toBe(0);
+        const before = { app: chunksBy('app'), system: chunksBy('system') };
+        expect(await lookUpSecret()).toBe(ITS_ADDRESS);
+
+        expect(chunksBy('system')).toBeGreaterThan(before.system);
+        expect(chunksBy('app')).toBe(before.app);
+        calls.forEach(call => expect(call).not.toHaveBeenCalled());
+        expectOnlyDotTo(CLOUDFLARE);
+    });
+
+    test('no plain query escapes while resolvers are switched under a stream of lookups', async () => {
+        await act(setProtection(true));
+        const lookups = [];
+        const timer = setInterval(() => lookups.push(lookUpSecret()), 20);
+        try {
+            for (const preset of [...PRESETS].reverse()) {
+                expect(await act(chooseResolver(preset.id))).toMatchObject({ state: 'connected' });
+                expect(dotHostsOf(preset)).toContain(lab.network.contacts.findLast(({ by }) => by === 'system').host);
+            }
+        } finally {
+            clearInterval(timer);
+        }
+        expect(await Promise.all(lookups)).toContain(ITS_ADDRESS);
+        expectOnlyDotTo(...PRESETS);
+    });
+
+    test('turning it off hands lookups back to the network', async () => {
+        await act(setProtection(true));
+        expect(await act(setProtection(false))).toMatchObject({ state: 'off' });
+        expect(await lookUpSecret()).toBe(ITS_ADDRESS);
+        expect(lab.network.revealing(SECRET)).toMatchObject([{ host: NETWORK_DNS }]);
+    });
+
+    test.each(FAULTS)('$fault gives $code, and lookups fail rather than go in the clear', async ({ inflict, code }) => {
+        await inflict(lab, endpointOf(CLOUDFLARE, 'dot'));
+        expect(await act(setProtection(true))).toMatchObject({ state: 'error', errorCode: code });
+        expect(await lookUpSecret()).toBeNull();
+        expectOnlyDotTo(CLOUDFLARE);
+    });
+});
