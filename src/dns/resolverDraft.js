@@ -49,9 +49,9 @@ export function protocolOf(address) {
     return protocol === 'dot' && !serverName.includes('.') ? undefined : protocol;
 }
 
-/** Why no resolver can be added to these, or null if one can. */
-export function obstacleToAdding(resolvers) {
-    const full = resolvers.filter(({ isPreset }) => !isPreset).length >= MAX_RESOLVERS;
+/** Why no resolver can join these custom ones, or null if one can. */
+export function obstacleToAdding(custom) {
+    const full = custom.length >= MAX_RESOLVERS;
     return full ? `Sotto holds ${MAX_RESOLVERS} custom resolvers at most. Delete one to add another.` : null;
 }
 

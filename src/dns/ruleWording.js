@@ -1,3 +1,4 @@
+import { osRunsRules } from './ruleNeeds';
 import { compileRules, hangsOnUnreadName, matchRule } from './rules';
 
 export const NAME_UNAVAILABLE = 'Network name unavailable';
@@ -23,13 +24,15 @@ const FALLBACK_WORDS = { label: 'any Wi-Fi without location', reason: 'because w
 function decide(settings, network) {
     const locationDenied = network.location === 'denied';
     const rules = compileRules(settings, { locationDenied });
-    const { action, ssids } = matchRule(rules, network);
+    // Android's watcher carries the rules out, and it cannot read a name that is allowed only while the app is in use.
+    const seen = network.location === 'foreground' ? { ...network, ssid: null } : network;
+    const { action, ssids } = matchRule(rules, seen);
     const applies = action === 'connect';
     return {
         ...(settings.ruleMode === 'ssids' && locationDenied ? FALLBACK_WORDS : MODE_WORDS[settings.ruleMode]),
         applies,
         trusted: !applies && ssids !== undefined,
-        guessed: applies && hangsOnUnreadName(rules, network),
+        guessed: applies && hangsOnUnreadName(rules, seen),
     };
 }
 
@@ -43,17 +46,19 @@ export function ruleLabel(settings, network) {
 }
 
 /**
- * What the rules mean on this network, in one sentence.
+ * What the rules mean here and now, in one sentence.
  *
- * @param {{ osReadsNames: boolean }} phone Whether the OS matches Wi-Fi names itself, as iOS does without any permission.
+ * @param {import('./verdict').Situation} situation
  */
-export function ruleSentence(settings, network, { osReadsNames }) {
+export function ruleSentence(settings, { wish, os, network }) {
     if (network.type === 'none') return 'There is no network now, so these rules start with the next one.';
 
     const { reason, applies, trusted, guessed } = decide(settings, network);
+    if (guessed && osRunsRules(os))
+        return 'Sotto cannot read the name of this Wi-Fi, but the phone still follows your lists.';
+
+    const [yes, no] = wish.enabled && os.canWrite ? ['applies', 'does not apply'] : ['would apply', 'would not apply'];
     const place = network.ssid === null ? LINK_PLACES[network.type] : `“${network.ssid}”`;
-    if (trusted) return `Protection does not apply on ${place}, because you trust it.`;
-    if (guessed && osReadsNames) return 'Sotto cannot read the name of this Wi-Fi, but the phone still follows your lists.';
-    if (guessed) return `Protection applies on ${place}, because its name cannot be read.`;
-    return `Protection ${applies ? 'applies' : 'does not apply'} on ${place}, ${reason}.`;
+    const why = (trusted && 'because you trust it') || (guessed && 'because the rules cannot read its name') || reason;
+    return `Protection ${applies ? yes : no} on ${place}, ${why}.`;
 }

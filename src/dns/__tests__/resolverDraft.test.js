@@ -89,7 +89,7 @@ test('typing a URL letter by letter never calls for DoT', () => {
     expect(protocolOf('dot.example.org')).toBe('dot');
 });
 
-test('there is room for 200 custom resolvers beside the presets', () => {
-    expect(obstacleToAdding([...PRESETS, ...Array(199).fill(LAB)])).toBeNull();
-    expect(obstacleToAdding([...PRESETS, ...Array(200).fill(LAB)])).toMatch('200 custom resolvers');
+test('there is room for 200 custom resolvers', () => {
+    expect(obstacleToAdding(Array(199).fill(LAB))).toBeNull();
+    expect(obstacleToAdding(Array(200).fill(LAB))).toMatch('200 custom resolvers');
 });

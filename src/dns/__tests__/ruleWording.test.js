@@ -3,6 +3,7 @@ import { networkLabel, ruleLabel, ruleSentence } from '../ruleWording';
 
 const link = (type, ssid = null, location = 'granted') => ({ type, ssid, location });
 const inMode = ruleMode => ({ ruleMode, includeSsids: ['Cafe'], excludeSsids: ['Home'] });
+const on = (network, os) => ({ wish: { enabled: true }, os: { setup: 'grant', canWrite: true, ...os }, network });
 
 test.each([
     [link('wifi', 'Up, Stairs '), 'Up, Stairs '],
@@ -17,6 +18,7 @@ test.each([
 test.each([
     ['always', link('cellular'), 'Rule: always on'],
     ['always', link('wifi', 'Home'), 'Excluded as a trusted network'],
+    ['always', link('wifi', 'Home', 'foreground'), 'Rule: always on'],
     ['wifi', link('cellular'), 'Rule: Wi-Fi only, so off here'],
     ['wifi', link('none'), 'Rule: Wi-Fi only'],
     ['cellular', link('cellular'), 'Rule: cellular only'],
@@ -29,15 +31,15 @@ test.each([
 
 test.each([
     ['always', link('wifi', 'Home'), 'Protection does not apply on “Home”, because you trust it.'],
-    ['always', link('wifi', null, 'denied'), 'Protection applies on this Wi-Fi, because its name cannot be read.'],
+    ['always', link('wifi', null, 'denied'), 'Protection applies on this Wi-Fi, because the rules cannot read its name.'],
     ['cellular', link('wifi'), 'Protection does not apply on this Wi-Fi, because the rule is cellular only.'],
     ['wifi', link('none'), 'There is no network now, so these rules start with the next one.'],
 ])('mode %s on %j is explained as %j', (mode, network, sentence) => {
-    expect(ruleSentence(inMode(mode), network, { osReadsNames: false })).toBe(sentence);
+    expect(ruleSentence(inMode(mode), on(network))).toBe(sentence);
 });
 
 test('no outcome is promised where the OS decides by a name that the app cannot read', () => {
-    expect(ruleSentence(inMode('always'), link('wifi', null, 'denied'), { osReadsNames: true })).toMatch(/^Sotto cannot/);
+    expect(ruleSentence(inMode('always'), on(link('wifi', null, 'denied'), { setup: 'select' }))).toMatch(/^Sotto cannot/);
 });
 
 test.each(cases.filter(({ settings }) => settings.enabled !== false))(
@@ -46,6 +48,12 @@ test.each(cases.filter(({ settings }) => settings.enabled !== false))(
         const here = link(network.type, network.ssid, locationDenied ? 'denied' : 'granted');
         const off = action === 'disconnect';
         expect(/Excluded|off here/.test(ruleLabel(settings, here))).toBe(off);
-        expect(ruleSentence(settings, here, { osReadsNames: false }).includes('does not apply')).toBe(off);
+        expect(ruleSentence(settings, on(here)).includes('does not apply')).toBe(off);
     },
 );
+
+test('nothing is said to apply while protection is off, or where nothing can carry the rules out', () => {
+    const off = { ...on(link('cellular')), wish: { enabled: false } };
+    expect(ruleSentence(inMode('always'), off)).toMatch('would apply on cellular');
+    expect(ruleSentence(inMode('wifi'), on(link('cellular'), { canWrite: false }))).toMatch('would not apply on cellular');
+});

@@ -1,1 +1,3 @@
-export const routes = [];
+import Rules from './Rules';
+
+export const routes = [{ name: 'Rules', component: Rules, options: { title: 'Rules' } }];

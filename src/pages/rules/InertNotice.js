@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import Banner from '~/components/Banner';
+import { toastFailure } from '~/global/toast';
+import { reapply } from '~/store/actions/protection';
+import { selectOs } from '~/store/selectors';
+
+/** Says so when nothing on this phone is carrying the rules out. */
+export default function InertNotice() {
+    const dispatch = useDispatch();
+    const { navigate } = useNavigation();
+    const { canWrite, watcher, overridden } = useSelector(selectOs);
+
+    if (!canWrite) {
+        return (
+            <Banner
+                title="Rules do nothing on this phone yet"
+                message="Sotto can switch by itself only after a one-time permission. You can still save rules for later."
+                actions={[{ label: 'Show me how', kind: 'tonal', onPress: () => navigate('Setup', { route: 'grant' }) }]}
+            />
+        );
+    }
+    if (watcher !== 'stopped') return null;
+
+    const cause = overridden ? 'Private DNS was changed in Settings' : 'Android stopped Sotto in the background';
+    return (
+        <Banner
+            title="Rules are not being followed"
+            message={`${cause}, so nothing switches when the network changes.`}
+            actions={[{ label: 'Apply again', kind: 'tonal', onPress: () => dispatch(reapply()).catch(toastFailure) }]}
+        />
+    );
+}
