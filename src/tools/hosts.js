@@ -38,17 +38,17 @@ export const HOSTS = {
     networkDns: {
         host: 'The network’s own DNS server',
         operator: 'Whoever runs the network',
-        when: 'Hijack Detector asks it for four test names, unencrypted.',
+        when: 'Hijack Detector asks it for five test names, unencrypted.',
     },
     knownSite: {
-        host: 'example.com',
+        host: 'www.iana.org',
         operator: 'IANA',
         when: 'Hijack Detector reads its certificate, to find TLS inspection.',
     },
     tickedResolvers: {
         host: 'The resolvers that you tick',
         operator: 'Their providers',
-        when: 'Benchmark sends each of them five queries.',
+        when: 'Benchmark sends each of them a few test queries.',
     },
     geoIpv4: { host: 'ipv4.geojs.io', operator: 'GeoJS', when: 'My IP asks it for your IPv4 address and its location.' },
     geoIpv6: { host: 'ipv6.geojs.io', operator: 'GeoJS', when: 'My IP asks it for your IPv6 address and its location.' },

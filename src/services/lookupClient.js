@@ -1,0 +1,124 @@
+import axios from 'axios';
+
+import { withDeadline } from '~/dns/deadline';
+import { Failure } from '~/dns/failure';
+import { parseIp } from '~/dns/ip';
+import { HOSTS } from '~/tools/hosts';
+import { MAX_BODY_BYTES, tooLarge, unusable } from '~/tools/support/failures';
+import { parseRdapDomain } from '~/tools/support/rdap';
+
+/**
+ * @typedef {import('./transport').Limits} Limits
+ * @typedef {{ ip: string, country?: string, city?: string, operator?: string }} Place
+ *
+ * @typedef {object} LookupClient The public lookup endpoints. Every call rejects with a Failure.
+ * @property {(family: 'IPv4' | 'IPv6', limits: Limits) => Promise<Place | null>} locate Null if the request went out over
+ *     the other family.
+ * @property {(name: string, limits: Limits) => Promise<string | null>} findRegistry The base URL of the name's RDAP
+ *     service, or null if IANA lists none with https.
+ * @property {(registry: string, name: string, limits: Limits) => Promise<{ throttled: true, retryAfterSeconds?: number }
+ *     | { registration: import('~/tools/support/rdap').Registration | null }>} fetchRegistration
+ * @property {(url: string, limits: Limits) => Promise<object | null>} fetchJson Null for a 404.
+ * @property {(url: string, limits: Limits) => Promise<{ status: number, headers: [string, string][] }>} fetchHeaders Of the
+ *     URL itself, in the order sent. It does not wait for the body.
+ */
+
+const GEO_HOSTS = { IPv4: HOSTS.geoIpv4.host, IPv6: HOSTS.geoIpv6.host };
+const REDIRECTS = [301, 302, 303, 307, 308];
+const MAX_REDIRECTS = 5;
+const DIRECTORY_LIFE_MS = 24 * 60 * 60 * 1000;
+
+const unreadable = () => unusable('Its reply could not be read.');
+
+/** axios's own adapters follow redirects, merge repeated headers, keep cookies and cache. Every status resolves here. */
+const adapterOver = transport => async config => {
+    const { url, timeout: timeoutMs, signal, maxContentLength: maxBytes } = config;
+    const request = { url, method: 'GET', headers: { ...config.headers.toJSON(true) }, maxBytes, timeoutMs, signal };
+    const { status, headers, body, truncated } = await transport.request(request);
+    if (truncated) throw tooLarge();
+    return {
+        config,
+        status,
+        headers: Object.fromEntries(headers),
+        rawHeaders: headers,
+        data: new TextDecoder().decode(body),
+    };
+};
+
+function jsonOf({ status, data }) {
+    if (status === 404) return null;
+    if (status !== 200) throw unusable(`It answered with HTTP ${status}.`);
+    if (typeof data !== 'object' || data === null) throw unreadable();
+    return data;
+}
+
+/** Where a response redirects to, provided that it stays on https. */
+function redirectOf({ status, headers: { location = '' }, config: { url } }) {
+    if (!REDIRECTS.includes(status)) return null;
+    const target = location.replace(/^\/\//, 'https://').replace(/^\//, () => /^https:\/\/[^/]+/i.exec(url) + '/');
+    return /^https:\/\/[^/]/i.test(target) ? target : null;
+}
+
+/**
+ * @param {import('./transport').Transport} transport
+ * @returns {LookupClient}
+ */
+export function createLookupClient(transport) {
+    const http = axios.create({ adapter: adapterOver(transport), maxContentLength: MAX_BODY_BYTES });
+    http.interceptors.response.use(null, error => Promise.reject(axios.isCancel(error) ? new Failure('cancelled') : error));
+    let directory = null;
+
+    const get = (url, accept, { timeoutMs, signal }, config) =>
+        http.get(url, { headers: { Accept: accept }, timeout: timeoutMs, signal, ...config });
+
+    const fetchJson = (url, limits) => get(url, 'application/json', limits).then(jsonOf);
+
+    async function getRdap(url, limits, redirects = 0) {
+        const response = await get(url, 'application/rdap+json', limits);
+        const next = redirects < MAX_REDIRECTS && redirectOf(response);
+        return next ? getRdap(next, limits, redirects + 1) : response;
+    }
+
+    /** IANA's bootstrap file (RFC 9224), as a map from a domain's ending to its services' base URLs. */
+    async function fetchDirectory(limits) {
+        const file = await fetchJson(`https://${HOSTS.rdapDirectory.host}/rdap/dns.json`, limits);
+        if (!Array.isArray(file?.services)) throw unreadable();
+        const bases = new Map(file.services.flatMap(([endings, urls]) => endings.map(ending => [ending, urls])));
+        return { bases, staleAt: Date.now() + DIRECTORY_LIFE_MS };
+    }
+
+    return {
+        fetchJson,
+
+        async locate(family, limits) {
+            const geo = await fetchJson(`https://${GEO_HOSTS[family]}/v1/ip/geo.json`, limits);
+            const ip = parseIp(String(geo?.ip));
+            if (!ip) throw unreadable();
+            if (ip.includes(':') !== (family === 'IPv6')) return null;
+            return { ip, country: geo.country, city: geo.city, operator: geo.organization_name };
+        },
+
+        async findRegistry(name, limits) {
+            if (!directory || directory.staleAt < Date.now()) directory = await fetchDirectory(limits);
+            const endings = name.split('.').map((_, index, labels) => labels.slice(index).join('.'));
+            const urls = endings.map(ending => directory.bases.get(ending)).find(Boolean);
+            return urls?.find(url => url.startsWith('https://')) ?? null;
+        },
+
+        async fetchRegistration(registry, name, limits) {
+            const url = `${registry.replace(/\/$/, '')}/domain/${name}`;
+            const response = await withDeadline(limits, shared => getRdap(url, shared));
+            if (response.status === 429) {
+                return { throttled: true, retryAfterSeconds: Number(response.headers['retry-after']) || undefined };
+            }
+            const record = jsonOf(response);
+            if (record && record.objectClassName !== 'domain') throw unreadable();
+            return { registration: record && parseRdapDomain(record) };
+        },
+
+        async fetchHeaders(url, limits) {
+            const { status, rawHeaders } = await get(url, '*/*', limits, { maxContentLength: 0 });
+            return { status, headers: rawHeaders };
+        },
+    };
+}

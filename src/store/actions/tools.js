@@ -1,0 +1,64 @@
+/* global require */
+import { createSelector } from '@reduxjs/toolkit';
+
+import { endpointOf } from '~/dns/resolver';
+import { conceal } from '~/tools/report/conceal';
+import { toToolRun } from '~/tools/report/toolRun';
+import { runDiagnostic } from '~/tools/run';
+
+import { runRecorded } from '../reducers/history';
+import { settingsChanged } from '../reducers/settings';
+import {
+    selectActiveEndpoint,
+    selectActiveResolver,
+    selectCustomResolvers,
+    selectPresetProtocol,
+    selectResolvers,
+} from '../selectors';
+import { callPhone } from './phone';
+import { checkNow } from './protection';
+import { save } from './storage';
+
+/** The resolvers that Benchmark times. Until the user says otherwise, those are the presets and the active one. */
+export const selectTickedResolvers = createSelector(
+    [selectResolvers, selectActiveResolver, state => state.settings.benchmarkTicks],
+    (resolvers, active, ticks) => resolvers.filter(({ id, isPreset }) => ticks[id] ?? (isPreset || id === active.id)),
+);
+
+export const tickResolver = (id, ticked) =>
+    save(({ settings }) => settingsChanged({ benchmarkTicks: { ...settings.benchmarkTicks, [id]: ticked } }));
+
+/**
+ * Runs a tool and records it in History. A run that learns nothing rejects with a Failure, and is not recorded.
+ *
+ * @param {{ tool: string, text?: string, type?: string }} request
+ * @returns {Promise<{ report: object, concealed: object, saveFailure?: Error }>} `report` is for the tool's own screen,
+ *     and `concealed` for anywhere else. If History could not be written, the result is still given.
+ */
+export const runTool =
+    (request, { signal, onProgress = () => {} } = {}) =>
+    async (dispatch, getState, { transport, networkMonitor, random, tasks }) => {
+        // Required here so that a launch does not evaluate axios, and kept because it holds IANA's list of registries.
+        tasks.lookupClient ??= require('~/services/lookupClient').createLookupClient(transport);
+        const network = await callPhone('unconfirmed', () => networkMonitor.current());
+        const state = getState();
+        const withEndpoint = resolver => ({ resolver, endpoint: endpointOf(resolver, selectPresetProtocol(state)) });
+
+        const report = await runDiagnostic(request, {
+            transport,
+            lookupClient: tasks.lookupClient,
+            network,
+            random,
+            resolver: selectActiveResolver(state),
+            endpoint: selectActiveEndpoint(state),
+            contenders: selectTickedResolvers(state).map(withEndpoint),
+            checkProtection: () => dispatch(checkNow()),
+            onProgress,
+            signal,
+        });
+
+        // A preset's host is public, so it stays in the answer to a question that the user typed, such as "who is 9.9.9.9?"
+        const concealed = conceal(report, report.input ? selectCustomResolvers(state) : selectResolvers(state));
+        const recorded = dispatch(save(runRecorded(toToolRun(concealed, random.uuid()))));
+        return { report, concealed, saveFailure: await recorded.catch(failure => failure) };
+    };

@@ -1,0 +1,12 @@
+export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const formatMs = ms => `${ms.toLocaleString('en-US')} ms`;
+
+/** As in "7 Jan 2027, 09:30 UTC". Registries and certificates keep UTC, and a copied result may be read anywhere. */
+export const formatUtc = date => new Date(date).toUTCString().replace(/^\w+, 0?(.+) (\d+:\d+):\d+ GMT$/, '$1, $2 UTC');
+
+/** How a benchmark row is marked, or null if every query was answered. */
+export function describeFailures({ failures, timeouts }) {
+    if (failures === 0) return null;
+    return failures === timeouts ? counted(timeouts, 'timeout') : `${failures} failed`;
+}

@@ -1,0 +1,101 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
+
+import { firstToAnswer } from '~/dns/client';
+import { peerOf } from '~/dns/resolver';
+
+import { fields, labelled } from '../report/result';
+import { counted, formatUtc } from '../report/wording';
+import { covers, parseCertificate } from './certificate';
+import { unusable } from './failures';
+
+/**
+ * @typedef {object} Chain
+ * @property {import('./certificate').ParsedCertificate[]} certificates Leaf first.
+ * @property {boolean} trusted Whether this phone would accept it.
+ * @property {{ headline: string, detail: string } | null} flaw Null only if it is trusted and leads to a public CA.
+ */
+
+const FLAWS = {
+    userRoot: {
+        headline: 'Not from a public CA',
+        detail: 'The certificate leads to a root that was installed on this phone. Whoever holds that root can read the connection.',
+    },
+    expired: { headline: 'Expired', detail: 'The certificate is past its end date.' },
+    early: { headline: 'Not valid yet', detail: 'The certificate’s start date is still to come. Check this phone’s clock.' },
+    selfSigned: { headline: 'Self-signed', detail: 'No certificate authority vouches for the certificate.' },
+    wrongName: { headline: 'Wrong name', detail: 'The certificate was issued for other names than this server’s.' },
+    expiredIssuer: { headline: 'An issuer has expired', detail: 'A certificate further up the chain is past its end date.' },
+    untrusted: {
+        headline: 'Not trusted',
+        detail: 'This phone does not accept the chain. Its issuer may be unknown, or part of it missing.',
+    },
+};
+
+/** The OS decides whether a chain is good, but gives no reason. This finds the likeliest. */
+function flawOf(certificates, { trusted, userRoot }, host) {
+    if (trusted) return userRoot ? FLAWS.userRoot : null;
+    const [leaf] = certificates;
+    const now = new Date();
+    if (leaf.notAfter < now) return FLAWS.expired;
+    if (leaf.notBefore > now) return FLAWS.early;
+    if (leaf.subject === leaf.issuer && !userRoot) return FLAWS.selfSigned;
+    if (!covers(leaf, host)) return FLAWS.wrongName;
+    if (userRoot) return FLAWS.userRoot;
+    return certificates.some(({ notAfter }) => notAfter < now) ? FLAWS.expiredIssuer : FLAWS.untrusted;
+}
+
+function parseChain([leaf, ...issuers]) {
+    try {
+        return [leaf, ...issuers].map(parseCertificate);
+    } catch {
+        throw unusable('The server sent a certificate that cannot be read.');
+    }
+}
+
+/**
+ * @param {{ host: string, port: number }} peer
+ * @param {string[]} [addresses] Where to dial. With none, the phone looks the host up.
+ * @returns {Promise<Chain>}
+ */
+export async function fetchChain({ transport, timeLeft }, { host, port }, addresses = []) {
+    const inspect = (address, limits) => transport.inspect({ host, port, address, ...limits });
+    const peer = await firstToAnswer(addresses, timeLeft(), inspect);
+    const certificates = parseChain(peer.chain);
+    return { certificates, trusted: peer.trusted, flaw: flawOf(certificates, peer, host) };
+}
+
+export const fetchResolverChain = context => fetchChain(context, peerOf(context.endpoint), context.endpoint.bootstrapIps);
+
+function timeLeftOn({ notAfter }) {
+    const now = new Date();
+    if (notAfter < now) return 'Expired';
+    const days = Math.floor(differenceInHours(notAfter, now) / 24);
+    return days === 0 ? 'Less than a day left' : `${counted(days, 'day')} left`;
+}
+
+function certificateSection(certificate, index) {
+    const { subject, issuer, names, notBefore, notAfter } = certificate;
+    const values = {
+        Subject: subject,
+        Issuer: issuer,
+        ...(index === 0 && { 'Names (SANs)': names }),
+        'Valid from': formatUtc(notBefore),
+    };
+    const until = { label: 'Valid until', value: formatUtc(notAfter), note: timeLeftOn(certificate) };
+    return fields(index === 0 ? 'Server certificate' : `Issuer ${index}`, [...labelled(values, 'None'), until]);
+}
+
+/**
+ * @param {Chain} chain
+ * @returns {import('../report/result').Result}
+ */
+export function describeChain({ certificates, trusted, flaw }) {
+    const sections = certificates.map(certificateSection);
+    if (flaw) return { outcome: trusted ? 'warn' : 'fail', ...flaw, sections };
+    return {
+        outcome: 'ok',
+        headline: `Valid · ${timeLeftOn(certificates[0])}`,
+        detail: 'The certificate matches the server’s name and leads to a public CA.',
+        sections,
+    };
+}
