@@ -9,7 +9,7 @@ const MAX_LENGTH = 2048;
 const REFUSALS = {
     empty: 'An address is needed. Paste the DoH URL or DoT name from your provider.',
     tooLong: 'An address can be 2,048 characters at most.',
-    several: 'Enter one address, on one line.',
+    several: 'Enter one address, on one line, with nothing else around it.',
     plainHttp: 'A DoH URL must use https. Plain http is not encrypted.',
     stamp: 'Enter the DoH URL or DoT name instead of a stamp.',
     otherScheme: 'Only DoH and DoT can be used. Enter an https:// URL or a DoT name.',
@@ -53,6 +53,7 @@ function parseDoh(text) {
     if (!path.startsWith('/')) return refuse('noPath');
     if (/\{.*\}|<.*>/.test(path)) return refuse('placeholder');
     if (/\s\(.*\)$/.test(path)) return refuse('remark');
+    if (/\s[\w-]+\.[\w-]+\.\w/.test(path)) return refuse('several');
     if (/[.,;。…"'”’`>]$/.test(path)) return refuse('strayEnd');
 
     const origin = `https://${host.includes(':') ? `[${host}]` : host}${port === DEFAULT_PORTS.doh ? '' : `:${port}`}`;

@@ -24,6 +24,6 @@ export function parseIpList(text) {
     const items = foldWidth(visibleText(text))
         .split(/[\s,;、"'“”‘’]+/)
         .filter(Boolean);
-    const ips = items.map(parseIp);
-    return ips.includes(null) ? { stray: items[ips.indexOf(null)] } : { ips: [...new Set(ips)] };
+    const stray = items.find(item => !parseIp(item));
+    return stray ? { stray } : { ips: [...new Set(items.map(parseIp))] };
 }

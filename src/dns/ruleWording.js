@@ -24,15 +24,13 @@ const FALLBACK_WORDS = { label: 'any Wi-Fi without location', reason: 'because w
 function decide(settings, network) {
     const locationDenied = network.location === 'denied';
     const rules = compileRules(settings, { locationDenied });
-    // Android's watcher carries the rules out, and it cannot read a name that is allowed only while the app is in use.
-    const seen = network.location === 'foreground' ? { ...network, ssid: null } : network;
-    const { action, ssids } = matchRule(rules, seen);
+    const { action, ssids } = matchRule(rules, network);
     const applies = action === 'connect';
     return {
         ...(settings.ruleMode === 'ssids' && locationDenied ? FALLBACK_WORDS : MODE_WORDS[settings.ruleMode]),
         applies,
         trusted: !applies && ssids !== undefined,
-        guessed: applies && hangsOnUnreadName(rules, seen),
+        guessed: applies && hangsOnUnreadName(rules, network),
     };
 }
 
@@ -53,7 +51,9 @@ export function ruleLabel(settings, network) {
 export function ruleSentence(settings, { wish, os, network }) {
     if (network.type === 'none') return 'There is no network now, so these rules start with the next one.';
 
-    const { reason, applies, trusted, guessed } = decide(settings, network);
+    // Android's watcher carries the rules out, and it cannot read a name that is allowed only while the app is in use.
+    const seen = network.location === 'foreground' ? { ...network, ssid: null } : network;
+    const { reason, applies, trusted, guessed } = decide(settings, seen);
     if (guessed && osRunsRules(os))
         return 'Sotto cannot read the name of this Wi-Fi, but the phone still follows your lists.';
 

@@ -18,7 +18,6 @@ test.each([
 test.each([
     ['always', link('cellular'), 'Rule: always on'],
     ['always', link('wifi', 'Home'), 'Excluded as a trusted network'],
-    ['always', link('wifi', 'Home', 'foreground'), 'Rule: always on'],
     ['wifi', link('cellular'), 'Rule: Wi-Fi only, so off here'],
     ['wifi', link('none'), 'Rule: Wi-Fi only'],
     ['cellular', link('cellular'), 'Rule: cellular only'],
@@ -32,6 +31,7 @@ test.each([
 test.each([
     ['always', link('wifi', 'Home'), 'Protection does not apply on “Home”, because you trust it.'],
     ['always', link('wifi', null, 'denied'), 'Protection applies on this Wi-Fi, because the rules cannot read its name.'],
+    ['always', link('wifi', 'Home', 'foreground'), 'Protection applies on “Home”, because the rules cannot read its name.'],
     ['cellular', link('wifi'), 'Protection does not apply on this Wi-Fi, because the rule is cellular only.'],
     ['wifi', link('none'), 'There is no network now, so these rules start with the next one.'],
 ])('mode %s on %j is explained as %j', (mode, network, sentence) => {
