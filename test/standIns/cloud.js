@@ -1,17 +1,77 @@
 import { createEmitter } from './emitter';
 
-/** One account's key-value store. Each phone gets its `SyncStore` from `connect`. */
-export function createCloud() {
-    const entries = {};
+const PREFIX = 'sotto-cloud/';
+
+const refusal = code => Object.assign(new Error(`The cloud store is ${code}.`), { code });
+
+/**
+ * A cloud key-value service. Like iCloud's it knows nothing of what the values mean: the write that arrives last stays.
+ *
+ * @param {object} [options]
+ * @param {Record<string, string>} [options.shelf] Where it keeps its data. With localStorage, browser tabs share one cloud.
+ * @param {string} [options.account] The account that phones are signed in to at first.
+ */
+export function createCloud({ shelf = {}, account: firstAccount = 'first' } = {}) {
     const changes = createEmitter();
-    return {
-        connect: () => ({
-            read: async () => ({ account: 'first', entries: { ...entries } }),
-            async write(key, value) {
-                entries[key] = value;
-                changes.emit();
+
+    function entriesOf(account = firstAccount) {
+        const folder = `${PREFIX}${account}/`;
+        const paths = Object.keys(shelf).filter(path => path.startsWith(folder));
+        return Object.fromEntries(paths.map(path => [path.slice(folder.length), shelf[path]]));
+    }
+
+    /** One phone's `SyncStore`, with controls for what can happen to it. */
+    function connect() {
+        const ownChanges = createEmitter();
+        let account = firstAccount;
+        let fault = null;
+        // While the phone is cut off it works on the copy that it last had, and its writes wait.
+        let copy = null;
+        const unsent = new Map();
+
+        function send(key) {
+            shelf[`${PREFIX}${account}/${key}`] = unsent.get(key);
+            unsent.delete(key);
+            changes.emit();
+        }
+
+        return {
+            async read() {
+                if (fault === 'unavailable') throw refusal(fault);
+                return { account, entries: { ...(copy ?? entriesOf(account)) } };
             },
-            onChange: changes.subscribe,
-        }),
+            async write(key, value) {
+                if (fault) throw refusal(fault);
+                unsent.set(key, value);
+                if (copy) copy[key] = value;
+                else send(key);
+            },
+            onChange(listener) {
+                const stops = [changes.subscribe(() => copy || listener()), ownChanges.subscribe(listener)];
+                return () => stops.forEach(stop => stop());
+            },
+
+            /** @param {'unavailable' | 'full' | null} next */
+            setFault: next => void (fault = next),
+            signIn(next) {
+                account = next;
+                ownChanges.emit();
+            },
+            cutOff: () => void (copy ??= entriesOf(account)),
+            /** Lets one of the waiting writes through, ahead of the others. */
+            deliver: index => void (unsent.size > 0 && send([...unsent.keys()][index % unsent.size])),
+            reconnect() {
+                copy = null;
+                [...unsent.keys()].forEach(send);
+                ownChanges.emit();
+            },
+        };
+    }
+
+    return {
+        connect,
+        entriesOf,
+        /** Tells the phones of a write that another tab made to the shelf. */
+        shelfChanged: path => path?.startsWith(PREFIX) && changes.emit(),
     };
 }

@@ -1,11 +1,27 @@
 import { Failure } from '~/dns/failure';
 import { PRESETS } from '~/dns/presets';
 import { obstacleTo } from '~/dns/resolver';
+import { recordOfChange, timeAfter } from '~/dns/syncMerge';
+import { profileOf } from '~/dns/syncRecord';
 
 import { resolverDeleted, resolverSaved } from '../reducers/resolvers';
 import { selectActiveResolver, selectOs, selectResolver } from '../selectors';
 import { chooseResolver, publishPlan, reapply } from './protection';
 import { save } from './storage';
+import { synchronize } from './sync';
+
+const saving = (id, fields) => state => {
+    const before = selectResolver(state, id);
+    const updatedAt = timeAfter(state.sync.records[id], Date.now());
+    const profile = profileOf({ ...fields, createdAt: before?.createdAt ?? updatedAt });
+    const resolver = { ...profile, id, isPreset: false, synced: fields.synced, updatedAt };
+    return resolverSaved(resolver, recordOfChange(before, resolver, updatedAt));
+};
+
+const deleting = id => state => {
+    const deletedAt = timeAfter(state.sync.records[id], Date.now());
+    return resolverDeleted({ id }, recordOfChange(selectResolver(state, id), undefined, deletedAt));
+};
 
 /** Stores a custom resolver from its validated fields. With an `id` it replaces that resolver; without one it is new. */
 export const saveResolver =
@@ -16,9 +32,8 @@ export const saveResolver =
         const obstacle = active && obstacleTo(fields, selectOs(getState()).protocols);
         if (obstacle) throw new Failure('disabled_by_os', `${obstacle} To keep this change, select another resolver first.`);
 
-        const now = new Date().toISOString();
-        const createdAt = selectResolver(getState(), id)?.createdAt ?? now;
-        await dispatch(save(resolverSaved({ ...fields, id, isPreset: false, createdAt, updatedAt: now })));
+        await dispatch(save(saving(id, fields)));
+        dispatch(synchronize());
         // The resolver is saved by now. If the phone does not take it, the status says so and the next refresh tries again.
         await dispatch(active ? reapply() : publishPlan()).catch(() => {});
     };
@@ -26,6 +41,7 @@ export const saveResolver =
 /** The wish moves first, so that it never names a resolver that is gone. */
 export const deleteResolver = id => async (dispatch, getState) => {
     if (id === selectActiveResolver(getState()).id) await dispatch(chooseResolver(PRESETS[0].id));
-    await dispatch(save(resolverDeleted({ id })));
+    await dispatch(save(deleting(id)));
+    dispatch(synchronize());
     await dispatch(publishPlan());
 };
