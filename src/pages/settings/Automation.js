@@ -1,0 +1,25 @@
+import { useSelector } from 'react-redux';
+
+import Banner from '~/components/Banner';
+import Screen from '~/components/Screen';
+import { needsSetup } from '~/dns/verdict';
+import { selectOs } from '~/store/selectors';
+
+import BroadcastHelp from './BroadcastHelp';
+import ShortcutsHelp from './ShortcutsHelp';
+
+export default function Automation({ navigation }) {
+    const os = useSelector(selectOs);
+    return (
+        <Screen>
+            {needsSetup(os) && (
+                <Banner
+                    title="Actions need the one-time set-up"
+                    message="Until it is done, they cannot change this phone’s DNS."
+                    actions={[{ label: 'Show the steps', onPress: () => navigation.navigate('Setup') }]}
+                />
+            )}
+            {os.setup === 'select' ? <ShortcutsHelp /> : <BroadcastHelp />}
+        </Screen>
+    );
+}
