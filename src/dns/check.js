@@ -4,7 +4,6 @@ import { isSettling, judgeSituation, judgeTraffic } from './verdict';
 
 /** How long each kind of OS may take to act on a change that it has accepted. */
 const PATIENCE_MS = { select: 1500, grant: 10_000 };
-const READ_BACK_EVERY_MS = 250;
 const LOOK_UP_EVERY_MS = 1000;
 
 /** Names that exist everywhere, that no filter blocks and that no app asks for, taken in turn so as to miss the cache. */
@@ -16,7 +15,8 @@ export function* lookupNames(start) {
 async function lookUp({ transport, names, signal }) {
     try {
         const result = await transport.lookup({ name: names.next().value, type: 'A', timeoutMs: PROBE_TIMEOUT_MS, signal });
-        return result.transport;
+        // These names always have an address, and iOS reports a resolver that it cannot use as "no such record".
+        return result.answers.length > 0 ? result.transport : 'failed';
     } catch {
         return 'failed';
     }
@@ -27,7 +27,7 @@ async function lookUp({ transport, names, signal }) {
  *
  * @param {object} options
  * @param {import('./verdict').Situation} options.situation As read after the last change.
- * @param {() => Promise<import('./verdict').Situation>} options.readBack Reads it afresh.
+ * @param {() => Promise<import('./verdict').Situation>} options.nextSituation Waits a moment, then reads it afresh.
  * @param {import('./resolver').Endpoint} options.endpoint
  * @param {Promise<object> | null} options.earlyProbe A probe that was started while the OS was being told.
  * @param {import('~/services/transport').Transport} options.transport
@@ -36,15 +36,12 @@ async function lookUp({ transport, names, signal }) {
  * @returns {Promise<import('./verdict').Verdict>}
  */
 export async function checkProtection(options) {
-    const { readBack, endpoint, earlyProbe, transport, signal } = options;
+    const { nextSituation, endpoint, earlyProbe, transport, signal } = options;
     let { situation } = options;
     const giveUpAt = performance.now() + PATIENCE_MS[situation.os.setup];
     const patient = () => performance.now() < giveUpAt;
 
-    while (isSettling(situation) && patient()) {
-        await sleep(READ_BACK_EVERY_MS, signal);
-        situation = await readBack();
-    }
+    while (isSettling(situation) && patient()) situation = await nextSituation();
     const verdict = judgeSituation(situation);
     if (verdict) return verdict;
 

@@ -41,6 +41,6 @@ export function describeFacts({ facts: { held, rulesApply, probe, lookup } }, { 
                 PROBE_FAILURES[probe?.code],
             ),
         ),
-        fact('The phone’s lookups are encrypted', LOOKUPS[lookup] ?? SKIPPED),
+        fact('Lookups are encrypted', LOOKUPS[lookup] ?? SKIPPED),
     ];
 }

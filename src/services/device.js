@@ -18,12 +18,28 @@ import { transport } from './transport';
  * @property {import('./transport').Transport} transport
  * @property {{ getItem(key: string): Promise<string | null>, setItem(key: string, text: string): Promise<void> }} storage
  * @property {{ uuid(): string, bytes(count: number): Uint8Array }} random
- * @property {{ id: string, version: string, onForeground(listener: () => void): () => void }} application
+ * @property {Application} application
+ *
+ * @typedef {object} Application
+ * @property {string} id
+ * @property {string} version
+ * @property {() => Promise<void>} whenOpened Resolves once the app is on screen. An action on iOS starts it out of sight.
+ * @property {(listener: () => void) => () => void} onForeground
  */
 
 function onForeground(listener) {
     const subscription = AppState.addEventListener('change', state => state === 'active' && listener());
     return () => subscription.remove();
+}
+
+function whenOpened() {
+    if (AppState.currentState !== 'background') return Promise.resolve();
+    return new Promise(resolve => {
+        const stop = onForeground(() => {
+            stop();
+            resolve();
+        });
+    });
 }
 
 /** @type {Services} */
@@ -35,5 +51,5 @@ export const deviceServices = {
     transport,
     storage: AsyncStorage,
     random: { uuid: randomUUID, bytes: count => getRandomValues(new Uint8Array(count)) },
-    application: { id: applicationId, version: nativeApplicationVersion, onForeground },
+    application: { id: applicationId, version: nativeApplicationVersion, whenOpened, onForeground },
 };

@@ -120,8 +120,6 @@ export const transport = {
 
     async lookup(options) {
         const { reply, ...answer } = await open(options, (id, json) => native.lookup(id, json));
-        // iOS hands over the records; Android, the reply as it came.
-        if (!reply) return answer;
         const { rcode, answers } = decodeMessage(toByteArray(reply));
         if (rcode !== 'NOERROR' && rcode !== 'NXDOMAIN') throw new Failure('refused');
         return { ...answer, answers };

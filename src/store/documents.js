@@ -19,7 +19,7 @@ export const DOCUMENTS = [
         key: 'sotto/data',
         slices: ['settings', 'resolvers', 'sync'],
         isWhole: ({ settings, resolvers, sync }) =>
-            isSettings(settings) && isListOf(resolvers, isResolver) && isRecord(sync),
+            isSettings(settings) && isListOf(resolvers, isResolver) && isRecord(sync?.records),
     },
     {
         name: 'history',

@@ -24,6 +24,8 @@ function createRelay() {
 export function createTasks({ random }) {
     return {
         storageTurn: createQueue(),
+        syncTurn: createQueue(),
+        wishTurn: createQueue(),
         switchTurn: createQueue(),
         nextChange: createRelay(),
         nextCheck: createRelay(),

@@ -6,7 +6,7 @@ import { verdictOf } from '~/dns/verdict';
 
 import { alternativeFound, checkFinished } from '../reducers/protection';
 import { selectActiveEndpoint, selectActiveResolver, selectNetwork, selectOs, selectSituation } from '../selectors';
-import { readBack } from './phone';
+import { readBackOnChange } from './phone';
 
 /** Tells the widgets. A snapshot that cannot be written is left to the next check; the old one shows its age. */
 export const writeSnapshot =
@@ -44,7 +44,7 @@ export const check =
             if (signal.aborted) return;
             verdict = await checkProtection({
                 situation: selectSituation(getState()),
-                readBack: () => tasks.switchTurn(() => dispatch(readBack())),
+                nextSituation: () => dispatch(readBackOnChange(signal)),
                 endpoint: selectActiveEndpoint(getState()),
                 names: tasks.lookupNames,
                 earlyProbe,

@@ -8,6 +8,7 @@ import { osRead } from '../reducers/protection';
 import { selectPlan, selectSituation } from '../selectors';
 
 const OS_TIMEOUT_MS = 10_000;
+const READ_BACK_EVERY_MS = 250;
 
 /** Makes a call to the phone. One that fails or hangs becomes a Failure with this code, so it cannot block the next. */
 export const callPhone = (code, call) =>
@@ -15,12 +16,12 @@ export const callPhone = (code, call) =>
         throw new Failure(code);
     });
 
-export async function readPhone({ sharedContainer, dnsApplier, networkMonitor }) {
-    const [wish, os, network] = await callPhone('unconfirmed', () =>
-        Promise.all([sharedContainer.readWish(), dnsApplier.status(), networkMonitor.current()]),
-    );
-    return { wish, os, network };
-}
+/** The wish is read last, so that what an action has just applied is never set against the wish from before it. */
+export const readPhone = ({ sharedContainer, dnsApplier, networkMonitor }) =>
+    callPhone('unconfirmed', async () => {
+        const [os, network] = await Promise.all([dnsApplier.status(), networkMonitor.current()]);
+        return { os, network, wish: await sharedContainer.readWish() };
+    });
 
 /** Reads what the OS holds now, and resolves with the situation. */
 export const readBack =
@@ -28,6 +29,18 @@ export const readBack =
     async (dispatch, getState, { dnsApplier }) => {
         dispatch(osRead(await callPhone('unconfirmed', () => dnsApplier.status())));
         return selectSituation(getState());
+    };
+
+/** Reads back as soon as the OS announces a change, or after a moment if it does not. Rejects once the signal aborts. */
+export const readBackOnChange =
+    signal =>
+    async (dispatch, getState, { dnsApplier, tasks }) => {
+        const announced = limits =>
+            new Promise(resolve => limits.signal.addEventListener('abort', dnsApplier.onChange(resolve)));
+        await withDeadline({ timeoutMs: READ_BACK_EVERY_MS, signal }, announced).catch(failure => {
+            if (signal.aborted) throw failure;
+        });
+        return tasks.switchTurn(() => dispatch(readBack()));
     };
 
 export const writePlan =

@@ -39,8 +39,10 @@ export const refresh = () => dispatch => dispatch(matchWish('follow')).catch(() 
 export const refreshIfChanged = () => async (dispatch, getState, services) => {
     const unchanged = await services.tasks.switchTurn(async () => {
         const phone = await readPhone(services).catch(() => null);
-        const { wish, os, network } = getState().protection;
-        return dequal(phone, { wish, os, network }) && selectVerdict(getState()).cause !== 'os_silent';
+        const { wish, os, network, verdict } = getState().protection;
+        // A check that is waiting for the OS to settle reads it back by itself, and starting over would waste its probe.
+        const awaited = verdict.state === 'checking' && !os.settled;
+        return verdict.cause !== 'os_silent' && dequal(phone, { wish, network, os: awaited ? phone?.os : os });
     });
     if (!unchanged) await dispatch(refresh());
 };

@@ -11,15 +11,23 @@ import { callPhone, orderFor, readBack, readPhone, writePlan } from './phone';
  *     change that was cut short, and leaves one made in system Settings alone. The others are the user's doing.
  */
 
+/** Resolves with the Failure, if any. It does not wait for the OS, so a later tap on the tile is also the later wish. */
+const writeWish = ({ sharedContainer, tasks }, change) =>
+    tasks
+        .wishTurn(() => callPhone('storage', () => sharedContainer.changeWish(change)))
+        .then(
+            () => null,
+            failure => failure,
+        );
+
 /** One turn at the OS. A step that fails does not stop the next, so that the status still ends up true. */
 const tellOs =
-    ({ intent, change, superseded, signal }) =>
+    ({ intent, written, superseded, signal }) =>
     async (dispatch, getState, services) => {
-        const { sharedContainer, dnsApplier, transport } = services;
-        let failure;
+        const { dnsApplier, transport } = services;
+        let failure = await written;
         const note = error => void (failure ??= error);
 
-        if (change) await callPhone('storage', () => sharedContainer.changeWish(change)).catch(note);
         const phone = !superseded.aborted && (await readPhone(services));
         if (superseded.aborted) return { failure };
         dispatch(phoneRead(phone));
@@ -35,8 +43,8 @@ const tellOs =
             await callPhone('disabled_by_os', () => order(dnsApplier)).catch(note);
             const { os } = await dispatch(readBack());
             // The app may be closed before the check ends, and the widgets must not be left on the old state.
-            if (!failure && !needsSetup(os))
-                dispatch(writeSnapshot({ state: isWanted(situation) ? 'applied' : 'off' }, null));
+            const state = isWanted(situation) ? 'applied' : 'off';
+            if (!failure && !needsSetup(os)) dispatch(writeSnapshot({ state }, null));
         }
         return { failure, earlyProbe };
     };
@@ -48,17 +56,17 @@ const tellOs =
  * @param {Intent} intent
  * @param {{ enabled?: boolean, resolverId?: string }} [change]
  */
-export const matchWish =
-    (intent, change) =>
-    async (dispatch, getState, { tasks }) => {
-        const thisCheck = tasks.nextCheck();
-        const { signal } = thisCheck;
-        // Any newer turn does a follower's work for it, but only the user's next change replaces their last.
-        const superseded = intent === 'follow' ? signal : tasks.nextChange().signal;
-        dispatch(checkStarted(change));
+export const matchWish = (intent, change) => async (dispatch, getState, services) => {
+    const { tasks } = services;
+    const thisCheck = tasks.nextCheck();
+    const { signal } = thisCheck;
+    // Any newer turn does a follower's work for it, but only the user's next change replaces their last.
+    const superseded = intent === 'follow' ? signal : tasks.nextChange().signal;
+    dispatch(checkStarted(change));
 
-        const told = tasks.switchTurn(() => dispatch(tellOs({ intent, change, superseded, signal })));
-        tasks.checking = dispatch(check(told, signal)).finally(() => thisCheck.abort());
-        const { failure } = await told;
-        if (failure) throw failure;
-    };
+    const written = change && writeWish(services, change);
+    const told = tasks.switchTurn(() => dispatch(tellOs({ intent, written, superseded, signal })));
+    tasks.checking = dispatch(check(told, signal)).finally(() => thisCheck.abort());
+    const { failure } = await told;
+    if (failure) throw failure;
+};

@@ -2,6 +2,7 @@ import { version } from '../../../package.json';
 import { createCloud } from '../cloud';
 import { createEmitter } from '../emitter';
 import { createTransport, traitsOf } from '../internet';
+import { runAction } from './actions';
 import { createAndroidDns } from './androidDns';
 import { createContainer } from './container';
 import { createIphoneDns } from './iphoneDns';
@@ -104,7 +105,7 @@ export function createPhone({
             latency,
         }),
         random: { uuid: () => crypto.randomUUID(), bytes: count => crypto.getRandomValues(new Uint8Array(count)) },
-        application: { id: 'app.sotto.dns', version, onForeground: events.foreground.subscribe },
+        application: { id: 'app.sotto.dns', version, whenOpened: async () => {}, onForeground: events.foreground.subscribe },
     };
 
     return {
@@ -121,6 +122,7 @@ export function createPhone({
             memory.permission = next;
             announce('foreground');
         },
+        runAction: (type, name) => runAction({ memory, dns, container }, type, name),
         foreground: () => announce('foreground'),
         onChange: anyChange.subscribe,
         listenerCount: () => Object.values(events).reduce((sum, event) => sum + event.listenerCount(), 0),
