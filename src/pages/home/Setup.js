@@ -12,7 +12,7 @@ import { installConfiguration, openDnsSettings, refresh, setProtection } from '~
 import { selectActiveResolver, selectApplication, selectOs, selectSituation } from '~/store/selectors';
 
 import { grantOverAdb, selectInSettings, turnOffByHand, turnOnByHand } from './setupGuides';
-import Steps from './Steps';
+import Steps from '~/components/Steps';
 
 const ANDROID_ROUTES = [
     { value: 'hand', label: 'By hand' },
@@ -25,13 +25,13 @@ function firstRoute(situation) {
 }
 
 /** The steps that only the user can take. The screen closes by itself once the OS shows that they were taken. */
-export default function Setup({ navigation }) {
+export default function Setup({ navigation, route: { params } }) {
     const { dispatch, getState } = useStore();
     const situation = useSelector(selectSituation);
     const { name, serverName } = useSelector(selectActiveResolver);
     const application = useSelector(selectApplication);
     const { os, wish } = situation;
-    const [route, setRoute] = useState(() => firstRoute(situation));
+    const [route, setRoute] = useState(() => params?.route ?? firstRoute(situation));
     const [turningOff] = useState(!wish.enabled && waitsOnUser(situation));
 
     const setByHand = turningOff ? !waitsOnUser(situation) : holdsWish(situation);

@@ -1,7 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 
-import Card from '~/components/Card';
-import CopyBox from '~/components/CopyBox';
+import Card from './Card';
+import CopyBox from './CopyBox';
 import { colors, radius, space, tones, type } from '~/global/theme';
 
 /** Numbered instructions, each `{ text, note?, copy? }`. */
