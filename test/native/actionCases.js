@@ -1,7 +1,7 @@
 import { buildPlan } from '~/dns/plan';
 import { PRESETS } from '~/dns/presets';
 
-import cases from '../fixtures/actionCases.json';
+import table from '../fixtures/actionCases.json';
 
 /**
  * @typedef {object} ActionCase
@@ -13,7 +13,7 @@ import cases from '../fixtures/actionCases.json';
  * @property {import('~/services/sharedContainer').StatusSnapshot | null} snapshot
  * @property {{ type: 'setResolver' | 'turnOn' | 'turnOff' | 'getStatus', name?: string }} action
  * @property {{ ok: boolean, message: string, wish: object, applied: object | null, snapshot: object | null }} expected
- *     `applied` is the `{ config, rules }` that the OS took from this action. The table leaves out what does not change.
+ *     `applied` is the `{ config, rules }` that the OS took from this action.
  */
 
 const PHONES = {
@@ -42,6 +42,17 @@ const resolvers = [
 
 const settings = { ruleMode: 'always', includeSsids: [], excludeSsids: ['Up, Stairs'], automationToken: null };
 
+/** An action that applies nothing changes nothing. One that does adds one to the revision, and claims no check. */
+function inFull({ applied, wish, snapshot, ...outcome }, start, plan) {
+    if (!applied) return { ...outcome, ...start, applied: null };
+    return {
+        ...outcome,
+        wish: { ...wish, revision: start.wish.revision + 1 },
+        applied: { config: plan.resolvers.find(({ id }) => id === applied.resolverId).config, rules: plan[applied.rules] },
+        snapshot: { networkLabel: '', errorCode: null, checkedAt: null, ...snapshot },
+    };
+}
+
 /**
  * The table of actions for one kind of phone, each case with the plan that the app itself would write there.
  *
@@ -51,20 +62,14 @@ const settings = { ruleMode: 'always', includeSsids: [], excludeSsids: ['Up, Sta
 export function actionCases(kind) {
     const { protocols, never } = PHONES[kind];
     const plan = buildPlan({ resolvers, settings, protocols, presetProtocol: protocols[0], locationDenied: false });
-    const fromPlan = ({ resolverId, rules }) => ({
-        config: plan.resolvers.find(({ id }) => id === resolverId).config,
-        rules: plan[rules],
-    });
-    return cases
-        .filter(({ phone }) => phone !== never)
-        .map(({ expected: { applied, ...expected }, ...given }) => ({
-            ...given,
-            plan: given.phone === 'unplanned' ? null : plan,
-            expected: {
-                wish: given.wish,
-                snapshot: given.snapshot,
-                applied: applied ? fromPlan(applied) : null,
-                ...expected,
-            },
+    return table.cases
+        .filter(({ given }) => given.phone !== never)
+        .map(({ name, given: { phone, start, action }, expected }) => ({
+            name,
+            phone,
+            plan: phone === 'unplanned' ? null : plan,
+            ...table.starts[start],
+            action,
+            expected: inFull(expected, table.starts[start], plan),
         }));
 }
