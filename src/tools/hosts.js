@@ -38,7 +38,7 @@ export const HOSTS = {
     networkDns: {
         host: 'The network’s own DNS server',
         operator: 'Whoever runs the network',
-        when: 'Hijack Detector asks it for five test names, unencrypted.',
+        when: 'Hijack Detector asks it for five test names, unencrypted. That tool and Cert Inspector also ask it for a custom resolver that the phone cannot find.',
     },
     knownSite: {
         host: 'www.iana.org',

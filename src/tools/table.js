@@ -79,7 +79,8 @@ export const TOOLS = {
     certInspector: {
         name: 'Cert Inspector',
         summary: 'Your resolver’s chain',
-        about: resolver => `Connects to ${resolver} and shows each certificate that it sends.`,
+        about: resolver =>
+            `Connects to ${resolver} and shows each certificate that it sends. If the phone cannot find a custom resolver, this network’s DNS is asked for it.`,
         load: () => require('./diagnostics/certInspector').certInspector,
     },
     httpHeaders: {

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
     place: { ...type.note, lineHeight: type.body.lineHeight, fontVariant: ['tabular-nums'] },
     identity: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
-    name: { ...type.body, flexShrink: 1, marginRight: space.xs },
+    name: { ...type.body, maxWidth: '100%', marginRight: space.xs },
     time: { ...type.body, fontVariant: ['tabular-nums'] },
     track: { borderRadius: radius.round, backgroundColor: colors.raised },
     bar: { height: 6, minWidth: 6, borderRadius: radius.round, backgroundColor: colors.accent },

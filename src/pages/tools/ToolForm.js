@@ -34,6 +34,7 @@ export default function ToolForm({ field: { label, example, types }, hint, error
                 <Choices
                     label="Record type"
                     options={types.map(value => ({ value, label: value }))}
+                    minWidth={80}
                     value={type}
                     onChange={setType}
                 />

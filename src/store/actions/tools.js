@@ -57,8 +57,9 @@ export const runTool =
             signal,
         });
 
-        // A preset's host is public, so it stays in the answer to a question that the user typed, such as "who is 9.9.9.9?"
-        const concealed = conceal(report, report.input ? selectCustomResolvers(state) : selectResolvers(state));
+        // A preset's address is public, so it is hidden only where it is the subject, and not in "who is 9.9.9.9?"
+        const subjects = request.tool === 'certInspector' ? [selectActiveResolver(state)] : [];
+        const concealed = conceal(report, [...selectCustomResolvers(state), ...subjects]);
         const recorded = dispatch(save(runRecorded(toToolRun(concealed, random.uuid()))));
         return { report, concealed, saveFailure: await recorded.catch(failure => failure) };
     };

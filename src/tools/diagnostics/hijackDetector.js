@@ -10,9 +10,9 @@ import {
 } from '../support/hijackSteps';
 
 const STEPS = {
-    canary: { name: 'DNS answers match', run: compareAnswers },
-    missing: { name: 'No invented names', run: askForMissingNames },
-    portal: { name: 'Open web access', run: probeForPortal },
+    canary: { name: 'Plain DNS answer', run: compareAnswers },
+    missing: { name: 'Nonexistent names', run: askForMissingNames },
+    portal: { name: 'Web access', run: probeForPortal },
     resolver: { name: 'Resolver certificate', run: checkResolverCertificate },
     site: { name: 'Website certificate', run: checkKnownCertificate },
 };

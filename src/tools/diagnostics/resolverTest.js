@@ -15,7 +15,7 @@ const SIGHTINGS = {
 };
 
 /** The causes under which the OS may be sending lookups to the configuration that it holds. */
-const MAYBE_IN_USE = ['connected', 'unconfirmed_vpn', 'unconfirmed_name', 'still_on', 'finish_in_settings'];
+const MAYBE_IN_USE = ['connected', 'timeout', 'unconfirmed_vpn', 'unconfirmed_name', 'still_on', 'finish_in_settings'];
 
 const ON_FACTS = 'The provider has no usable check, so this rests on the four facts below.';
 
@@ -37,6 +37,8 @@ function whyNot({ cause, state, facts }) {
  * test only if the phone's own facts do not contradict it.
  */
 function judgeBySighting(sighting, verdict, { name }) {
+    if (sighting === 'plain')
+        return { outcome: 'fail', headline: `Lookups reach ${name} unencrypted`, detail: whyNot(verdict) };
     return sighting === 'encrypted' && mayBeInUse(verdict)
         ? inUse(name, 'Its provider confirms that lookups arrive encrypted.')
         : notInUse(name, `The resolver is up. ${whyNot(verdict)}`);

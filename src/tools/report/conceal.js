@@ -1,3 +1,4 @@
+import { parseIp } from '~/dns/ip';
 import { peerOf } from '~/dns/resolver';
 
 /** Properties that hold the format's own words, which must survive even a host called "ok". */
@@ -6,26 +7,37 @@ const COMMON_PATHS = ['/', '/dns-query'];
 /** A word that may be an account id, and so is hidden even when it turns up by itself. */
 const ID_LIKE = /(?=[a-z]*\d)[a-z\d]{5,}|[a-z]{16,}/gi;
 
-/** Every form in which a server might repeat part of a resolver's address. */
-function tracesOf({ url, serverName, bootstrapIps }) {
-    const hosts = [url && peerOf({ protocol: 'doh', url }).host, serverName].filter(Boolean);
-    const wildcards = hosts.filter(host => host.includes('.')).map(host => host.replace(/^[^.]+/, '*'));
-    const target = url?.replace(/^https:\/\/[^/]+/, '') ?? '/';
-    const paths = [target, target.split('?')[0]].filter(path => !COMMON_PATHS.includes(path));
-    const ids = [...hosts, target].join(' ').match(ID_LIKE) ?? [];
-    return [url, ...hosts, ...wildcards, ...paths, ...ids, ...bootstrapIps].filter(Boolean);
+// A URL's escape, such as %2F, parts words too.
+const WORD_START = '(?<=^|[^a-z\\d]|%..)';
+const WORD_END = '(?:(?![a-z\\d])|(?<![a-z\\d]))';
+const SUBDOMAINS = '(?:[\\w*-]{1,63}\\.){0,8}';
+
+/** A certificate lists a host's relatives too: the wildcard over it, or a parent that is more than a bare domain. */
+function relativeOf(host) {
+    const parent = parseIp(host) ? [] : host.split('.').slice(1);
+    return parent.length > 1 && (parent.length > 2 ? parent : ['*', ...parent]).join('.');
 }
 
-/** Matches the text, but not inside a longer word or number. A URL's escape, such as %2F, parts words too. */
-const asWholeWord = text =>
-    text.replace(/\W/g, '\\$&').replace(/\w$/, '$&(?![a-z\\d])').replace(/^\w/, '(?<=^|[^a-z\\d]|%..)$&');
+/** Every form in which a server might repeat part of a resolver's address, but for what its name says anyway. */
+function tracesOf({ name, url, serverName, bootstrapIps }) {
+    const hosts = [url && peerOf({ protocol: 'doh', url }).host, serverName].filter(Boolean);
+    const target = url?.replace(/^https:\/\/[^/]+/, '') ?? '/';
+    const paths = [target, target.split('?')[0]].filter(path => !COMMON_PATHS.includes(path));
+    const subdomains = hosts.flatMap(host => host.split('.').slice(0, -2));
+    const ids = [...subdomains, target].join(' ').match(ID_LIKE) ?? [];
+    const traces = [url, ...hosts, ...hosts.map(relativeOf), ...paths, ...ids, ...bootstrapIps].filter(Boolean);
+    return traces.map(trace => trace.toLowerCase()).filter(trace => !name.toLowerCase().includes(trace));
+}
 
-function createCensor(resolvers) {
-    const owners = new Map(resolvers.flatMap(each => tracesOf(each).map(trace => [trace.toLowerCase(), each.name])));
-    if (owners.size === 0) return text => text;
-    const longestFirst = [...owners.keys()].sort((a, b) => b.length - a.length);
-    const anyTrace = new RegExp(longestFirst.map(asWholeWord).join('|'), 'gi');
-    return text => text.replace(anyTrace, trace => `[${owners.get(trace.toLowerCase())}]`);
+/** Looks only for the traces that occur in `haystack`, which is seldom any, so that many resolvers cost little. */
+function createCensor(resolvers, haystack) {
+    const owners = new Map(resolvers.flatMap(each => tracesOf(each).map(trace => [trace, each.name])));
+    const present = [...owners.keys()].filter(trace => haystack.includes(trace)).sort((a, b) => b.length - a.length);
+    if (present.length === 0) return text => text;
+
+    const traces = present.map(trace => trace.replace(/\W/g, '\\$&')).join('|');
+    const pattern = new RegExp(`(?:${WORD_START}${SUBDOMAINS}(?!/)|(?=/))(${traces})${WORD_END}`, 'gi');
+    return text => text.replace(pattern, (match, trace) => `[${owners.get(trace.toLowerCase())}]`);
 }
 
 /**
@@ -37,8 +49,9 @@ function createCensor(resolvers) {
  * @returns {import('./result').Report}
  */
 export function conceal(report, resolvers) {
-    const censor = createCensor(resolvers);
-    return JSON.parse(JSON.stringify(report), (key, value) => {
+    const json = JSON.stringify(report);
+    const censor = createCensor(resolvers, json.toLowerCase());
+    return JSON.parse(json, (key, value) => {
         if (typeof value === 'string') return STRUCTURAL.has(key) ? value : censor(value);
         if (!value?.redacted) return value;
         const { redacted, ...field } = value;

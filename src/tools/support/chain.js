@@ -1,12 +1,15 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 
 import { firstToAnswer } from '~/dns/client';
+import { parseIp } from '~/dns/ip';
+import { PROBE_TIMEOUT_MS } from '~/dns/probe';
 import { peerOf } from '~/dns/resolver';
 
 import { fields, labelled } from '../report/result';
 import { counted, formatUtc } from '../report/wording';
 import { covers, parseCertificate } from './certificate';
-import { unusable } from './failures';
+import { onFailure, unusable } from './failures';
+import { locate } from './networkDns';
 
 /**
  * @typedef {object} Chain
@@ -64,9 +67,20 @@ export async function fetchChain({ transport, timeLeft }, { host, port }, addres
     return { certificates, trusted: peer.trusted, flaw: flawOf(certificates, peer, host) };
 }
 
-export const fetchResolverChain = context => fetchChain(context, peerOf(context.endpoint), context.endpoint.bootstrapIps);
+/**
+ * A resolver with a bad certificate takes the phone's DNS down with it, just when its chain is wanted. So one that has no
+ * bootstrap IPs and cannot be reached by name is then found as the OS finds it, through the network's own DNS.
+ */
+export function fetchResolverChain(context) {
+    const { endpoint, timeLeft } = context;
+    const peer = peerOf(endpoint);
+    if (endpoint.bootstrapIps.length > 0 || parseIp(peer.host)) return fetchChain(context, peer, endpoint.bootstrapIps);
 
-function timeLeftOn({ notAfter }) {
+    const byName = fetchChain({ ...context, timeLeft: () => timeLeft(PROBE_TIMEOUT_MS) }, peer);
+    return byName.catch(onFailure(async () => fetchChain(context, peer, await locate(context, peer.host))));
+}
+
+function lifeLeft({ notAfter }) {
     const now = new Date();
     if (notAfter < now) return 'Expired';
     const days = Math.floor(differenceInHours(notAfter, now) / 24);
@@ -81,7 +95,7 @@ function certificateSection(certificate, index) {
         ...(index === 0 && { 'Names (SANs)': names }),
         'Valid from': formatUtc(notBefore),
     };
-    const until = { label: 'Valid until', value: formatUtc(notAfter), note: timeLeftOn(certificate) };
+    const until = { label: 'Valid until', value: formatUtc(notAfter), note: lifeLeft(certificate) };
     return fields(index === 0 ? 'Server certificate' : `Issuer ${index}`, [...labelled(values, 'None'), until]);
 }
 
@@ -94,7 +108,7 @@ export function describeChain({ certificates, trusted, flaw }) {
     if (flaw) return { outcome: trusted ? 'warn' : 'fail', ...flaw, sections };
     return {
         outcome: 'ok',
-        headline: `Valid · ${timeLeftOn(certificates[0])}`,
+        headline: `Valid · ${lifeLeft(certificates[0])}`,
         detail: 'The certificate matches the server’s name and leads to a public CA.',
         sections,
     };

@@ -1,9 +1,10 @@
-import { firstToAnswer, queryOnce, queryPlain } from '~/dns/client';
+import { firstToAnswer, queryOnce } from '~/dns/client';
 
 import { HOSTS } from '../hosts';
 import { fetchChain, fetchResolverChain } from './chain';
 import { addressesIn, randomLabel, realAddressesIn } from './dns';
-import { blame, onFailure } from './failures';
+import { blame } from './failures';
+import { askNetwork, locate } from './networkDns';
 
 // Each step resolves with `{ outcome, detail }`, or rejects with a Failure if it could not run.
 
@@ -11,8 +12,6 @@ import { blame, onFailure } from './failures';
 const CANARY = 'a.root-servers.net';
 /** Proxy apps answer every lookup from 198.18.0.0/15, and route the connection themselves. */
 const PROXY_ADDRESS = /^198\.1[89]\./;
-/** Half of a tool's time, so that a silent DNS server leaves the rest for the request that was waiting on it. */
-const PLAIN_TIMEOUT_MS = 5000;
 
 const NETWORK_DNS = 'this network’s DNS';
 
@@ -24,24 +23,6 @@ const madeUp = (address, detail) =>
     PROXY_ADDRESS.test(address)
         ? warn('A proxy or VPN app seems to answer lookups with addresses of its own.')
         : fail(detail);
-
-function askNetwork({ transport, network, random, timeLeft }, name) {
-    const [high, low] = random.bytes(2);
-    return queryPlain(
-        transport,
-        { addresses: network.dnsServers, id: (high << 8) | low },
-        name,
-        'A',
-        timeLeft(PLAIN_TIMEOUT_MS),
-    );
-}
-
-/** Behind a portal the phone's encrypted DNS is dead, so a host has to be found through the network's own. */
-const locate = (context, host) =>
-    askNetwork(context, host).then(
-        realAddressesIn,
-        onFailure(() => []),
-    );
 
 export async function compareAnswers(context) {
     const { transport, resolver, endpoint, timeLeft } = context;

@@ -56,13 +56,13 @@ function pageCheck({ address, suffix, path, read }) {
     return {
         address,
         control: context => askDirectly(context, freshHost(context), 'A').then(resolves),
-        sight(context) {
+        async sight(context) {
+            const { lookupClient, timeLeft } = context;
             const host = freshHost(context);
-            return context.lookupClient.fetchJson(`https://${host}${path}`, context.timeLeft()).then(
-                page => (page ? read(page) : 'elsewhere'),
-                // A page that is down proves nothing. A name that does not resolve does.
-                onFailure(async () => (resolves(await askSystem(context, host, 'A')) ? 'unknown' : 'elsewhere')),
-            );
+            const page = await lookupClient.fetchJson(`https://${host}${path}`, timeLeft()).catch(onFailure(() => null));
+            if (page) return read(page);
+            // A page that is down or has moved proves nothing. A name that does not resolve does.
+            return resolves(await askSystem(context, host, 'A')) ? 'unknown' : 'elsewhere';
         },
     };
 }

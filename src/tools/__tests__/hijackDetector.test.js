@@ -1,0 +1,86 @@
+import packet from 'dns-packet';
+
+import { runTool } from '~/store/actions/tools';
+
+import { dohResponse, replyTo } from '../../../test/support/scriptedTransport';
+import { openToolbox } from '../../../test/support/toolbox';
+
+jest.useFakeTimers();
+
+const outcomesOf = ({ sections }) => sections[0].rows.map(({ outcome }) => outcome).join(' ');
+
+function answerWith(data, query) {
+    const [{ name }] = packet.decode(Buffer.from(query)).questions;
+    return replyTo(query, { answers: data ? [{ name, type: 'A', data }] : [] });
+}
+
+describe.each(['iphone', 'android'])('on %s', kind => {
+    const overDot = kind === 'android';
+
+    test.each([
+        ['a clean network', {}, 'pass pass pass pass pass', 'No tampering'],
+        ['cellular', { network: 'cellular' }, 'pass pass pass pass pass', 'No tampering'],
+        ['a filtering resolver', { using: 'AdGuard Family' }, 'pass pass pass pass pass', 'No tampering'],
+        [
+            'a blocked port 853',
+            { network: 'dot-blocked', using: 'dns.example.net' },
+            'warn pass pass warn pass',
+            'inconclusive',
+        ],
+        [
+            'a network that names no DNS server',
+            { network: { dnsServers: [] }, on: false },
+            'warn warn warn pass warn',
+            'inconclusive',
+        ],
+        ['a forged answer', { network: { forgesAnswers: true } }, 'fail pass pass pass pass', 'tampers with DNS'],
+        ['a rewritten NXDOMAIN', { network: { rewritesNxdomain: true } }, 'pass fail pass pass pass', 'tampers with DNS'],
+        ['an installed root', { network: 'inspected' }, `pass pass pass ${overDot ? 'pass' : 'fail'} fail`, 'intercepted'],
+        ['an unknown root', { network: { inspectedPorts: [443, 853] } }, 'warn pass pass fail fail', 'intercepted'],
+        ['an expired resolver', { using: 'expired.example.net' }, 'warn pass pass fail pass', 'resolver’s certificate'],
+    ])('%s', async (_, options, outcomes, headline) => {
+        const result = await (await openToolbox({ kind, ...options })).run('hijackDetector');
+        expect([outcomesOf(result), result.headline]).toEqual([outcomes, expect.stringContaining(headline)]);
+    });
+
+    test.each([
+        { portal: 302 },
+        { portal: 200 },
+        { portal: 511 },
+        { portal: 302, forgesAnswers: true, rewritesNxdomain: true },
+    ])('behind a portal only step 3 fails: %j', async network => {
+        const { sections, headline } = await (await openToolbox({ kind, network })).run('hijackDetector');
+        const failed = sections[0].rows.filter(({ outcome }) => outcome === 'fail');
+        expect(failed).toMatchObject([{ index: 3, detail: expect.stringContaining('captive portal') }]);
+        expect(headline).toContain('sign in');
+    });
+});
+
+test.each([
+    ['no address', null, 'warn warn'],
+    ['a proxy app’s address', '198.18.0.7', 'warn warn'],
+    ['the zero address', '0.0.0.0', 'fail warn'],
+])('when the network answers every name with %s', async (_, address, outcomes) => {
+    const { run, transport } = await openToolbox();
+    jest.spyOn(transport, 'exchange').mockImplementation(async ({ body }) => answerWith(address, body));
+    expect(outcomesOf(await run('hijackDetector'))).toBe(`${outcomes} pass pass pass`);
+});
+
+test('a resolver that blocks the canary is not held against the network', async () => {
+    const { run, transport } = await openToolbox();
+    jest.spyOn(transport, 'request').mockImplementationOnce(async ({ body }) => dohResponse(answerWith('0.0.0.0', body)));
+    expect(outcomesOf(await run('hijackDetector'))).toBe('warn pass pass pass pass');
+});
+
+test('a self-hosted resolver with its own CA only warns', async () => {
+    const { run } = await openToolbox({ using: 'dns.example.net', network: { inspectedPorts: [853], rootInstalled: true } });
+    expect(outcomesOf(await run('hijackDetector'))).toBe('pass pass pass warn pass');
+});
+
+test('steps are shown as they finish', async () => {
+    const { dispatch } = await openToolbox({ kind: 'android', network: 'dot-blocked' });
+    const shown = [];
+    await dispatch(runTool({ tool: 'hijackDetector' }, { onProgress: partial => shown.push(outcomesOf(partial)) }));
+    expect(shown[0]).toBe('pending pending pending pending pending');
+    expect(shown).toContain('pending pass pass pending pass');
+});

@@ -1,0 +1,177 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { addResolver, rowOf } from './customResolvers';
+import { expect, test } from './fixtures';
+
+const shown = (app, testId) => app.screen.getByTestId(testId).filter({ visible: true });
+const openTool = (app, name) => app.screen.getByRole('button', { name }).click();
+
+async function run(app, name, text) {
+    await openTool(app, name);
+    if (text) await app.screen.getByRole('textbox').fill(text);
+    await app.button('Run').click();
+}
+
+async function startAtTools(app, query) {
+    await app.start(query);
+    await app.visit('Tools');
+}
+
+async function copied(app) {
+    await app.button('Copy').click();
+    await expect(app.text('Copied')).toBeVisible();
+    return app.page.evaluate(() => navigator.clipboard.readText());
+}
+
+async function expectAccessible({ page }) {
+    const { violations } = await new AxeBuilder({ page }).include('main.phone').analyze();
+    expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+}
+
+test('Acceptance 7: Benchmark ranks the six presets by median, and marks timeouts', async ({ app }) => {
+    await startAtTools(app);
+    await app.phone('setNetwork', { silenced: ['Cloudflare'] });
+    await run(app, 'Benchmark');
+
+    const rows = shown(app, 'ranked-row');
+    await expect(rows).toHaveCount(6);
+    const medians = (await rows.getByText(/ ms$/).allTextContents()).map(text => Number(text.replace(/\D/g, '')));
+    expect(medians).toEqual([...medians].sort((a, b) => a - b));
+    await expect(rows.first()).toContainText('Fastest');
+    await expect(rows.last()).toContainText(/Cloudflare.*No filter.*5 timeouts.*2,000 ms/);
+
+    await app.button(/^Use /).click();
+    await expect(rows.first()).toContainText('Active');
+    await expect(app.button(/^Use /)).toBeHidden();
+});
+
+for (const phone of ['iphone', 'android']) {
+    test(`Acceptance 8: on ${phone}, step 3 names a captive portal while encrypted DNS is dead`, async ({ app }) => {
+        await app.start({ phone, network: 'portal' });
+        await app.toggle.click();
+        await run(app, 'Check this network');
+
+        const steps = shown(app, 'step-row');
+        await expect(shown(app, 'summary')).toContainText('sign in');
+        await expect(steps.nth(2)).toContainText(/^3\..*Fail.*captive portal/);
+        await expect(steps.getByText('Fail', { exact: true })).toHaveCount(1);
+    });
+}
+
+test('Acceptance 9: an MX lookup shows priority and TTL, and History reopens it after a relaunch', async ({ app }) => {
+    const answers = [/mail1\.wikipedia\.org.*Priority 10 · TTL 3600 s/, /mail2\.wikipedia\.org.*Priority 20/];
+    await startAtTools(app);
+    await openTool(app, 'DNS Lookup');
+    await app.field('Domain').fill(' https://Wikipedia.org/wiki ');
+    await app.radio('MX').click();
+    await app.button('Run').click();
+    await expect(shown(app, 'field-row')).toHaveText(answers);
+
+    await app.page.reload();
+    await app.visit('Tools');
+    await app.button('History').click();
+    await expectAccessible(app);
+    await app.button(/^DNS Lookup.*wikipedia\.org MX/).click();
+    await expect(shown(app, 'field-row')).toHaveText(answers);
+    expect(await copied(app)).toContain('mail1.wikipedia.org (Priority 10 · TTL 3600 s)');
+    expect(await app.page.evaluate(() => window.phone.traffic)).toEqual([]);
+});
+
+test('Acceptance 10: offline, My IP says so and History stays empty', async ({ app }) => {
+    await startAtTools(app, { network: 'offline' });
+    await run(app, 'My IP');
+    await expect(app.screen.getByRole('alert')).toContainText('No network connection');
+    await app.back();
+    await app.button('History').click();
+    await expect(app.text('No results yet')).toBeVisible();
+});
+
+for (const [name, text, headline, found] of [
+    ['Resolver Test', null, 'This phone is using Cloudflare', 'A test lookup arrived encrypted'],
+    ['Hijack Detector', null, 'No tampering found', '5. Website certificate'],
+    ['Benchmark', null, 'is fastest', 'Median of five queries'],
+    ['DNS Lookup', 'Bücher.example', 'A record', 'xn--bcher-kva.example'],
+    ['My IP', null, '203.0.113.24', 'Example Broadband'],
+    ['Reverse DNS', '[2001:db8::1]', '1 name', 'ip6.arpa'],
+    ['WHOIS/RDAP', 'www.shop.example.co.uk', 'example.co.uk is registered', 'Example Registrar, Inc.'],
+    ['Domain Certificate', 'expired.example.org:443', 'Expired', 'CN=expired.example.org'],
+    ['Cert Inspector', null, '60 days left', 'CN=Example Trust Services Root'],
+    ['HTTP Headers', 'http://example.org', 'HTTP 301', 'https://example.org/'],
+]) {
+    test(`${name} shows its result and the time that it took, and copies it`, async ({ app }) => {
+        await app.start();
+        await app.turnOn();
+        await app.visit('Tools');
+        await run(app, name, text);
+
+        await expect(shown(app, 'summary')).toContainText(headline);
+        await expect(shown(app, 'summary')).toContainText(/took [\d,]+ ms/);
+        await expect(app.text(found).first()).toBeVisible();
+        await expectAccessible(app);
+        expect(await copied(app)).toContain(found);
+    });
+}
+
+test('invalid input is refused beside its field, and Enter runs the correction', async ({ app }) => {
+    await startAtTools(app);
+    await run(app, 'Reverse DNS', 'example.org');
+    await expect(app.screen.getByRole('alert')).toContainText('not an IP address');
+    expect(await app.page.evaluate(() => window.phone.traffic)).toEqual([]);
+
+    await app.field('IP address').fill('192.0.2.1');
+    await expect(app.screen.getByRole('alert')).toBeHidden();
+    await app.field('IP address').press('Enter');
+    await expect(shown(app, 'summary')).toContainText('1 name');
+});
+
+test('leaving a tool cancels its run', async ({ app }) => {
+    const openSockets = () => app.page.evaluate(() => window.phone.services.transport.openSockets());
+    await startAtTools(app, { phone: 'android', network: 'dot-blocked' });
+    await run(app, 'DNS Lookup', 'example.org');
+    await expect.poll(openSockets).toBeGreaterThan(0);
+    await app.back();
+    await expect.poll(openSockets).toBe(0);
+    await app.button('History').click();
+    await expect(app.text('No results yet')).toBeVisible();
+});
+
+test('on a small phone the answer is scrolled into view', async ({ app }) => {
+    await app.page.setViewportSize({ width: 320, height: 568 });
+    await startAtTools(app);
+    await run(app, 'DNS Lookup', 'example.org');
+    await expect(shown(app, 'field-row').first()).toBeInViewport();
+});
+
+test('Benchmark’s ticks are kept, and a resolver that this phone cannot apply is not offered', async ({ app }) => {
+    const scene = { phone: 'android', network: 'dot-blocked' };
+    await app.start(scene);
+    await app.visit('Resolvers');
+    await addResolver(app, 'Home lab', 'https://lab.example.net/dns-query');
+    await app.back();
+    await app.visit('Tools');
+    await openTool(app, 'Benchmark');
+    await app.screen.getByRole('checkbox', { name: 'Home lab', checked: false }).click();
+    await expect(app.screen.getByRole('checkbox', { checked: true })).toHaveCount(7);
+
+    await app.open(scene);
+    await app.visit('Tools');
+    await run(app, 'Benchmark');
+    await expect(shown(app, 'summary')).toContainText('Home lab is fastest');
+    await expect(app.button(/^Use /)).toBeHidden();
+});
+
+test('an account id on a certificate is shown, but neither copied nor stored', async ({ app }) => {
+    await app.start();
+    await app.visit('Resolvers');
+    await addResolver(app, 'Home lab', 'acct4711.example.net');
+    await rowOf(app, 'Home lab').click();
+    await app.back();
+    await app.visit('Tools');
+    await run(app, 'Cert Inspector');
+
+    await expect(app.text('CN=acct4711.example.net')).toBeVisible();
+    for (const text of [await copied(app), (await app.memory()).storage['sotto/history']]) {
+        expect(text).toContain('CN=[Home lab]');
+        expect(text).not.toContain('acct4711');
+    }
+});

@@ -1,0 +1,51 @@
+import { parseResolverAddress } from '~/dns/address';
+import { PRESETS } from '~/dns/presets';
+import { chooseResolver, setProtection } from '~/store/actions/protection';
+import { saveResolver } from '~/store/actions/resolvers';
+import { runTool } from '~/store/actions/tools';
+import { selectCustomResolvers } from '~/store/selectors';
+
+import { createPhone } from '../standIns/phone';
+import { outcomeOf } from './scriptedTransport';
+import { startApp } from './startApp';
+
+async function finished(promise) {
+    const { value, error } = await outcomeOf(promise);
+    if (error) throw error;
+    return value;
+}
+
+/**
+ * Launches the app on a stand-in phone, ready to run tools. It needs Jest's fake timers, which it advances itself.
+ *
+ * @param {{ using?: string, on?: boolean }} [options] Also takes `createPhone`'s. `using` is a preset's name, or the address
+ *     of a custom resolver, which is then called "Home lab".
+ */
+export async function openToolbox({ using = PRESETS[0].name, on = true, ...options } = {}) {
+    const traffic = [];
+    const phone = createPhone({ ...options, onTraffic: contact => traffic.push(contact) });
+    const app = await finished(startApp(phone));
+    const dispatch = action => finished(app.dispatch(action));
+
+    const preset = PRESETS.find(({ name }) => name === using);
+    if (!preset)
+        await dispatch(saveResolver({ name: 'Home lab', filtering: 'none', synced: false, ...parseResolverAddress(using) }));
+    await dispatch(chooseResolver((preset ?? selectCustomResolvers(app.getState())[0]).id));
+    await dispatch(setProtection(on));
+    await finished(app.settled());
+    await jest.runAllTimersAsync();
+    traffic.length = 0;
+
+    return {
+        phone,
+        traffic,
+        dispatch,
+        transport: phone.services.transport,
+        history: () => app.getState().history,
+        /** Resolves with the tool's Result. */
+        run: async (tool, text, type) => (await dispatch(runTool({ tool, text, type }))).report.result,
+    };
+}
+
+/** A section of fields as an object, from label to value. */
+export const valuesOf = ({ rows }) => Object.fromEntries(rows.map(({ label, value }) => [label, value]));
