@@ -26,20 +26,17 @@ preventAutoHideAsync();
 const Stack = createStackNavigator();
 const routes = [...home, ...resolvers, ...rules, ...tools, ...settings];
 
-// Any web page can fire a link, so a link opens a screen and does no more.
-const linking = { prefixes: ['sotto://'], config: { screens: { Home: 'home' } } };
-
 const screenOptions = {
     cardStyle: { flex: 1 },
     headerShadowVisible: false,
     headerTitleAlign: 'left',
-    headerTitleStyle: type.title,
+    headerTitleStyle: { ...type.title, fontFamily: 'System' },
     headerLeftContainerStyle: { paddingLeft: space.xs },
     headerRightContainerStyle: { paddingRight: space.sm },
     headerLeft: ({ canGoBack, onPress }) => canGoBack && <IconButton icon={ArrowLeft} label="Back" onPress={onPress} />,
 };
 
-function Navigator() {
+function Navigator({ linking }) {
     const dispatch = useDispatch();
     const phase = useSelector(state => state.app.phase);
     const onboarded = useSelector(state => state.settings.onboarded);
@@ -61,8 +58,8 @@ function Navigator() {
     );
 }
 
-/** @param {{ services: import('~/services/device').Services }} props */
-export default function App({ services }) {
+/** @param {{ services: import('~/services/device').Services, linking?: object }} props */
+export default function App({ services, linking }) {
     const [store] = useState(() => createStore(services));
 
     useEffect(() => {
@@ -76,7 +73,7 @@ export default function App({ services }) {
             <Provider store={store}>
                 <PaperProvider theme={paperTheme}>
                     <ErrorBoundary>
-                        <Navigator />
+                        <Navigator linking={linking} />
                     </ErrorBoundary>
                     <ToastHost />
                 </PaperProvider>

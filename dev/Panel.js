@@ -1,6 +1,7 @@
 import { useEffect, useReducer, useState } from 'react';
 
 import { NETWORKS } from '../test/standIns/internet';
+import Actions from './Actions';
 import { OPTIONS } from './browserPhone';
 import Eavesdropper from './Eavesdropper';
 import Widget from './Widget';
@@ -90,6 +91,7 @@ export default function Panel({ phone }) {
                     {kind === 'android' && <PrivateDns phone={phone} />}
                 </section>
                 <Eavesdropper phone={phone} />
+                <Actions phone={phone} />
                 <Widget snapshot={memory.snapshot} />
                 <footer>
                     <a href={withQuery('device', 'b')} target="_blank" rel="noreferrer">

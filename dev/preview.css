@@ -75,6 +75,9 @@
         cursor: pointer;
         background: #32363c;
     }
+    .buttons button {
+        flex-grow: 1;
+    }
     output {
         padding: 10px;
         border-radius: 8px;

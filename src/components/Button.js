@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.lg,
         paddingVertical: space.sm,
     },
-    label: { ...type.label, flexShrink: 1, textAlign: 'center' },
+    label: { ...type.label, flexShrink: 1, minWidth: 0, textAlign: 'center' },
 });

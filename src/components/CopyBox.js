@@ -26,5 +26,5 @@ const styles = StyleSheet.create({
         borderRadius: radius.field,
         backgroundColor: colors.veil,
     },
-    text: { ...type.code, flex: 1, paddingVertical: space.md },
+    text: { ...type.code, flex: 1, minWidth: 0, paddingVertical: space.md },
 });

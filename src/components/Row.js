@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     },
     words: { flex: 1 },
     heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-    title: { ...type.body, flexShrink: 1 },
+    title: { ...type.body, flexShrink: 1, minWidth: 0 },
 });

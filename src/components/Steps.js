@@ -1,8 +1,9 @@
 import { StyleSheet, Text, View } from 'react-native';
 
+import { colors, radius, space, tones, type } from '~/global/theme';
+
 import Card from './Card';
 import CopyBox from './CopyBox';
-import { colors, radius, space, tones, type } from '~/global/theme';
 
 /** Numbered instructions, each `{ text, note?, copy? }`. */
 export default function Steps({ steps }) {

@@ -13,6 +13,7 @@ import Row from '~/components/Row';
 import Screen from '~/components/Screen';
 import { PROTOCOL_NAMES } from '~/dns/resolver';
 import { networkLabel, ruleLabel } from '~/dns/ruleWording';
+import KeptResolverNotice from '~/pages/settings/KeptResolverNotice';
 import { selectActiveEndpoint, selectActiveResolver, selectSettings, selectSituation } from '~/store/selectors';
 
 import Hero from './Hero';
@@ -35,6 +36,7 @@ export default function Home({ navigation: { navigate } }) {
     return (
         <Screen>
             <StorageNotices />
+            <KeptResolverNotice />
             <Hero status={status} />
             {notice && (
                 <Banner tone={notice.tone ?? status.tone} title={notice.title} message={notice.message} actions={remedies} />

@@ -5,6 +5,7 @@ import { useSelector, useStore } from 'react-redux';
 import Button from '~/components/Button';
 import Choices from '~/components/Choices';
 import Screen from '~/components/Screen';
+import Steps from '~/components/Steps';
 import { holdsWish, needsSetup, waitsOnUser } from '~/dns/verdict';
 import { colors, space, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
@@ -12,7 +13,6 @@ import { installConfiguration, openDnsSettings, refresh, setProtection } from '~
 import { selectActiveResolver, selectApplication, selectOs, selectSituation } from '~/store/selectors';
 
 import { grantOverAdb, selectInSettings, turnOffByHand, turnOnByHand } from './setupGuides';
-import Steps from '~/components/Steps';
 
 const ANDROID_ROUTES = [
     { value: 'hand', label: 'By hand' },

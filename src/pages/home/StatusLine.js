@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
         backgroundColor: colors.surface,
     },
     line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-    text: { ...type.label, flex: 1 },
+    text: { ...type.label, flex: 1, minWidth: 0 },
 });

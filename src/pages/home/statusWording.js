@@ -24,8 +24,9 @@ const SETUP_NOTICES = {
         remedies: ['setUp'],
     },
     grant: {
-        title: 'Android needs your hand',
-        message: 'Set Private DNS yourself in Settings, or give Sotto a one-time permission to switch it with one tap.',
+        title: 'Set up Private DNS',
+        message:
+            'Set it by hand in Settings › Network & internet, or give Sotto a one-time permission to switch it with one tap.',
         remedies: ['setUp'],
     },
 };
@@ -48,10 +49,7 @@ function whileOff({ foreignHost, pendingSetup, name }) {
             remedies: pendingSetup ? ['setUp'] : [],
         });
     }
-    return off(
-        'Tap to encrypt every DNS lookup on this phone.',
-        pendingSetup && { ...SETUP_NOTICES[pendingSetup], tone: 'warning' },
-    );
+    return off('Tap to encrypt this phone’s DNS.', pendingSetup && { ...SETUP_NOTICES[pendingSetup], tone: 'warning' });
 }
 
 /**
@@ -134,7 +132,7 @@ export const WORDING = {
             unreachable(
                 context,
                 'Its certificate is not trusted',
-                'It is invalid, or this network intercepts secure connections.',
+                'It is invalid, or this network intercepts connections, as some do until you sign in.',
             ),
         ),
     refused: context =>
