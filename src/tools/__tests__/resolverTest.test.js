@@ -3,6 +3,7 @@ import { PRESETS } from '~/dns/presets';
 
 import { dohResponse, replyTo } from '../../../test/support/scriptedTransport';
 import { openToolbox, valuesOf } from '../../../test/support/toolbox';
+import { HOSTS } from '../hosts';
 
 jest.useFakeTimers();
 
@@ -83,7 +84,10 @@ describe('it judges on the four facts, and says so', () => {
     test('when the check name has been retired', async () => {
         const { run, transport } = await openToolbox();
         jest.spyOn(transport, 'request').mockImplementation(async ({ body }) => dohResponse(replyTo(body, { answers: [] })));
-        jest.spyOn(transport, 'lookup').mockResolvedValue({ answers: [], transport: 'encrypted' });
+        const { lookup } = transport;
+        jest.spyOn(transport, 'lookup').mockImplementation(async query =>
+            query.name.endsWith(HOSTS.cloudflareCheck.host) ? { answers: [], transport: 'encrypted' } : lookup(query),
+        );
         expect(await run('resolverTest')).toMatchObject(onFacts('ok'));
     });
 
