@@ -11,20 +11,19 @@ function alternateFamilies(addresses) {
     return addresses.flatMap((_, index) => [ipv4[index], ipv6[index]]).filter(Boolean);
 }
 
-/** Starts each task when the one before has failed or had its head start. Rejects once all have failed. */
-function stagger(tasks, signal) {
+/** Starts each of `count` attempts when the one before has failed or had its head start. Rejects once all have failed. */
+function stagger(count, start, limits) {
     return new Promise((resolve, reject) => {
-        const waiting = [...tasks];
+        let started = 0;
         let failed = 0;
         let timer;
         function startNext() {
             clearTimeout(timer);
-            if (signal.aborted || waiting.length === 0) return;
+            if (limits.signal.aborted || started === count) return;
             timer = setTimeout(startNext, STAGGER_MS);
-            const start = waiting.shift();
-            start().then(resolve, error => (++failed === tasks.length ? reject(error) : startNext()));
+            start(started++, limits).then(resolve, error => (++failed === count ? reject(error) : startNext()));
         }
-        signal.addEventListener('abort', () => clearTimeout(timer), { once: true });
+        limits.signal.addEventListener('abort', () => clearTimeout(timer), { once: true });
         startNext();
     });
 }
@@ -59,12 +58,7 @@ export async function firstToAnswer(addresses, limits, attempt, discard) {
     }
 
     try {
-        winner = await withDeadline(limits, shared =>
-            stagger(
-                order.map((_, index) => () => start(index, shared)),
-                shared.signal,
-            ),
-        );
+        winner = await withDeadline(limits, shared => stagger(order.length, start, shared));
         return winner;
     } catch (error) {
         if (error.code === 'cancelled') throw error;

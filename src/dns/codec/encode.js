@@ -25,14 +25,17 @@ function encodeName(name) {
     return bytes;
 }
 
-/** The option that brings a message of `size` bytes to a whole number of blocks, its own four bytes counted. */
+/** The OPT record that brings a message of `size` bytes to a whole number of blocks. */
 function encodePadding(size) {
-    const length = (PADDING_BLOCK - ((size + 4) % PADDING_BLOCK)) % PADDING_BLOCK;
-    return [...words(PADDING, length), ...new Uint8Array(length)];
+    const head = [...encodeName('.'), ...words(OPT, UDP_PAYLOAD_BYTES, 0, 0)];
+    const withZeros = count => [...head, ...words(count + 4, PADDING, count), ...new Uint8Array(count)];
+    const unpadded = size + withZeros(0).length;
+    return withZeros(Math.ceil(unpadded / PADDING_BLOCK) * PADDING_BLOCK - unpadded);
 }
 
 /**
- * A recursive query with EDNS. `padded` hides the name's length, which is of use on an encrypted transport only.
+ * A recursive query. A `padded` one is for an encrypted transport: its EDNS hides the name's length and invites Extended
+ * DNS Errors. Any other has no EDNS, which some routers and captive portals cannot read.
  *
  * @param {{ id: number, name: string, type: string, padded?: boolean }} query The name's final dot is optional.
  * @returns {Uint8Array}
@@ -42,9 +45,7 @@ export function encodeQuery({ id, name, type, padded }) {
     const code = typeByName(type)?.code;
     if (!code) throw new DnsFormatError('its record type is unknown');
 
-    const header = words(id, RECURSION_DESIRED, 1, 0, 0, 1);
-    const question = [...encodeName(name), ...words(code, INTERNET)];
-    const upToOptions = [...header, ...question, ...encodeName('.'), ...words(OPT, UDP_PAYLOAD_BYTES, 0, 0)];
-    const options = padded ? encodePadding(upToOptions.length + 2) : [];
-    return Uint8Array.from([...upToOptions, ...words(options.length), ...options]);
+    const header = words(id, RECURSION_DESIRED, 1, 0, 0, padded ? 1 : 0);
+    const query = [...header, ...encodeName(name), ...words(code, INTERNET)];
+    return Uint8Array.from(padded ? [...query, ...encodePadding(query.length)] : query);
 }

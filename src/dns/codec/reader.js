@@ -88,8 +88,9 @@ export class Reader {
         for (let length = this.u8(); length > 0; length = this.u8()) {
             if (length >= POINTER) {
                 const target = ((length - POINTER) << 8) | this.u8();
-                if (target >= this.offset - 2 || ++pointers > MAX_POINTERS)
+                if (target >= this.offset - 2 || ++pointers > MAX_POINTERS) {
                     throw new DnsFormatError('a name’s pointers loop or lead forward');
+                }
                 resumeAt ??= this.offset;
                 this.offset = target;
             } else {

@@ -16,7 +16,7 @@ const ask = (addresses = [ROUTER]) =>
 
 test('sends one unpadded datagram to port 53', async () => {
     expect(await ask()).toMatchObject(ANSWERED);
-    expect(transport.exchange.mock.calls).toMatchObject([[{ address: ROUTER, port: 53, body: { length: 35 } }]]);
+    expect(transport.exchange.mock.calls).toMatchObject([[{ address: ROUTER, port: 53, body: { length: 24 } }]]);
 });
 
 test('sends it again if it is lost', async () => {

@@ -3,6 +3,9 @@ import fc from 'fast-check';
 
 import { decodeMessage, DnsFormatError, encodeQuery } from '..';
 
+// An OPT record, and the head of its one option.
+const EMPTY_PADDING_BYTES = 11 + 4;
+
 const readBack = query => packet.decode(Buffer.from(encodeQuery(query)));
 const nameOfLength = length => 'a'.repeat(length).replace(/(a{49})a(?=a)/g, '$1.');
 
@@ -11,7 +14,6 @@ test('a query is byte for byte what dns-packet writes', () => {
         id: 0xbeef,
         flags: packet.RECURSION_DESIRED,
         questions: [{ name: '_sip._tcp.Example.com', type: 'SRV' }],
-        additionals: [{ type: 'OPT', name: '.', udpPayloadSize: 1232 }],
     });
     expect(Buffer.from(encodeQuery({ id: 0xbeef, name: '_sip._tcp.Example.com', type: 'SRV' }))).toEqual(theirs);
 });
@@ -27,7 +29,7 @@ test.each([
 test('padding brings a name of any length to the next 128 bytes, with zeros', () => {
     const property = fc.property(fc.integer({ min: 1, max: 253 }), length => {
         const query = { id: 0, name: nameOfLength(length), type: 'A', padded: true };
-        const needed = encodeQuery({ ...query, padded: false }).length + 4;
+        const needed = encodeQuery({ ...query, padded: false }).length + EMPTY_PADDING_BYTES;
         expect(encodeQuery(query)).toHaveLength(Math.ceil(needed / 128) * 128);
 
         const { questions, additionals } = readBack(query);
@@ -36,7 +38,7 @@ test('padding brings a name of any length to the next 128 bytes, with zeros', ()
             { type: 'PADDING', data: Buffer.alloc(encodeQuery(query).length - needed) },
         ]);
     });
-    // At 94, the option's own four bytes exactly fill the block.
+    // At 94, the query fills the block with no zeros at all.
     fc.assert(property, { seed: 1, examples: [[94], [95], [253]] });
 });
 
