@@ -22,10 +22,10 @@ export const hostsOf = endpoint => [peerOf(endpoint).host, ...endpoint.bootstrap
 const KDIG_NO_REPLY = 1;
 const PRESET_ENDPOINTS = PRESETS.flatMap(preset => [endpointOf(preset, 'doh'), endpointOf(preset, 'dot')]);
 
-async function build({ roundTripMs = 0 }, onStop) {
+async function build({ openRelay }, onStop) {
     const folder = await mkdtemp(join(tmpdir(), 'sotto-lab-'));
     onStop(() => rm(folder, { recursive: true }));
-    const network = createNetwork({ roundTripMs });
+    const network = createNetwork(openRelay);
     onStop(network.close);
     const authority = await createAuthority(folder, 'Lab');
     const userAuthority = await createAuthority(folder, 'Office');
@@ -37,10 +37,15 @@ async function build({ roundTripMs = 0 }, onStop) {
         return unbound;
     }
 
-    const names = new Set(PRESET_ENDPOINTS.map(endpoint => peerOf(endpoint).host));
-    const { ports } = await startResolver({ identity: await authority.issue([...names]) });
-    PRESET_ENDPOINTS.forEach(endpoint => network.route(hostsOf(endpoint), peerOf(endpoint).port, ports[endpoint.protocol]));
-    network.route([NETWORK_DNS], 53, ports.plain);
+    const identity = await authority.issue([...new Set(PRESET_ENDPOINTS.map(endpoint => peerOf(endpoint).host))]);
+    const usual = await startResolver({ identity });
+    network.route([NETWORK_DNS], 53, usual.ports.plain);
+    for (const endpoint of PRESET_ENDPOINTS) {
+        // One unbound serves DoH at one path.
+        const path = endpoint.url ? new URL(endpoint.url).pathname : usual.path;
+        const { ports } = path === usual.path ? usual : await startResolver({ identity, path });
+        network.route(hostsOf(endpoint), peerOf(endpoint).port, ports[endpoint.protocol]);
+    }
 
     const system = await startSystemResolver(folder, { network, caFile });
     onStop(system.stop);
@@ -89,10 +94,10 @@ async function build({ roundTripMs = 0 }, onStop) {
 }
 
 /**
- * A small internet on loopback, made of software that is not ours. One unbound answers for all the presets and for the
+ * A small internet on loopback, made of software that is not ours. unbound answers for all the presets and for the
  * network's own DNS server, and stubby is the phone's resolver.
  *
- * @param {{ roundTripMs?: number }} [options]
+ * @param {{ openRelay?: typeof import('./relay').openRelay }} [options] A relay to use in place of the recording one.
  */
 export async function startLab(options = {}) {
     const cleanUps = [];

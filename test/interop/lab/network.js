@@ -1,7 +1,7 @@
 import { Failure } from '~/dns/failure';
 
 import { freePorts } from './loopback';
-import { relayTcp, relayUdp } from './relay';
+import { openRelay } from './relay';
 
 /**
  * @typedef {object} Contact One connection, or one datagram and its reply, as an eavesdropper sees it.
@@ -17,14 +17,13 @@ export const CLOSED = 'closed';
 
 /**
  * The network between the phone and the lab's servers. Hosts and addresses are only labels here: each stands for a
- * loopback relay, which records and delays what it carries.
+ * loopback relay, which records what it carries.
  */
-export function createNetwork({ roundTripMs }) {
+export function createNetwork(relayTo = openRelay) {
     const routes = new Map();
     const relays = new Map();
     /** @type {Contact[]} */
     const contacts = [];
-    const carry = roundTripMs > 0 ? deliver => setTimeout(deliver, roundTripMs / 2) : deliver => deliver();
 
     const tap = peer => () => {
         const chunks = [];
@@ -52,7 +51,7 @@ export function createNetwork({ roundTripMs }) {
             if (target === CLOSED) return (await freePorts(1))[0];
 
             const key = JSON.stringify([peer, target]);
-            if (!relays.has(key)) relays.set(key, (udp ? relayUdp : relayTcp)({ target, carry, tap: tap(peer) }));
+            if (!relays.has(key)) relays.set(key, relayTo({ udp, target, tap: tap(peer) }));
             return (await relays.get(key)).port;
         },
 

@@ -4,15 +4,7 @@ import { connect, createServer } from 'node:net';
 
 import { listen, LOOPBACK } from './loopback';
 
-/**
- * @typedef {object} Link
- * @property {number} target The server's loopback port.
- * @property {(deliver: () => void) => void} carry Delivers after the link's delay, in order.
- * @property {() => (direction: 'up' | 'down', bytes: Buffer) => void} tap Starts the record of one contact.
- */
-
-/** @param {Link} link */
-export function relayTcp({ target, carry, tap }) {
+function relayTcp({ target, carry, tap }) {
     const options = { noDelay: true, allowHalfOpen: true };
     const server = createServer(options, client => {
         const record = tap();
@@ -32,8 +24,7 @@ export function relayTcp({ target, carry, tap }) {
     return listen(server);
 }
 
-/** @param {Link} link */
-export async function relayUdp({ target, carry, tap }) {
+async function relayUdp({ target, carry, tap }) {
     const sockets = new Set();
     function open(onMessage) {
         const socket = createSocket('udp4', onMessage).bind(0, LOOPBACK);
@@ -55,4 +46,18 @@ export async function relayUdp({ target, carry, tap }) {
     });
     await once(front, 'listening');
     return { port: front.address().port, close: () => sockets.forEach(close) };
+}
+
+/**
+ * Opens a loopback port that leads to another.
+ *
+ * @param {object} link
+ * @param {boolean} link.udp
+ * @param {number} link.target The server's port.
+ * @param {(deliver: () => void) => void} [link.carry] May put a delivery off, but must keep them in order.
+ * @param {() => (direction: 'up' | 'down', bytes: Buffer) => void} [link.tap] Starts the record of one contact.
+ * @returns {Promise<{ port: number, close(): unknown }>}
+ */
+export function openRelay({ udp, target, carry = deliver => deliver(), tap = () => () => {} }) {
+    return (udp ? relayUdp : relayTcp)({ target, carry, tap });
 }

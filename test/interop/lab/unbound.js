@@ -53,5 +53,5 @@ export async function startUnbound(parent, { identity, path = '/dns-query', zone
     );
     for (const [name, records] of Object.entries(zones)) await writeFile(join(folder, `${name}.zone`), records);
 
-    return { ports, stop: await startDaemon('unbound', ['-d', '-c', configFile], doh) };
+    return { ports, path, stop: await startDaemon('unbound', ['-d', '-c', configFile], doh) };
 }

@@ -1,4 +1,5 @@
-const APEX = `
+/** The records with which every zone starts. */
+export const APEX = `
 @ 60 SOA ns1.lab.test. hostmaster.lab.test. 1 7200 900 1209600 60
 @ 300 NS ns1.lab.test.`;
 

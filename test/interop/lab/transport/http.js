@@ -41,7 +41,8 @@ async function overHttp1(socket, url, { method, headers, body, maxBytes }, signa
 }
 
 async function overHttp2(session, url, { method, headers, body, maxBytes }, signal) {
-    const stream = session.request({ ':method': method, ':path': url.pathname + url.search, ...headers }, { signal });
+    const target = { ':method': method, ':authority': url.host, ':path': url.pathname + url.search };
+    const stream = session.request({ ...target, ...headers }, { signal });
     const head = await new Promise((resolve, reject) => {
         stream.on('response', (fields, _, raw) => resolve({ status: fields[':status'], headers: pairUp(raw) }));
         stream.on('error', reject).on('close', () => reject(new Failure('refused')));
