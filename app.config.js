@@ -52,6 +52,12 @@ const android = {
     ],
 };
 
+const buildProperties = {
+    // Built with Xcode 27, an app without scenes stops at launch.
+    ios: { enableSceneSupport: true },
+    android: { minSdkVersion: 29, usesCleartextTraffic: true },
+};
+
 module.exports = {
     name: 'Sotto',
     slug: 'sotto',
@@ -64,7 +70,7 @@ module.exports = {
     ios,
     android,
     plugins: [
-        ['expo-build-properties', { android: { minSdkVersion: 29, usesCleartextTraffic: true } }],
+        ['expo-build-properties', buildProperties],
         ['expo-dev-client', { addGeneratedScheme: false }],
         ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: GROUND }],
         './plugins/withAppIntents',

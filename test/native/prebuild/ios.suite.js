@@ -43,6 +43,12 @@ describe('the iOS project', () => {
         );
     });
 
+    test('starts from a scene, as the iOS 27 SDK demands', () => {
+        const scenes = app.info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+        expect(scenes).toHaveLength(1);
+        expect(project.read('ios/Sotto/AppDelegate.swift')).not.toContain('startReactNative');
+    });
+
     test('is entitled to DNS settings, the Wi-Fi name, iCloud and the app group, and so to no VPN', () => {
         expect(app.entitlements).toEqual({
             'com.apple.developer.networking.networkextension': ['dns-settings'],
