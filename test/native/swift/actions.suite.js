@@ -1,4 +1,4 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { nameKey } from '~/dns/resolver';
@@ -62,11 +62,18 @@ describe('actions', () => {
         expect(await perform('turnOn')).toEqual({ ok: true, message: 'Protection is on with Cloudflare.' });
     });
 
-    test('an action that cannot be recorded says so, and keeps the wish', async () => {
+    test('an action that cannot be recorded says so, and leaves the wish and iOS as they were', async () => {
         await sharedContainer.writePlan(PLAN);
-        mkdirSync(join(phone.shared, 'lastApplied.json'));
-        expect(await perform('turnOn')).toEqual({ ok: false, message: expect.stringContaining('could not be saved') });
-        expect(await sharedContainer.readWish()).toMatchObject({ revision: 0 });
+        await perform('turnOn');
+        const record = join(phone.shared, 'lastApplied.json');
+        phone.os.hold = phone.next('save').then(() => {
+            rmSync(record);
+            mkdirSync(record);
+        });
+
+        expect(await perform('turnOff')).toEqual({ ok: false, message: expect.stringContaining('could not be saved') });
+        expect(await sharedContainer.readWish()).toMatchObject({ enabled: true, revision: 1 });
+        expect(phone.os.saved.rules).toEqual(PLAN.onRules);
     });
 });
 

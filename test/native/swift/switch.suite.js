@@ -97,6 +97,19 @@ describe('the switch', () => {
     });
 });
 
+describe('a wait for iOS', () => {
+    const LONG_MS = 600_000;
+
+    test('ends with the first answer', async () => {
+        await expect(phone.call('complete', LONG_MS, 'done', 'refused')).resolves.toBeUndefined();
+        await expect(phone.call('complete', LONG_MS, 'refused', 'done')).rejects.toMatchObject({ code: 'refused' });
+    });
+
+    test('fails if none comes', async () => {
+        await expect(phone.call('complete', 1)).rejects.toThrow('POSIX');
+    });
+});
+
 describe('the wish', () => {
     test('starts off, and a change to one field keeps the other', async () => {
         expect(await sharedContainer.readWish()).toEqual({ enabled: false, resolverId: null, revision: 0 });
