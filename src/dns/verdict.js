@@ -77,6 +77,8 @@ function usesOneOfOurs(situation) {
     const { os, plan } = situation;
     const config = configInUse(situation);
     if (!config) return false;
+    // iOS shows an app only its own configuration. Android shows the phone's, whoever set it.
+    if (os.setup === 'select') return true;
     return Boolean(plannedFor(plan, config)) || (os.lastApplied !== null && sameServer(os.lastApplied.config, config));
 }
 

@@ -32,6 +32,7 @@ function linkType({ isConnected, type }) {
 export const networkMonitor = {
     async current() {
         const [link, details] = await Promise.all([NetInfo.fetch(), native.readNetwork()]);
+        // Android's details include the type whenever Wi-Fi is attached, since that is the link that its watcher goes by.
         return { type: linkType(link), ...JSON.parse(details) };
     },
     requestLocation: () => native.requestLocation(),

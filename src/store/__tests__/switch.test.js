@@ -245,6 +245,15 @@ describe('on android', () => {
         expect(await run(reapply())).toMatchObject({ state: 'connected' });
     });
 
+    test('the user’s own Private DNS survives turning off, even when the wished-for resolver is gone', async () => {
+        const phone = createPhone({ kind });
+        phone.setPrivateDns('filter.example.net');
+        await phone.services.sharedContainer.changeWish({ resolverId: 'gone' });
+
+        expect(await (await open({}, phone)).run(OFF, OFF)).toMatchObject({ state: 'off' });
+        expect(phone.resolverInUse().serverName).toBe('filter.example.net');
+    });
+
     test('a dead watcher is never passed off as a trusted network', async () => {
         const { run, phone } = await open({ kind });
         await run(TRUST_HOME, ON);

@@ -66,7 +66,7 @@ export function orderFor(situation, intent) {
     if (intent === 'remove') return dnsApplier => dnsApplier.remove();
 
     // Off must work even if the wished-for resolver is gone. On never picks another.
-    const config = wishedConfig(situation) ?? (wish.enabled ? null : (os.lastApplied?.config ?? os.config));
+    const config = wishedConfig(situation) ?? (wish.enabled ? null : plan.resolvers[0].config);
     const rules = wish.enabled ? plan.onRules : plan.offRules;
     const installed = wish.enabled || os.lastApplied !== null;
     const due = {
