@@ -17,6 +17,8 @@ const shared = {
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`, ...expo.transformIgnorePatterns.slice(1)],
     moduleNameMapper: {
         '^~/(.*)$': '<rootDir>/src/$1',
+        // Its built copy lacks the marks by which Reanimated knows a worklet.
+        '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
         '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
 };

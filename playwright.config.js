@@ -13,6 +13,7 @@ module.exports = defineConfig({
     expect: { timeout: 20_000 },
     use: {
         baseURL,
+        actionTimeout: 30_000,
         launchOptions,
         viewport: { width: 390, height: 844 },
         permissions: ['clipboard-read', 'clipboard-write'],

@@ -26,7 +26,12 @@ export default function Screen({ ref, children }) {
             behavior="padding"
             keyboardVerticalOffset={useContext(HeaderHeightContext)}
         >
-            <ScrollView ref={ref} contentContainerStyle={[column, styles.spaced]} keyboardShouldPersistTaps="handled">
+            <ScrollView
+                ref={ref}
+                tabIndex={0}
+                contentContainerStyle={[column, styles.spaced]}
+                keyboardShouldPersistTaps="handled"
+            >
                 {children}
             </ScrollView>
         </KeyboardAvoidingView>

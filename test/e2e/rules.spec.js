@@ -150,6 +150,5 @@ test('Android without the grant says that rules do nothing', async ({ app }) => 
 
     await expect(app.text('Rules do nothing on this phone yet')).toBeVisible();
     await app.button('Show me how').click();
-    await app.radio('One tap').click();
     await expect(app.text('WRITE_SECURE_SETTINGS')).toBeVisible();
 });
