@@ -90,6 +90,33 @@ describe.each([
         expect(phone.effect()).toBe(FOREIGN);
     });
 
+    test('still goes back after the user has switched Private DNS off and on again in Settings', async () => {
+        const phone = await createPhone({ settings: strict(FOREIGN) });
+        await phone.apply(QUAD9, NOT_AT_HOME);
+        await phone.undergo({ settings: setting('off', QUAD9) });
+        await phone.undergo({ settings: strict(QUAD9) });
+        await leave(phone);
+        expect(phone.effect()).toBe(FOREIGN);
+    });
+
+    test('gives a setting back only once', async () => {
+        const phone = await createPhone({ settings: strict(FOREIGN) });
+        await phone.apply(QUAD9, ALWAYS);
+        await leave(phone);
+        phone.settings = strict(CLOUDFLARE);
+        await leave(phone);
+        expect(phone.effect()).toBe('opportunistic');
+    });
+
+    test('never goes back to a resolver that was typed in before the grant, and deleted since', async () => {
+        const plan = planWith();
+        const phone = await createPhone({ plan, settings: strict(CLOUDFLARE) });
+        await phone.apply(QUAD9, ALWAYS);
+        await phone.call('writePlan', { ...plan, resolvers: plan.resolvers.slice(1) });
+        await leave(phone);
+        expect(phone.effect()).toBe('opportunistic');
+    });
+
     test('leaves a provider that the user has set since', async () => {
         const phone = await createPhone();
         await phone.apply(QUAD9, ALWAYS);
