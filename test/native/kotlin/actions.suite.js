@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { actionCases } from '../actionCases';
 import { ANDROID_MAIN } from './harness';
-import { CAFE, CLOUDFLARE, createPhone, FOREIGN, HOME, planWith, QUAD9, setting, strict } from './phone';
+import { ALWAYS, CAFE, CLOUDFLARE, createPhone, FOREIGN, HOME, planWith, QUAD9, setting, strict } from './phone';
 
 const INTENT_ACTIONS = {
     setResolver: 'app.sotto.action.SET_RESOLVER',
@@ -100,6 +100,22 @@ describe('the snapshot, while the app is closed', () => {
 
     test.each([setting('off'), strict(FOREIGN), strict(QUAD9)])('is an error once Settings says %j', async settings => {
         expect(await snapshotAfter(await protectedPhone(), { settings })).toEqual(DISABLED);
+    });
+
+    test('stops being an error once the user has set the resolver in Settings', async () => {
+        const phone = await createPhone({ granted: false });
+        await phone.call('changeWish', { enabled: true });
+        await phone.call('writeSnapshot', { ...DISABLED, ...CHECKED });
+        expect(await phone.call('currentSnapshot')).toMatchObject({ state: 'error' });
+        expect(await snapshotAfter(phone, { settings: strict(CLOUDFLARE) })).toEqual({ ...UNCHECKED, state: 'applied' });
+    });
+
+    test('drops the check of a resolver that the app has since left', async () => {
+        const phone = await protectedPhone();
+        const { id, name } = planWith().resolvers.find(({ config }) => config.serverName === QUAD9);
+        await phone.call('changeWish', { resolverId: id });
+        await phone.apply(QUAD9, ALWAYS);
+        expect(await phone.call('currentSnapshot')).toEqual({ ...UNCHECKED, state: 'applied', resolverName: name });
     });
 
     test('is never off while the phone uses one of Sotto’s resolvers', async () => {
