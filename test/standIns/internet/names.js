@@ -13,6 +13,7 @@ export const domainOf = name => /[^.]+(?:\.(?:co|com|org|ac)(?=\.\w\w$))?\.[^.]+
 /** A number that is always the same for a name, from which its made-up data is derived. */
 export const hashOf = name => [...name].reduce((hash, char) => (hash * 31 + char.charCodeAt(0)) >>> 0, 7);
 
-const isMadeUp = label => label === 'nonexistent' || /^[a-z\d]{20,}$/.test(label) || /^[^aeiouy\d_-]{7,}$/.test(label);
+/** Exactly twenty letters is what the Hijack Detector makes up; seven consonants in a row is what a person does. */
+const isMadeUp = label => /^nonexistent$|^[a-z]{20}$|[^aeiouy\d_-]{7}/.test(label);
 
 export const exists = name => name.includes('.') && !/\.(invalid|local)$/.test(name) && !name.split('.').some(isMadeUp);

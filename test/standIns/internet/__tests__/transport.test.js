@@ -157,6 +157,15 @@ describe('networks', () => {
     });
 });
 
+test('every registry in the bootstrap file knows an ordinary domain, however long', async () => {
+    const { services } = JSON.parse(Buffer.from((await get('https://data.iana.org/rdap/dns.json')).body));
+    expect(services.flat(2)).toContain('org');
+    for (const [[tld], [base]] of services) {
+        expect(await get(`${base}domain/internationalredcrossmuseum.${tld}`)).toMatchObject({ status: 200 });
+        expect(await get(`${base}domain/asdfghjkl.${tld}`)).toMatchObject({ status: 404 });
+    }
+});
+
 test('a cancelled call frees its socket', async () => {
     const controller = new AbortController();
     const call = transport.connect({ host: 'example.org', port: 853, tls: true, ...LIMITS, signal: controller.signal });
