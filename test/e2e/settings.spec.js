@@ -1,0 +1,106 @@
+import { version } from '../../package.json';
+import { HOSTS } from '../../src/tools/hosts';
+import { expectFinished } from './finish';
+import { expect, test } from './fixtures';
+
+const receiverSwitch = app => app.screen.getByRole('switch', { name: /^Allow automation apps/ });
+const liveToken = async app => (await app.memory()).plan.automationToken;
+
+async function openFromSettings(app, name) {
+    await app.visit('Settings');
+    await app.button(new RegExp(`^${name}`)).click();
+}
+
+test('History is cleared only after asking', async ({ app }) => {
+    await app.start();
+    await app.visit('Tools');
+    await app.button(/^My IP/).click();
+    await app.button('Run').click();
+    await expect(app.text('Lisbon')).toBeVisible();
+    await app.page.reload();
+
+    await openFromSettings(app, 'Clear History');
+    await app.button('Cancel').click();
+    await expect(app.text('1 tool run stored')).toBeVisible();
+    await app.button(/^Clear History/).click();
+    await app.button('Clear').click();
+    await expect(app.button(/^Clear History/)).toBeDisabled();
+    expect(JSON.stringify((await app.memory()).storage)).not.toContain('Lisbon');
+});
+
+test('About gives the version, the promise and every host', async ({ app }) => {
+    await app.start();
+    await openFromSettings(app, 'About');
+    await expect(app.text(`Version ${version}`)).toBeVisible();
+    await expect(app.text('Sotto collects no data')).toBeVisible();
+    for (const { host, when } of Object.values(HOSTS)) {
+        await expect(app.screen).toContainText(host);
+        await expect(app.screen).toContainText(when);
+    }
+    await expect(app.text('dns.quad9.net')).toBeVisible();
+});
+
+test('an iPhone gets an example for Shortcuts, and no receiver', async ({ app }) => {
+    await app.start();
+    await openFromSettings(app, 'Automation');
+    await expect(app.text('Add Sotto’s “Set resolver”')).toBeVisible();
+    await expect(receiverSwitch(app)).toBeHidden();
+});
+
+test('Android’s receiver is off until allowed, and knows only the newest token', async ({ app }) => {
+    await app.start({ phone: 'android' });
+    await openFromSettings(app, 'Automation');
+    await expect(receiverSwitch(app)).not.toBeChecked();
+    expect(await liveToken(app)).toBeNull();
+
+    await receiverSwitch(app).click();
+    await expect.poll(() => liveToken(app)).toMatch(/^[\da-f]{32}$/);
+    await app.page.setViewportSize({ width: 320, height: 568 });
+    await expectFinished(app, 'Automation with a token');
+    const first = await liveToken(app);
+    await app.button('Copy token').click();
+    await expect.poll(() => app.page.evaluate(() => navigator.clipboard.readText())).toBe(first);
+
+    await app.button('Regenerate token').click();
+    await app.button('Regenerate').click();
+    await expect.poll(() => liveToken(app)).not.toBe(first);
+    await expect(app.text(`token:${await liveToken(app)}`)).toBeVisible();
+
+    await receiverSwitch(app).click();
+    await expect.poll(() => liveToken(app)).toBeNull();
+    await expect(app.button('Copy token')).toBeHidden();
+});
+
+test('a receiver that could not be switched off is not shown as off', async ({ app }) => {
+    await app.start({ phone: 'android' });
+    await openFromSettings(app, 'Automation');
+    await receiverSwitch(app).click();
+    await expect.poll(() => liveToken(app)).not.toBeNull();
+
+    await app.page.evaluate(() => {
+        window.phone.services.sharedContainer.writePlan = () => Promise.reject(new Error('No space left'));
+    });
+    await receiverSwitch(app).click();
+    await expect(app.text('That could not be saved')).toBeVisible();
+    await expect(receiverSwitch(app)).toBeChecked();
+});
+
+for (const phone of ['iphone', 'android']) {
+    test(`removing the configuration leaves the ${phone} as it was`, async ({ app }) => {
+        await app.start({ phone });
+        await app.turnOn();
+        await openFromSettings(app, 'Remove DNS configuration');
+        await app.button('Remove').click();
+
+        await expect(app.status).toContainText('Off');
+        const status = await app.page.evaluate(() => window.phone.services.dnsApplier.status());
+        expect(status).toMatchObject({ config: null, lastApplied: null });
+    });
+
+    test(`Automation on an ${phone} that is not set up leads to the steps`, async ({ app }) => {
+        await app.start({ phone, permission: 'missing' });
+        await openFromSettings(app, 'Automation');
+        await app.button('Show the steps').click();
+        await expect(app.button('Open Settings')).toBeVisible();
+    });
+}
