@@ -23,7 +23,7 @@ import { transport } from './transport';
  * @typedef {object} Application
  * @property {string} id
  * @property {string} version
- * @property {() => Promise<void>} whenOpened Resolves once the app is on screen. An action on iOS starts it out of sight.
+ * @property {() => boolean} inBackground
  * @property {(listener: () => void) => () => void} onForeground
  */
 
@@ -32,15 +32,7 @@ function onForeground(listener) {
     return () => subscription.remove();
 }
 
-function whenOpened() {
-    if (AppState.currentState !== 'background') return Promise.resolve();
-    return new Promise(resolve => {
-        const stop = onForeground(() => {
-            stop();
-            resolve();
-        });
-    });
-}
+const inBackground = () => AppState.currentState === 'background';
 
 /** @type {Services} */
 export const deviceServices = {
@@ -51,5 +43,5 @@ export const deviceServices = {
     transport,
     storage: AsyncStorage,
     random: { uuid: randomUUID, bytes: count => getRandomValues(new Uint8Array(count)) },
-    application: { id: applicationId, version: nativeApplicationVersion, whenOpened, onForeground },
+    application: { id: applicationId, version: nativeApplicationVersion, inBackground, onForeground },
 };

@@ -32,7 +32,7 @@ function linkType({ isConnected, type }) {
 export const networkMonitor = {
     async current() {
         const [link, details] = await Promise.all([NetInfo.fetch(), native.readNetwork()]);
-        // Android's details include the type whenever Wi-Fi is attached, since that is the link that its watcher goes by.
+        // Android's details include the type too, so that Home goes by the same link as its watcher.
         return { type: linkType(link), ...JSON.parse(details) };
     },
     requestLocation: () => native.requestLocation(),

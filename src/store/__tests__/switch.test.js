@@ -153,6 +153,23 @@ describe.each(PHONES)('on %s', kind => {
         expect(apply).not.toHaveBeenCalled();
     });
 
+    test('in the background the app sends nothing, even if it was started there, and it catches up on return', async () => {
+        const onTraffic = jest.fn();
+        const { app, run, phone } = await open({ kind, onTraffic });
+        await run(ON);
+        onTraffic.mockClear();
+        phone.background();
+        phone.setNetwork('cellular');
+        await run();
+        app.stop();
+        const relaunched = await open({}, phone);
+        expect(onTraffic).not.toHaveBeenCalled();
+
+        phone.foreground();
+        await relaunched.run();
+        expect(phone.memory.snapshot).toMatchObject({ state: 'connected', networkLabel: 'Cellular' });
+    });
+
     test('once removed, the configuration does not come back by itself', async () => {
         const { run, phone } = await open({ kind });
         await run(ON, removeConfiguration(), chooseResolver(QUAD9.id));

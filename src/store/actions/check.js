@@ -37,7 +37,7 @@ const offerOtherProtocol =
  */
 export const check =
     (told, signal) =>
-    async (dispatch, getState, { transport, tasks }) => {
+    async (dispatch, getState, { application, transport, tasks }) => {
         let verdict;
         try {
             const { earlyProbe } = await told;
@@ -58,6 +58,7 @@ export const check =
 
         const checkedAt = new Date().toISOString();
         dispatch(checkFinished({ verdict, checkedAt }));
-        dispatch(writeSnapshot(verdict, checkedAt));
+        // The OS may have cut the app's network as it left the screen, which says nothing about the resolver.
+        if (verdict.state !== 'error' || !application.inBackground()) dispatch(writeSnapshot(verdict, checkedAt));
         if (verdict.facts.probe?.ok === false) await dispatch(offerOtherProtocol(signal));
     };

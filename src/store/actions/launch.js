@@ -5,6 +5,9 @@ import { refresh, refreshIfChanged } from './protection';
 import { load } from './storage';
 import { synchronize } from './sync';
 
+// Nothing here runs in the background, where iOS starts the app for an action and Android keeps it alive. There the OS may
+// freeze timers or cut the network, and a check would report a failure that never was.
+
 const catchUp = () => dispatch => {
     dispatch(refresh());
     dispatch(synchronize());
@@ -12,32 +15,30 @@ const catchUp = () => dispatch => {
 
 /** Loads what is stored and reads the phone, which is all that the first screen waits for. */
 export const launch = () => async (dispatch, getState, services) => {
-    const loading = dispatch(load());
-    // In the background a check could be suspended halfway, and would then report a timeout that never was.
-    await services.application.whenOpened();
+    const { id, version, inBackground } = services.application;
+    if (inBackground()) return;
     try {
-        const [phone] = await Promise.all([readPhone(services), loading]);
+        const [phone] = await Promise.all([readPhone(services), dispatch(load())]);
         dispatch(phoneRead(phone));
     } catch {
         dispatch(launchFailed());
         return;
     }
-    const { id, version } = services.application;
     dispatch(launched({ id, version }));
     dispatch(catchUp());
 };
 
-/** Keeps a launched app in step with the phone. Returns the function that stops it, and any check under way. */
-export const followPhone =
-    () =>
-    (dispatch, getState, { application, dnsApplier, networkMonitor, syncStore, tasks }) => {
-        const onceLaunched = thunk => () => getState().app.phase === 'ready' && dispatch(thunk());
-        const stops = [
-            application.onForeground(onceLaunched(catchUp)),
-            networkMonitor.onChange(onceLaunched(refresh)),
-            dnsApplier.onChange(onceLaunched(refreshIfChanged)),
-            syncStore.onChange(onceLaunched(synchronize)),
-            tasks.nextCheck,
-        ];
-        return () => stops.forEach(stop => stop());
-    };
+/** Keeps the app in step with the phone. Returns the function that stops it, and any check under way. */
+export const followPhone = () => (dispatch, getState, services) => {
+    const { application, dnsApplier, networkMonitor, syncStore, tasks } = services;
+    const isReady = () => getState().app.phase === 'ready';
+    const whileInUse = thunk => () => isReady() && !application.inBackground() && dispatch(thunk());
+    const stops = [
+        application.onForeground(() => dispatch(isReady() ? catchUp() : launch())),
+        networkMonitor.onChange(whileInUse(refresh)),
+        dnsApplier.onChange(whileInUse(refreshIfChanged)),
+        syncStore.onChange(whileInUse(synchronize)),
+        tasks.nextCheck,
+    ];
+    return () => stops.forEach(stop => stop());
+};

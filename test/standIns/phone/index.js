@@ -61,6 +61,12 @@ export function createPhone({
         (...args) =>
             new Promise(resolve => after(APPLY_MS, resolve)).then(() => call(...args));
 
+    let inBackground = false;
+    function foreground() {
+        inBackground = false;
+        announce('foreground');
+    }
+
     function setSurroundings(change) {
         Object.assign(memory, change);
         dns.networkChanged?.();
@@ -105,7 +111,12 @@ export function createPhone({
             latency,
         }),
         random: { uuid: () => crypto.randomUUID(), bytes: count => crypto.getRandomValues(new Uint8Array(count)) },
-        application: { id: 'app.sotto.dns', version, whenOpened: async () => {}, onForeground: events.foreground.subscribe },
+        application: {
+            id: 'app.sotto.dns',
+            version,
+            inBackground: () => inBackground,
+            onForeground: events.foreground.subscribe,
+        },
     };
 
     return {
@@ -120,10 +131,11 @@ export function createPhone({
         /** Both are done outside the app, so this ends with coming back to it. */
         setPermission(next) {
             memory.permission = next;
-            announce('foreground');
+            foreground();
         },
         runAction: (type, name) => runAction({ memory, dns, container }, type, name),
-        foreground: () => announce('foreground'),
+        background: () => void (inBackground = true),
+        foreground,
         onChange: anyChange.subscribe,
         listenerCount: () => Object.values(events).reduce((sum, event) => sum + event.listenerCount(), 0),
     };
