@@ -77,7 +77,7 @@ export default function Rules() {
             {needsWatcher(settings, situation.os) && (
                 <Section
                     title="In the background"
-                    note="To follow these rules Sotto keeps running, with a silent notification. Nothing survives a force stop: the phone stays as it was, even unprotected, until you open Sotto again."
+                    note="To follow these rules Sotto keeps running after you close it. Nothing survives a force stop: the phone stays as it was, even unprotected, until you open Sotto again."
                 />
             )}
         </FormScreen>

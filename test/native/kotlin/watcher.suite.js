@@ -1,3 +1,5 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
 import fc from 'fast-check';
 
 import { protectsOn } from '~/dns/rules';
@@ -46,6 +48,13 @@ describe('the watcher', () => {
         await phone.apply(QUAD9, NOT_AT_HOME);
         return phone;
     }
+
+    test('ends a pause even when nothing can be stored', async () => {
+        const phone = await pausedAtHome();
+        mkdirSync(join(phone.folder, 'ledger.json.draft'));
+        await phone.undergo({ link: CAFE });
+        expect(phone.effect()).toBe(QUAD9);
+    });
 
     test.each([
         ['always', ALWAYS, 'unneeded', false],
