@@ -1,3 +1,4 @@
+import { createCloud } from '../test/standIns/cloud';
 import { NETWORKS } from '../test/standIns/internet';
 import { createPhone } from '../test/standIns/phone';
 
@@ -25,8 +26,12 @@ export function openBrowserPhone(query) {
     // A new query string sets the scene. A reload keeps what the panel has changed since.
     if (memory.query !== query.toString()) Object.assign(memory, start, { query: query.toString() });
 
+    // The iPhones in all tabs share one iCloud account. Each Android has a backup of its own, which outlasts erasing it.
+    const cloud = createCloud({ shelf: localStorage, account: kind === 'iphone' ? 'family' : key });
+    addEventListener('storage', event => cloud.shelfChanged(event.key));
+
     const traffic = [];
-    const phone = createPhone({ kind, memory, onTraffic: contact => traffic.push(contact) });
+    const phone = createPhone({ kind, memory, cloud, onTraffic: contact => traffic.push(contact) });
     const stopSaving = phone.onChange(() => localStorage.setItem(key, JSON.stringify(memory)));
 
     function erase() {

@@ -20,7 +20,8 @@
 .panel {
     color: #f2f4f7;
     font:
-        14px/1.4 system-ui,
+        14px/1.4 Roboto,
+        system-ui,
         sans-serif;
 
     h1 {
