@@ -36,7 +36,8 @@ export default function Field({ label, hint, error, style, ...props }) {
 }
 
 const styles = StyleSheet.create({
-    field: { gap: space.xs },
+    // The label rises above the outline, and needs the room.
+    field: { gap: space.xs, marginTop: space.xs },
     outline: { borderRadius: radius.field },
     note: { ...type.note, paddingHorizontal: space.xs },
     error: { color: colors.danger },

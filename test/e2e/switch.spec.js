@@ -70,6 +70,25 @@ test('a network that blocks DoT gets the offer of DoH', async ({ app }) => {
     await expect(app.status).toContainText('Connected');
 });
 
+test('a network that reads DoH through an installed root is not called a straight path', async ({ app }) => {
+    await app.start({ network: 'inspected' });
+    await app.toggle.click();
+    await expect(app.status).toContainText('may be read on their way to Cloudflare');
+
+    await app.phone('setNetwork', 'wifi');
+    await expect(app.status).toContainText('go straight to Cloudflare');
+});
+
+test('a family filter that has worked is not offered up when a network fails', async ({ app }) => {
+    await app.start();
+    await app.turnOn();
+    await app.phone('runAction', 'setResolver', 'AdGuard Family');
+    await expect(app.status).toContainText('go straight to AdGuard Family');
+
+    await app.phone('setNetwork', 'portal');
+    await expect(app.screen.getByRole('alert').getByRole('button')).toHaveText(['Check this network', 'Turn off']);
+});
+
 test('iPhone: installing shows the steps, and returning from Settings is noticed', async ({ app }) => {
     await app.open({ permission: 'missing' });
     await app.button('Install DNS configuration').click();

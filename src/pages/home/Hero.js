@@ -40,7 +40,6 @@ export default function Hero({ status }) {
     const { height } = useWindowDimensions();
     const checkedAgo = useCheckedAgo();
     const onTap = useVerdictFeedback(status);
-    const connected = status.state === 'connected';
 
     async function toggle() {
         onTap();
@@ -64,7 +63,11 @@ export default function Hero({ status }) {
             </View>
             <View style={!status.notice && styles.link}>
                 {enabled && status.state !== 'checking' && (
-                    <Button kind="text" icon={connected ? ShieldCheck : undefined} onPress={() => navigate('HowWeKnow')}>
+                    <Button
+                        kind="text"
+                        icon={status.tone === 'good' ? ShieldCheck : undefined}
+                        onPress={() => navigate('HowWeKnow')}
+                    >
                         {checkedAgo} · How we know
                     </Button>
                 )}

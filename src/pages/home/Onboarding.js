@@ -7,6 +7,7 @@ import { useSelector, useStore } from 'react-redux';
 
 import Button from '~/components/Button';
 import Card from '~/components/Card';
+import Dock from '~/components/Dock';
 import Row from '~/components/Row';
 import Screen from '~/components/Screen';
 import { needsSetup } from '~/dns/verdict';
@@ -41,32 +42,38 @@ export default function Onboarding({ navigation }) {
     }
 
     return (
-        <Screen>
-            <View style={styles.welcome}>
-                <Image source={mark} alt="" style={styles.mark} />
-                <Text role="heading" style={styles.title}>
-                    Welcome to Sotto
-                </Text>
-                <Text style={styles.lead}>One tap encrypts this phone’s DNS, so networks can’t read what you look up.</Text>
-            </View>
-            <Card>
-                <Row
-                    icon={Zap}
-                    title="No VPN"
-                    subtitle="Lookups go straight to the resolver you choose, never through the app."
-                />
-                <Row icon={EyeOff} title="Nothing collected" subtitle="No account, no analytics, no servers." />
-                <Row icon={SettingsIcon} title="One system setting" subtitle={PERMISSIONS[setup]} />
-            </Card>
-            <View style={styles.buttons}>
-                <Button loading={installing} onPress={install}>
-                    Install DNS configuration
-                </Button>
-                <Button kind="text" disabled={installing} onPress={() => leaveFor('Home')}>
-                    Not now
-                </Button>
-            </View>
-        </Screen>
+        <>
+            <Screen>
+                <View style={styles.welcome}>
+                    <Image source={mark} alt="" style={styles.mark} />
+                    <Text role="heading" style={styles.title}>
+                        Welcome to Sotto
+                    </Text>
+                    <Text style={styles.lead}>
+                        One tap encrypts this phone’s DNS, so networks can’t read what you look up.
+                    </Text>
+                </View>
+                <Card>
+                    <Row
+                        icon={Zap}
+                        title="No VPN"
+                        subtitle="Lookups go straight to the resolver you choose, never through the app."
+                    />
+                    <Row icon={EyeOff} title="Nothing collected" subtitle="No account, no analytics, no servers." />
+                    <Row icon={SettingsIcon} title="One system setting" subtitle={PERMISSIONS[setup]} />
+                </Card>
+            </Screen>
+            <Dock>
+                <View style={styles.buttons}>
+                    <Button loading={installing} onPress={install}>
+                        Install DNS configuration
+                    </Button>
+                    <Button kind="text" disabled={installing} onPress={() => leaveFor('Home')}>
+                        Not now
+                    </Button>
+                </View>
+            </Dock>
+        </>
     );
 }
 

@@ -41,10 +41,10 @@ function Spinner() {
 
 /** The one tap. Its position is the wish and its look is the verdict: it fills only once protection is proven. */
 export default function ProtectionSwitch({ enabled, status: { state, tone }, diameter, onPress }) {
-    const connected = state === 'connected';
+    const proven = tone === 'good';
     const { ink } = tones[state === 'checking' ? 'good' : tone];
-    const outlined = state === 'error' || (state === 'off' && enabled);
-    const fill = useAnimatedStyle(() => ({ opacity: withTiming(connected ? 1 : 0, FADE) }));
+    const outlined = tone !== 'neutral' || (state === 'off' && enabled);
+    const fill = useAnimatedStyle(() => ({ opacity: withTiming(proven ? 1 : 0, FADE) }));
 
     return (
         <Pressable
@@ -65,7 +65,7 @@ export default function ProtectionSwitch({ enabled, status: { state, tone }, dia
             <Animated.View style={[styles.disc, styles.fill, fill]} />
             {state === 'checking' && <Spinner />}
             <View>
-                <Power size={diameter * 0.38} strokeWidth={1.8} color={connected ? colors.onAccent : ink} />
+                <Power size={diameter * 0.38} strokeWidth={1.8} color={proven ? colors.onAccent : ink} />
             </View>
         </Pressable>
     );

@@ -14,10 +14,10 @@ import useRemedies from './useRemedies';
 
 const ICONS = { checking: CircleDashed, connected: ShieldCheck, error: ShieldAlert, off: ShieldOff };
 
-function lineFor({ cause, headline, summary }, name) {
+function lineFor({ cause, headline, summary, inspected }, name) {
     const brief = {
         checking: `Checking ${name}…`,
-        connected: `Connected to ${name}`,
+        connected: inspected ? summary : `Connected to ${name}`,
         off: 'Protection is off',
     };
     return brief[cause] ?? `${headline}. ${summary}`;

@@ -6,7 +6,7 @@ import { selectActiveEndpoint, selectActiveResolver, selectSituation, selectVerd
 
 import { WORDING } from './statusWording';
 
-/** The verdict with its wording, and the id of the resolver that the phone really uses if that is one of Sotto's. */
+/** The verdict with its wording, and the resolver that the phone really uses if that is one of Sotto's. */
 export const selectStatus = createSelector(
     [selectVerdict, selectSituation, selectActiveResolver, selectActiveEndpoint],
     (verdict, situation, resolver, endpoint) => {
@@ -19,12 +19,13 @@ export const selectStatus = createSelector(
             name: resolver.name,
             protocol: PROTOCOL_NAMES[endpoint.protocol],
             alternative: verdict.alternative,
+            inspected: verdict.inspected,
             probeMessage: verdict.facts.probe?.message,
             inUse: config && (known?.name ?? foreignHost ?? 'its earlier resolver'),
             foreignHost,
             pendingSetup: needsSetup(os) ? os.setup : null,
             vpn: network.vpn,
         });
-        return { ...verdict, ...wording, idInUse: known?.id };
+        return { ...verdict, ...wording, resolverInUse: known };
     },
 );

@@ -40,6 +40,20 @@ function unreachable({ name, protocol, alternative }, title, message) {
     };
 }
 
+function whileConnected({ name, inspected }) {
+    if (!inspected)
+        return {
+            headline: 'Connected',
+            tone: 'good',
+            summary: `Your DNS lookups are encrypted and go straight to ${name}.`,
+        };
+    return caution('Connected', `Your lookups are encrypted, but may be read on their way to ${name}.`, {
+        title: 'This network seems to inspect connections',
+        message: `The certificate for ${name} comes from a root that was installed on this phone, not from a public authority.`,
+        remedies: ['checkNetwork'],
+    });
+}
+
 function whileOff({ foreignHost, pendingSetup, name }) {
     if (foreignHost) {
         return off('Sotto is off, and another Private DNS is on.', {
@@ -63,11 +77,7 @@ export const WORDING = {
         tone: 'neutral',
         summary: enabled ? `Making sure that your lookups reach ${name} encrypted.` : 'Reading the phone’s DNS setting.',
     }),
-    connected: ({ name }) => ({
-        headline: 'Connected',
-        tone: 'good',
-        summary: `Your DNS lookups are encrypted and go straight to ${name}.`,
-    }),
+    connected: whileConnected,
     off: whileOff,
     trusted_network: () => offHere('You trust this Wi-Fi, so protection is not applied here.'),
     outside_mode: () => offHere('Your rules leave this network out, so protection is not applied here.'),
@@ -123,7 +133,7 @@ export const WORDING = {
         }),
     timeout: context =>
         error(
-            `${context.name} did not answer in 3 seconds.`,
+            `${context.name} did not answer in 3\u00a0seconds.`,
             unreachable(context, 'The resolver is out of reach', 'This network may block it, or want you to sign in first.'),
         ),
     tls: context =>

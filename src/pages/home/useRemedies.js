@@ -17,7 +17,7 @@ import {
 import { selectOs, selectPreviousResolver } from '~/store/selectors';
 
 /** Turns the names of a status's ways out into a banner's actions. */
-export default function useRemedies({ notice, alternative, idInUse }) {
+export default function useRemedies({ notice, alternative, resolverInUse }) {
     const { dispatch, getState } = useStore();
     const { navigate } = useNavigation();
     const previous = useSelector(selectPreviousResolver);
@@ -35,7 +35,7 @@ export default function useRemedies({ notice, alternative, idInUse }) {
         applyAgain: run('Apply again', reapply()),
         checkAgain: run('Check again', refresh()),
         turnOff: run('Turn off', setProtection(false)),
-        keepInUse: idInUse && run('Keep using it', protectWith(idInUse)),
+        keepInUse: resolverInUse && run(`Keep ${resolverInUse.name}`, protectWith(resolverInUse.id)),
         otherProtocol: alternative && run(`Use ${PROTOCOL_NAMES[alternative]}`, setPresetProtocol(alternative)),
         previousResolver: previous && run(`Go back to ${previous.name}`, chooseResolver(previous.id)),
         openSettings: run('Open Settings', openDnsSettings()),

@@ -1,10 +1,9 @@
 import { checkProtection } from '~/dns/check';
-import { isReachable } from '~/dns/probe';
-import { endpointOf } from '~/dns/resolver';
+import { lookCloser } from '~/dns/lookCloser';
 import { networkLabel } from '~/dns/ruleWording';
 import { verdictOf } from '~/dns/verdict';
 
-import { alternativeFound, checkFinished } from '../reducers/protection';
+import { checkFinished, verdictDetailed } from '../reducers/protection';
 import { selectActiveEndpoint, selectActiveResolver, selectNetwork, selectOs, selectSituation } from '../selectors';
 import { readBackOnChange } from './phone';
 
@@ -18,16 +17,6 @@ export const writeSnapshot =
         sharedContainer
             .writeSnapshot({ state, resolverName, networkLabel: networkLabel(network), errorCode, checkedAt })
             .catch(() => {});
-    };
-
-const offerOtherProtocol =
-    signal =>
-    async (dispatch, getState, { transport }) => {
-        const resolver = selectActiveResolver(getState());
-        const failed = selectActiveEndpoint(getState()).protocol;
-        const other = resolver.isPreset && selectOs(getState()).protocols.find(protocol => protocol !== failed);
-        const reachable = other && (await isReachable(transport, endpointOf(resolver, other), signal).catch(() => false));
-        if (reachable && !signal.aborted) dispatch(alternativeFound(other));
     };
 
 /**
@@ -60,5 +49,15 @@ export const check =
         dispatch(checkFinished({ verdict, checkedAt }));
         // The OS may have cut the app's network as it left the screen, which says nothing about the resolver.
         if (verdict.state !== 'error' || !application.inBackground()) dispatch(writeSnapshot(verdict, checkedAt));
-        if (verdict.facts.probe?.ok === false) await dispatch(offerOtherProtocol(signal));
+
+        if (!verdict.facts.probe) return;
+        const state = getState();
+        const details = await lookCloser(verdict, {
+            resolver: selectActiveResolver(state),
+            endpoint: selectActiveEndpoint(state),
+            protocols: selectOs(state).protocols,
+            transport,
+            signal,
+        });
+        if (details && !signal.aborted) dispatch(verdictDetailed(details));
     };

@@ -38,12 +38,14 @@ const slice = createSlice({
             state.network = network;
         },
         osRead: (state, { payload }) => takeOs(state, payload),
-        checkFinished: (state, { payload: { verdict, checkedAt } }) => ({ ...state, verdict, checkedAt }),
-        alternativeFound(state, { payload: protocol }) {
-            state.verdict.alternative = protocol;
+        checkFinished(state, { payload: { verdict, checkedAt } }) {
+            Object.assign(state, { verdict, checkedAt });
+            // Once a resolver has worked, a later fault is no reason to go back, which might drop a family filter.
+            if (verdict.state === 'connected') state.previousResolverId = null;
         },
+        verdictDetailed: (state, { payload }) => void Object.assign(state.verdict, payload),
     },
 });
 
-export const { checkStarted, phoneRead, osRead, checkFinished, alternativeFound } = slice.actions;
+export const { checkStarted, phoneRead, osRead, checkFinished, verdictDetailed } = slice.actions;
 export default slice.reducer;
