@@ -8,6 +8,7 @@ export async function withExport(args, use) {
     const folder = await mkdtemp(join(tmpdir(), 'sotto-export-'));
     try {
         execFileSync('npm', ['run', 'expo', '--', 'export', '--output-dir', folder, ...args], {
+            env: { ...process.env, NODE_ENV: 'production' },
             stdio: 'pipe',
             encoding: 'utf8',
         });
