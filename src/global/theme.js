@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { DarkTheme } from '@react-navigation/native';
-import { MD3DarkTheme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 
 export const colors = {
     ground: '#16181d',
@@ -44,10 +44,12 @@ export const type = {
     },
 };
 
+// Paper's Babel plugin does not know MD3DarkTheme, so starting from that would put all of Paper in the bundle.
 export const paperTheme = {
-    ...MD3DarkTheme,
+    ...DefaultTheme,
+    dark: true,
     colors: {
-        ...MD3DarkTheme.colors,
+        ...DefaultTheme.colors,
         primary: colors.accent,
         onPrimary: colors.onAccent,
         primaryContainer: colors.accent,
@@ -55,16 +57,19 @@ export const paperTheme = {
         secondaryContainer: colors.veil,
         onSecondaryContainer: colors.text,
         background: colors.ground,
+        onBackground: colors.text,
         surface: colors.surface,
         onSurface: colors.text,
         surfaceVariant: colors.raised,
         onSurfaceVariant: colors.muted,
+        surfaceDisabled: colors.veil,
+        onSurfaceDisabled: colors.outline,
         outline: colors.outline,
         outlineVariant: colors.raised,
         error: colors.danger,
         backdrop: colors.scrim,
         elevation: {
-            ...MD3DarkTheme.colors.elevation,
+            ...DefaultTheme.colors.elevation,
             level1: colors.surface,
             level2: colors.surface,
             level3: colors.surface,

@@ -1,32 +1,28 @@
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
 
-const BYTECODE_BUDGET = 5_000_000;
+import { withExport } from '../support/withExport';
 
-const output = mkdtempSync(path.join(tmpdir(), 'sotto-bundles-'));
-const readJson = file => JSON.parse(readFileSync(path.join(output, file), 'utf8'));
+const readJson = file => JSON.parse(readFileSync(file, 'utf8'));
 
-beforeAll(() => {
-    execFileSync('npm', ['run', 'expo', '--', 'export', '--source-maps', '--output-dir', output], {
-        env: { ...process.env, NODE_ENV: 'production' },
+const forEachBundle = (args, look) =>
+    withExport(args, folder => {
+        const { ios, android } = readJson(join(folder, 'metadata.json')).fileMetadata;
+        for (const { bundle } of [ios, android]) look(join(folder, bundle));
     });
-}, 1_200_000);
 
-afterAll(() => rmSync(output, { recursive: true, force: true }));
+jest.setTimeout(1_200_000);
 
-describe.each(['ios', 'android'])('the %s bundle', platform => {
-    const bundle = () => readJson('metadata.json').fileMetadata[platform].bundle;
-
-    test('holds the device’s services, and no stand-in or preview code', () => {
-        const { sources } = readJson(`${bundle()}.map`);
+test('each phone’s bundle holds the device’s services, and no stand-in or preview code', () =>
+    forEachBundle(['--source-maps'], bundle => {
+        const { sources } = readJson(`${bundle}.map`);
         expect(sources).toContain('/src/services/device.js');
         expect(sources.filter(source => /^\/(dev|test)\/|^\/src\/.*__tests__|dns-packet/.test(source))).toEqual([]);
-    });
+    }));
 
-    test('is within the budget for Hermes bytecode', () => {
-        expect(bundle()).toMatch(/\.hbc$/);
-        expect(statSync(path.join(output, bundle())).size).toBeLessThanOrEqual(BYTECODE_BUDGET);
-    });
-});
+// Without a source map the bytecode keeps its debug tables, as in an iOS release, and is a fifth larger.
+test('each phone’s Hermes bytecode is 5 MB at most', () =>
+    forEachBundle([], bundle => {
+        expect(bundle).toMatch(/\.hbc$/);
+        expect(statSync(bundle).size).toBeLessThanOrEqual(5_000_000);
+    }));

@@ -1,4 +1,4 @@
-import { getDomain } from 'tldts';
+import { getDomain } from 'tldts-icann';
 
 import { invalid } from '../input';
 import { fields, labelled } from '../report/result';

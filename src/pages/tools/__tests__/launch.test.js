@@ -1,4 +1,4 @@
-const HEAVY = ['axios', 'tldts', '@peculiar/asn1-schema', '@peculiar/asn1-x509'];
+const HEAVY = ['axios', 'tldts-icann', '@peculiar/asn1-schema', '@peculiar/asn1-x509'];
 
 test('the screens load without the tools’ heavy libraries, and a tool brings in only its own', () => {
     const evaluated = [];
@@ -8,5 +8,5 @@ test('the screens load without the tools’ heavy libraries, and a tool brings i
     expect(evaluated).toEqual([]);
 
     require('~/tools/table').TOOLS.whois.load();
-    expect(evaluated).toEqual(['tldts']);
+    expect(evaluated).toEqual(['tldts-icann']);
 });
