@@ -1,6 +1,6 @@
 import { parseHostname } from './hostname';
 import { parseIp, parseIpList } from './ip';
-import { foldWidth, unwrap } from './pasted';
+import { escapePath, foldWidth, unwrap } from './pasted';
 import { DEFAULT_PORTS } from './resolver';
 
 const MAX_LENGTH = 2048;
@@ -31,8 +31,6 @@ const refuse = reason => ({ error: REFUSALS[reason] });
 const CONFIG_KEY = /^(?:DNS\s*=|forward-addr:)\s*/i;
 /** The variable that ends a DoH URI template (RFC 8484), also as a browser's address bar escapes it. */
 const DNS_VARIABLE = /(?:\{|%7B)[?&]dns(?:\}|%7D)$/i;
-/** What cannot stand in a path or query (RFC 3986). Existing escapes are left as they are. */
-const UNESCAPED = /%(?![0-9a-fA-F]{2})|[^\w%.~!$&'()*+,;=:@/?-]+/g;
 
 const isPort = port => port >= 1 && port <= 65535;
 
@@ -57,7 +55,7 @@ function parseDoh(text) {
     if (/[.,;。…"'”’`>]$/.test(path)) return refuse('strayEnd');
 
     const origin = `https://${host.includes(':') ? `[${host}]` : host}${port === DEFAULT_PORTS.doh ? '' : `:${port}`}`;
-    const url = origin + path.replace(UNESCAPED, encodeURIComponent);
+    const url = origin + escapePath(path);
     return url.length > MAX_LENGTH ? refuse('tooLong') : { protocol: 'doh', url, bootstrapIps: [] };
 }
 

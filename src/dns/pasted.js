@@ -17,3 +17,6 @@ export function unwrap(text) {
 
 /** Turns the full-width letters, digits and punctuation of East Asian keyboards into their ASCII twins. */
 export const foldWidth = text => text.normalize('NFKC').replace(/。/g, '.');
+
+/** Escapes what cannot stand in a URL's path or query (RFC 3986). Existing escapes are left as they are. */
+export const escapePath = path => path.replace(/%(?![\da-fA-F]{2})|[^\w%.~!$&'()*+,;=:@/?-]+/g, encodeURIComponent);

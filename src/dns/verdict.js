@@ -24,7 +24,7 @@ import { hangsOnUnreadName, matchRule, protectsOn } from './rules';
  */
 
 /** Every reason for a status, with the state and the error code that it gives. */
-export const CAUSES = {
+const CAUSES = {
     checking: ['checking'],
     connected: ['connected'],
     off: ['off'],

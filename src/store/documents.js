@@ -1,4 +1,4 @@
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const isText = value => typeof value === 'string';
 const isRecord = value => value?.constructor === Object;

@@ -1,15 +1,13 @@
 import { Failure } from '~/dns/failure';
 import { parseHostname } from '~/dns/hostname';
 import { parseIp } from '~/dns/ip';
-import { foldWidth, unwrap } from '~/dns/pasted';
+import { escapePath, foldWidth, unwrap } from '~/dns/pasted';
 
 // Each reader takes a field's text as it was typed or pasted. It returns what the tool needs, with a `label` for History,
 // or throws a Failure with the code `invalid`. No message quotes the text, which may be a resolver's address.
 
 const MAX_LENGTH = 2048;
 const LOCATION = /^(?:([a-z][a-z\d+.-]*):\/\/|\/\/)?(?:([^/?#]*)@)?([^/?#]*)([^#]*)/i;
-/** What cannot stand in a path or query (RFC 3986). Existing escapes are left as they are. */
-const UNESCAPED = /%(?![\da-f]{2})|[^\w%.~!$&'()*+,;=:@/?-]+/gi;
 
 export const invalid = message => new Failure('invalid', message);
 
@@ -69,7 +67,7 @@ export function readUrl(text) {
     if (user !== undefined) throw invalid('A user name or password in the URL is not supported.');
     if (!host) throw invalid('That is not a valid URL. Enter one such as https://example.com/page.');
 
-    const target = path.trimEnd().replace(/^\/?/, '/').replace(UNESCAPED, encodeURIComponent);
+    const target = escapePath(path.trimEnd().replace(/^\/?/, '/'));
     const url = `${scheme}://${authorityOf(host, port)}${target}`;
     return { url, label: url };
 }

@@ -1,5 +1,6 @@
 import { createPhone } from '../../../test/standIns/phone';
 import { startApp } from '../../../test/support/startApp';
+import { resolverNamed } from '../../../test/support/syncedDevice';
 import { unreliable } from '../../../test/support/unreliable';
 import { launch } from '../actions/launch';
 import { chooseResolver, reapply, setProtection } from '../actions/protection';
@@ -12,16 +13,7 @@ import { createStore } from '../store';
 
 const DATA = 'sotto/data';
 
-const add = name =>
-    saveResolver({
-        name,
-        protocol: 'dot',
-        serverName: `${name}.example.net`,
-        port: 853,
-        bootstrapIps: [],
-        filtering: 'none',
-        synced: false,
-    });
+const add = name => saveResolver(resolverNamed(name));
 const onNamed = (name, thunk) => (dispatch, getState) =>
     dispatch(thunk(getState().resolvers.find(each => each.name === name).id));
 const namesIn = app => app.getState().resolvers.map(({ name }) => name);
