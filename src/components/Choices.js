@@ -5,7 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { colors, radius, size, space, tones, type } from '~/global/theme';
 
 /** Picks one of a few short `options`, each `{ value, label }`. They share a line, and wrap when they do not fit. */
-export default function Choices({ label, options, value, onChange }) {
+export default function Choices({ label, options, value, minWidth, onChange }) {
     return (
         <View role="radiogroup" aria-label={label} style={styles.group}>
             {options.map(option => {
@@ -16,7 +16,7 @@ export default function Choices({ label, options, value, onChange }) {
                         role="radio"
                         aria-checked={checked}
                         borderless
-                        style={[styles.choice, checked && styles.checked]}
+                        style={[styles.choice, { minWidth }, checked && styles.checked]}
                         onPress={() => onChange(option.value)}
                     >
                         <View style={styles.content}>
