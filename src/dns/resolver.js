@@ -10,7 +10,7 @@
  * @property {boolean} isPreset
  * @property {'none' | 'malware' | 'ads' | 'family'} filtering
  * @property {boolean} synced
- * @property {import('./syncMerge').Elsewhere} [elsewhere]
+ * @property {import('./sync/merge').Elsewhere} [elsewhere]
  * @property {string} [createdAt] ISO 8601.
  * @property {string} [updatedAt] ISO 8601.
  *

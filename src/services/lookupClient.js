@@ -2,7 +2,7 @@ import axios from 'axios';
 
 import { withDeadline } from '~/dns/deadline';
 import { Failure } from '~/dns/failure';
-import { parseIp } from '~/dns/ip';
+import { parseIp } from '~/dns/input/ip';
 import { HOSTS } from '~/tools/hosts';
 import { MAX_BODY_BYTES, tooLarge, unusable } from '~/tools/support/failures';
 import { parseRdapDomain } from '~/tools/support/rdap';

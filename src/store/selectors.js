@@ -42,7 +42,7 @@ export const selectPlan = createSelector(
         buildPlan({ resolvers, settings, protocols, presetProtocol, locationDenied }),
 );
 
-/** @returns {import('~/dns/verdict').Situation} */
+/** @returns {import('~/dns/status/verdict').Situation} */
 export const selectSituation = createSelector(
     [selectWish, selectPlan, selectOs, selectNetwork],
     (wish, plan, os, network) => ({ wish, plan, os, network }),

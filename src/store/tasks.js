@@ -1,4 +1,4 @@
-import { lookupNames } from '~/dns/check';
+import { lookupNames } from '~/dns/status/check';
 
 /** Returns a function that runs its jobs one at a time, in the order given. A job's failure reaches only its own caller. */
 function createQueue() {
@@ -32,5 +32,6 @@ export function createTasks({ random }) {
         lookupNames: lookupNames(random.bytes(1)[0]),
         checking: null,
         publishedPlan: null,
+        lookupClient: null,
     };
 }

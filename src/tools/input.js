@@ -1,7 +1,7 @@
 import { Failure } from '~/dns/failure';
-import { parseHostname } from '~/dns/hostname';
-import { parseIp } from '~/dns/ip';
-import { escapePath, foldWidth, unwrap } from '~/dns/pasted';
+import { parseHostname } from '~/dns/input/hostname';
+import { parseIp } from '~/dns/input/ip';
+import { escapePath, foldWidth, unwrap } from '~/dns/input/pasted';
 
 // Each reader takes a field's text as it was typed or pasted. It returns what the tool needs, with a `label` for History,
 // or throws a Failure with the code `invalid`. No message quotes the text, which may be a resolver's address.

@@ -13,7 +13,7 @@ import { TOOLS } from './table';
  * @property {import('~/dns/resolver').Resolver} resolver The active resolver.
  * @property {import('~/dns/resolver').Endpoint} endpoint The way that this phone reaches it.
  * @property {{ resolver: object, endpoint: object }[]} contenders The resolvers that are ticked for Benchmark.
- * @property {() => Promise<import('~/dns/verdict').Verdict>} checkProtection Runs Home's check afresh.
+ * @property {() => Promise<import('~/dns/status/verdict').Verdict>} checkProtection Runs Home's check afresh.
  * @property {(partial: Pick<import('./report/result').Result, 'sections'>) => void} onProgress
  * @property {(atMostMs?: number) => import('~/services/transport').Limits} timeLeft The limits for the next request.
  */

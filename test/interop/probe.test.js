@@ -1,6 +1,6 @@
 import { createSecureServer } from 'node:http2';
 
-import { parseResolverAddress } from '~/dns/address';
+import { parseResolverAddress } from '~/dns/input/address';
 import { PRESETS } from '~/dns/presets';
 import { isReachable, probe } from '~/dns/probe';
 import { endpointOf, peerOf } from '~/dns/resolver';

@@ -1,4 +1,4 @@
-import { parseResolverAddress } from '~/dns/address';
+import { parseResolverAddress } from '~/dns/input/address';
 import { PRESETS } from '~/dns/presets';
 import { chooseResolver, setProtection } from '~/store/actions/protection';
 import { saveResolver } from '~/store/actions/resolvers';

@@ -6,7 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useSelector, useStore } from 'react-redux';
 
 import Button from '~/components/Button';
-import { waitsOnUser } from '~/dns/verdict';
+import { waitsOnUser } from '~/dns/status/verdict';
 import { colors, size, space, tones, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import { setProtection } from '~/store/actions/protection';

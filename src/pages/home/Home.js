@@ -12,7 +12,7 @@ import Card from '~/components/Card';
 import Row from '~/components/Row';
 import Screen from '~/components/Screen';
 import { PROTOCOL_NAMES } from '~/dns/resolver';
-import { networkLabel, ruleLabel } from '~/dns/ruleWording';
+import { networkLabel, ruleLabel } from '~/dns/rules/wording';
 import KeptResolverNotice from '~/pages/settings/KeptResolverNotice';
 import { selectActiveEndpoint, selectActiveResolver, selectSettings, selectSituation } from '~/store/selectors';
 

@@ -5,7 +5,7 @@ import Button from '~/components/Button';
 import Card from '~/components/Card';
 import OutcomeRow from '~/components/OutcomeRow';
 import Screen from '~/components/Screen';
-import { describeFacts } from '~/dns/facts';
+import { describeFacts } from '~/dns/status/facts';
 import { type } from '~/global/theme';
 import { refresh } from '~/store/actions/protection';
 import { selectActiveEndpoint, selectActiveResolver, selectVerdict } from '~/store/selectors';

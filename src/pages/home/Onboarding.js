@@ -10,7 +10,7 @@ import Card from '~/components/Card';
 import Dock from '~/components/Dock';
 import Row from '~/components/Row';
 import Screen from '~/components/Screen';
-import { needsSetup } from '~/dns/verdict';
+import { needsSetup } from '~/dns/status/verdict';
 import { colors, space, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import { installConfiguration } from '~/store/actions/protection';

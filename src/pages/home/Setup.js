@@ -6,7 +6,7 @@ import Button from '~/components/Button';
 import Choices from '~/components/Choices';
 import Screen from '~/components/Screen';
 import Steps from '~/components/Steps';
-import { holdsWish, needsSetup, waitsOnUser } from '~/dns/verdict';
+import { holdsWish, needsSetup, waitsOnUser } from '~/dns/status/verdict';
 import { colors, space, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import { installConfiguration, openDnsSettings, refresh, setProtection } from '~/store/actions/protection';

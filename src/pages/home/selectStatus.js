@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { PROTOCOL_NAMES } from '~/dns/resolver';
-import { configInUse, needsSetup, plannedFor } from '~/dns/verdict';
+import { configInUse, needsSetup, plannedFor } from '~/dns/status/verdict';
 import { selectActiveEndpoint, selectActiveResolver, selectSituation, selectVerdict } from '~/store/selectors';
 
 import { WORDING } from './statusWording';

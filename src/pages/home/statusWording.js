@@ -67,7 +67,7 @@ function whileOff({ foreignHost, pendingSetup, name }) {
 }
 
 /**
- * The words for each cause in ~/dns/verdict.
+ * The words for each cause in ~/dns/status/verdict.
  *
  * @type {Record<string, (context: object) => Wording>}
  */

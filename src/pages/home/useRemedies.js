@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector, useStore } from 'react-redux';
 
 import { PROTOCOL_NAMES } from '~/dns/resolver';
-import { needsSetup } from '~/dns/verdict';
+import { needsSetup } from '~/dns/status/verdict';
 import { toastFailure } from '~/global/toast';
 import {
     chooseResolver,

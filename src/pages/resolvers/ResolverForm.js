@@ -10,8 +10,8 @@ import Field from '~/components/Field';
 import FormScreen from '~/components/FormScreen';
 import OutcomeRow from '~/components/OutcomeRow';
 import Section from '~/components/Section';
+import { blankDraft, draftOf, protocolOf, readEndpoint, readResolver } from '~/dns/input/resolverDraft';
 import { obstacleTo } from '~/dns/resolver';
-import { blankDraft, draftOf, protocolOf, readEndpoint, readResolver } from '~/dns/resolverDraft';
 import { saveResolver } from '~/store/actions/resolvers';
 import { selectOs, selectResolvers, selectSettings } from '~/store/selectors';
 

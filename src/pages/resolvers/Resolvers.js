@@ -8,7 +8,7 @@ import { useSelector } from 'react-redux';
 import Dock from '~/components/Dock';
 import { useColumnStyle } from '~/components/Screen';
 import Section from '~/components/Section';
-import { obstacleToAdding } from '~/dns/resolverDraft';
+import { obstacleToAdding } from '~/dns/input/resolverDraft';
 import { space, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import StatusLine from '~/pages/home/StatusLine';

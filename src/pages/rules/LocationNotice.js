@@ -1,8 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
 
 import Banner from '~/components/Banner';
-import { locationNeed, osRunsRules } from '~/dns/ruleNeeds';
-import { NAME_UNAVAILABLE } from '~/dns/ruleWording';
+import { locationNeed, osRunsRules } from '~/dns/rules/needs';
+import { NAME_UNAVAILABLE } from '~/dns/rules/wording';
 import { toastFailure } from '~/global/toast';
 import { openPermissions, requestLocation } from '~/store/actions/rules';
 import { selectNetwork, selectOs } from '~/store/selectors';

@@ -7,7 +7,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import Card from '~/components/Card';
 import Row from '~/components/Row';
 import Section from '~/components/Section';
-import { MODE_WORDS } from '~/dns/ruleWording';
+import { MODE_WORDS } from '~/dns/rules/wording';
 import { colors, size } from '~/global/theme';
 
 const TITLE = 'Where protection applies';

@@ -5,9 +5,9 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import FormScreen from '~/components/FormScreen';
 import Section from '~/components/Section';
-import { needsWatcher } from '~/dns/ruleNeeds';
-import { draftOf, readRules } from '~/dns/rulesDraft';
-import { ruleSentence } from '~/dns/ruleWording';
+import { draftOf, readRules } from '~/dns/input/rulesDraft';
+import { needsWatcher } from '~/dns/rules/needs';
+import { ruleSentence } from '~/dns/rules/wording';
 import { type } from '~/global/theme';
 import { saveRules } from '~/store/actions/rules';
 import { selectSettings, selectSituation } from '~/store/selectors';

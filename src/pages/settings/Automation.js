@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 
 import Banner from '~/components/Banner';
 import Screen from '~/components/Screen';
-import { needsSetup } from '~/dns/verdict';
+import { needsSetup } from '~/dns/status/verdict';
 import { selectOs } from '~/store/selectors';
 
 import BroadcastHelp from './BroadcastHelp';

@@ -1,7 +1,7 @@
-import { checkProtection } from '~/dns/check';
-import { lookCloser } from '~/dns/lookCloser';
-import { networkLabel } from '~/dns/ruleWording';
-import { verdictOf } from '~/dns/verdict';
+import { networkLabel } from '~/dns/rules/wording';
+import { checkProtection } from '~/dns/status/check';
+import { lookCloser } from '~/dns/status/lookCloser';
+import { verdictOf } from '~/dns/status/verdict';
 
 import { checkFinished, verdictDetailed } from '../reducers/protection';
 import { selectActiveEndpoint, selectActiveResolver, selectNetwork, selectOs, selectSituation } from '../selectors';

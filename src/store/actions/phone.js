@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 
 import { withDeadline } from '~/dns/deadline';
 import { Failure } from '~/dns/failure';
-import { wishedConfig } from '~/dns/verdict';
+import { wishedConfig } from '~/dns/status/verdict';
 
 import { osRead } from '../reducers/protection';
 import { selectPlan, selectSituation } from '../selectors';
@@ -56,7 +56,7 @@ export const writePlan =
 /**
  * The call that makes the OS match the wish, or null if there is none to make.
  *
- * @param {import('~/dns/verdict').Situation} situation
+ * @param {import('~/dns/status/verdict').Situation} situation
  * @param {import('./switch').Intent} intent
  * @returns {((dnsApplier: import('~/services/dnsApplier').DnsApplier) => Promise<void>) | null}
  */

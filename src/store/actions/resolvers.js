@@ -1,8 +1,8 @@
 import { Failure } from '~/dns/failure';
 import { PRESETS } from '~/dns/presets';
 import { obstacleTo } from '~/dns/resolver';
-import { recordOfChange, timeAfter } from '~/dns/syncMerge';
-import { profileOf } from '~/dns/syncRecord';
+import { recordOfChange, timeAfter } from '~/dns/sync/merge';
+import { profileOf } from '~/dns/sync/record';
 
 import { resolverDeleted, resolverSaved } from '../reducers/resolvers';
 import { selectActiveResolver, selectOs, selectResolver } from '../selectors';

@@ -1,5 +1,5 @@
 import { probe } from '~/dns/probe';
-import { isWanted, needsSetup } from '~/dns/verdict';
+import { isWanted, needsSetup } from '~/dns/status/verdict';
 
 import { checkStarted, phoneRead } from '../reducers/protection';
 import { selectActiveEndpoint, selectSituation } from '../selectors';

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 
-import { applyRecords, mergeRecords } from '~/dns/syncMerge';
-import { keyOf, lacksRecord, readRecords, writeRecord } from '~/dns/syncRecord';
+import { applyRecords, mergeRecords } from '~/dns/sync/merge';
+import { keyOf, lacksRecord, readRecords, writeRecord } from '~/dns/sync/record';
 
 import { cloudMerged } from '../reducers/resolvers';
 import { settingsChanged } from '../reducers/settings';

@@ -2,7 +2,7 @@ import { createSlice, original } from '@reduxjs/toolkit';
 import { dequal } from 'dequal';
 
 import { PRESETS } from '~/dns/presets';
-import { verdictOf } from '~/dns/verdict';
+import { verdictOf } from '~/dns/status/verdict';
 
 function takeWish(state, change) {
     const { resolverId } = state.wish;

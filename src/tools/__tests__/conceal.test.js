@@ -1,4 +1,4 @@
-import { parseResolverAddress } from '~/dns/address';
+import { parseResolverAddress } from '~/dns/input/address';
 import { runTool } from '~/store/actions/tools';
 
 import { openToolbox } from '../../../test/support/toolbox';

@@ -1,7 +1,7 @@
 import { withDeadline } from '~/dns/deadline';
-import { describeFacts } from '~/dns/facts';
 import { Failure } from '~/dns/failure';
 import { PROTOCOL_NAMES } from '~/dns/resolver';
+import { describeFacts } from '~/dns/status/facts';
 
 import { fields, labelled, steps } from '../report/result';
 import { resolverDown } from '../support/failures';

@@ -1,4 +1,4 @@
-import { parseIp } from '~/dns/ip';
+import { parseIp } from '~/dns/input/ip';
 import { peerOf } from '~/dns/resolver';
 
 /** Properties that hold the format's own words, which must survive even a host called "ok". */

@@ -1,7 +1,7 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 
 import { firstToAnswer } from '~/dns/client';
-import { parseIp } from '~/dns/ip';
+import { parseIp } from '~/dns/input/ip';
 import { PROBE_TIMEOUT_MS } from '~/dns/probe';
 import { peerOf } from '~/dns/resolver';
 

@@ -1,4 +1,4 @@
-import { parseHostname } from '~/dns/hostname';
+import { parseHostname } from '~/dns/input/hostname';
 
 import { HOSTS } from '../hosts';
 import { MAX_BODY_BYTES, tooLarge } from './failures';

@@ -1,4 +1,4 @@
-import { locationNeed, needsWatcher } from '../ruleNeeds';
+import { locationNeed, needsWatcher } from '../needs';
 
 const IPHONE = { setup: 'select' };
 const ANDROID = { setup: 'grant' };

@@ -1,8 +1,8 @@
-import { parseResolverAddress } from './address';
-import { parseHostname } from './hostname';
-import { parseIp } from './ip';
-import { PRESETS } from './presets';
-import { endpointOf, FILTERING_NAMES } from './resolver';
+import { parseResolverAddress } from '../input/address';
+import { parseHostname } from '../input/hostname';
+import { parseIp } from '../input/ip';
+import { PRESETS } from '../presets';
+import { endpointOf, FILTERING_NAMES } from '../resolver';
 
 /**
  * @typedef {object} SyncRecord The latest word on one resolver: its profile, or a tombstone that holds no address.

@@ -1,5 +1,5 @@
-import cases from '../../../test/fixtures/ruleCases.json';
-import { compileRules, hangsOnUnreadName, matchRule } from '../rules';
+import { compileRules, hangsOnUnreadName, matchRule } from '..';
+import cases from '../../../../test/fixtures/ruleCases.json';
 
 // Android's watcher is held to the same table.
 test.each(cases)('$name', ({ settings, locationDenied, rules, network, action }) => {

@@ -1,4 +1,4 @@
-import { PRESETS } from '../presets';
+import { PRESETS } from '../../presets';
 import { blankDraft, draftOf, obstacleToAdding, protocolOf, readEndpoint, readResolver } from '../resolverDraft';
 
 const common = { bootstrapIps: ['192.0.2.53', '2001:db8::53'], filtering: 'ads', synced: true };

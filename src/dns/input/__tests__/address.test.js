@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import samples from '../../../test/fixtures/addresses.json';
+import samples from '../../../../test/fixtures/addresses.json';
 import { formatAddress, parseResolverAddress } from '../address';
 
 const QUERY_URL = 'https://dns.example.net/dns-query';

@@ -1,5 +1,5 @@
-import { sleep } from './deadline';
-import { probe, PROBE_TIMEOUT_MS } from './probe';
+import { sleep } from '../deadline';
+import { probe, PROBE_TIMEOUT_MS } from '../probe';
 import { isSettling, judgeSituation, judgeTraffic } from './verdict';
 
 /** How long each kind of OS may take to act on a change that it has accepted. */
@@ -28,7 +28,7 @@ async function lookUp({ transport, names, signal }) {
  * @param {object} options
  * @param {import('./verdict').Situation} options.situation As read after the last change.
  * @param {() => Promise<import('./verdict').Situation>} options.nextSituation Waits a moment, then reads it afresh.
- * @param {import('./resolver').Endpoint} options.endpoint
+ * @param {import('../resolver').Endpoint} options.endpoint
  * @param {Promise<object> | null} options.earlyProbe A probe that was started while the OS was being told.
  * @param {import('~/services/transport').Transport} options.transport
  * @param {Iterator<string>} options.names From `lookupNames`.

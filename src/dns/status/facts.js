@@ -1,4 +1,4 @@
-import { PROTOCOL_NAMES } from './resolver';
+import { PROTOCOL_NAMES } from '../resolver';
 
 const SKIPPED = ['skipped', null];
 

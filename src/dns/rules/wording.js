@@ -1,5 +1,5 @@
-import { osRunsRules } from './ruleNeeds';
-import { compileRules, hangsOnUnreadName, matchRule } from './rules';
+import { compileRules, hangsOnUnreadName, matchRule } from '.';
+import { osRunsRules } from './needs';
 
 export const NAME_UNAVAILABLE = 'Network name unavailable';
 
@@ -46,7 +46,7 @@ export function ruleLabel(settings, network) {
 /**
  * What the rules mean here and now, in one sentence.
  *
- * @param {import('./verdict').Situation} situation
+ * @param {import('../status/verdict').Situation} situation
  */
 export function ruleSentence(settings, { wish, os, network }) {
     if (network.type === 'none') return 'There is no network now, so these rules start with the next one.';

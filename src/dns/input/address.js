@@ -1,7 +1,7 @@
+import { DEFAULT_PORTS } from '../resolver';
 import { parseHostname } from './hostname';
 import { parseIp, parseIpList } from './ip';
 import { escapePath, foldWidth, unwrap } from './pasted';
-import { DEFAULT_PORTS } from './resolver';
 
 const MAX_LENGTH = 2048;
 
@@ -107,7 +107,7 @@ function splitIps(text) {
  * The one door for a resolver's address, as people type or paste it. Equal addresses come out equal, and a result parses
  * to itself.
  *
- * @returns {import('./resolver').Endpoint | { error: string }} The error is fit to show, and says what to do.
+ * @returns {import('../resolver').Endpoint | { error: string }} The error is fit to show, and says what to do.
  */
 export function parseResolverAddress(text) {
     if (text.trim().length > MAX_LENGTH) return refuse('tooLong');

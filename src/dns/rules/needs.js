@@ -1,4 +1,4 @@
-import { compileRules } from './rules';
+import { compileRules } from '.';
 
 /** iOS carries the rules out itself, and reads Wi-Fi names without any permission. Android leaves both to Sotto's watcher. */
 export const osRunsRules = os => os.setup === 'select';

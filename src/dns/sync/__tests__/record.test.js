@@ -1,6 +1,6 @@
-import { PRESETS } from '../presets';
-import { blankDraft, protocolOf, readResolver } from '../resolverDraft';
-import { keyOf, profileOf, readRecords, writeRecord } from '../syncRecord';
+import { blankDraft, protocolOf, readResolver } from '../../input/resolverDraft';
+import { PRESETS } from '../../presets';
+import { keyOf, profileOf, readRecords, writeRecord } from '../record';
 
 const ID = '0b9f6c1e-3d52-4a7e-9c10-5f2e8a4b7d63';
 const AT = '2030-01-01T00:00:00.000Z';

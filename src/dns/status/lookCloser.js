@@ -1,6 +1,6 @@
-import { firstToAnswer } from './client';
-import { isReachable, PROBE_TIMEOUT_MS } from './probe';
-import { endpointOf, peerOf } from './resolver';
+import { firstToAnswer } from '../client';
+import { isReachable, PROBE_TIMEOUT_MS } from '../probe';
+import { endpointOf, peerOf } from '../resolver';
 
 async function findAlternative({ resolver, endpoint, protocols, transport, signal }) {
     const alternative = protocols.find(protocol => protocol !== endpoint.protocol);

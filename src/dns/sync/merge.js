@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 
-import { endpointOf, obstacleTo } from './resolver';
-import { profileOf, writeRecord } from './syncRecord';
+import { endpointOf, obstacleTo } from '../resolver';
+import { profileOf, writeRecord } from './record';
 
 /**
  * @typedef {'deleted' | 'withdrawn' | 'readdressed' | 'unusable'} Elsewhere What another device did to a resolver. It stays
@@ -55,8 +55,8 @@ function afterEdit(local, shared, active, { protocols, newId }) {
  * The custom resolvers as the records leave them. The active resolver is never removed or made unusable, and nothing that
  * exists only on this phone is overwritten.
  *
- * @param {import('./resolver').Resolver[]} resolvers
- * @param {import('./syncRecord').SyncRecords} records
+ * @param {import('../resolver').Resolver[]} resolvers
+ * @param {import('./record').SyncRecords} records
  * @param {{ activeIds: string[], protocols: string[], newId: () => string }} phone
  */
 export function applyRecords(resolvers, records, phone) {

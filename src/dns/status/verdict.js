@@ -1,5 +1,5 @@
-import { sameServer } from './resolver';
-import { hangsOnUnreadName, matchRule, protectsOn } from './rules';
+import { sameServer } from '../resolver';
+import { hangsOnUnreadName, matchRule, protectsOn } from '../rules';
 
 /**
  * @typedef {object} Situation The wish beside the facts that cost no traffic.

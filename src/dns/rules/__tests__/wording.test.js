@@ -1,5 +1,5 @@
-import cases from '../../../test/fixtures/ruleCases.json';
-import { networkLabel, ruleLabel, ruleSentence } from '../ruleWording';
+import cases from '../../../../test/fixtures/ruleCases.json';
+import { networkLabel, ruleLabel, ruleSentence } from '../wording';
 
 const link = (type, ssid = null, location = 'granted') => ({ type, ssid, location });
 const inMode = ruleMode => ({ ruleMode, includeSsids: ['Cafe'], excludeSsids: ['Home'] });

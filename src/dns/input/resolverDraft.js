@@ -1,7 +1,7 @@
+import { endpointOf, nameKey } from '../resolver';
 import { formatAddress, parseResolverAddress, withBootstrapIps } from './address';
 import { parseIpList } from './ip';
 import { visibleText } from './pasted';
-import { endpointOf, nameKey } from './resolver';
 
 /**
  * @typedef {object} ResolverDraft A custom resolver as its form holds it.
@@ -10,7 +10,7 @@ import { endpointOf, nameKey } from './resolver';
  * @property {'doh' | 'dot'} protocol
  * @property {string} address
  * @property {string} bootstrap
- * @property {import('./resolver').Resolver['filtering']} filtering
+ * @property {import('../resolver').Resolver['filtering']} filtering
  * @property {boolean} synced
  *
  * @typedef {{ name?: string, address?: string, bootstrap?: string }} DraftErrors
@@ -63,7 +63,7 @@ function bootstrapError(stray, ips) {
 /**
  * The part of a draft that Test needs.
  *
- * @returns {{ endpoint?: import('./resolver').Endpoint, errors?: DraftErrors }} One or the other.
+ * @returns {{ endpoint?: import('../resolver').Endpoint, errors?: DraftErrors }} One or the other.
  */
 export function readEndpoint({ protocol, address, bootstrap }) {
     const parsed = parseResolverAddress(address);
@@ -104,7 +104,7 @@ function duplicateError(endpoint, draft, resolvers) {
 
 /**
  * @param {ResolverDraft} draft
- * @param {import('./resolver').Resolver[]} resolvers All that there are, presets included.
+ * @param {import('../resolver').Resolver[]} resolvers All that there are, presets included.
  * @returns {{ fields?: object, errors?: DraftErrors }} What to save, or what to correct.
  */
 export function readResolver(draft, resolvers) {
