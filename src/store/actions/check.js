@@ -4,7 +4,14 @@ import { lookCloser } from '~/dns/status/lookCloser';
 import { verdictOf } from '~/dns/status/verdict';
 
 import { checkFinished, verdictDetailed } from '../reducers/protection';
-import { selectActiveEndpoint, selectActiveResolver, selectNetwork, selectOs, selectSituation } from '../selectors';
+import {
+    selectActiveEndpoint,
+    selectActiveResolver,
+    selectNetwork,
+    selectOs,
+    selectSituation,
+    selectVerdict,
+} from '../selectors';
 import { readBackOnChange } from './phone';
 
 /** Tells the widgets. A snapshot that cannot be written is left to the next check; the old one shows its age. */
@@ -49,9 +56,15 @@ export const check =
         dispatch(checkFinished({ verdict, checkedAt }));
         // The OS may have cut the app's network as it left the screen, which says nothing about the resolver.
         if (verdict.state !== 'error' || !application.inBackground()) dispatch(writeSnapshot(verdict, checkedAt));
+    };
 
-        if (!verdict.facts.probe) return;
+/** Adds to a verdict what would have taken too long to wait for. */
+export const detailVerdict =
+    signal =>
+    async (dispatch, getState, { transport }) => {
         const state = getState();
+        const verdict = selectVerdict(state);
+        if (signal.aborted || !verdict.facts.probe) return;
         const details = await lookCloser(verdict, {
             resolver: selectActiveResolver(state),
             endpoint: selectActiveEndpoint(state),
