@@ -1,5 +1,6 @@
 import { sleep } from '../deadline';
 import { probe, PROBE_TIMEOUT_MS } from '../probe';
+import { isInspected } from './presetChecks';
 import { isSettling, judgeSituation, judgeTraffic } from './verdict';
 
 /** How long each kind of OS may take to act on a change that it has accepted. */
@@ -28,6 +29,7 @@ async function lookUp({ transport, names, signal }) {
  * @param {object} options
  * @param {import('./verdict').Situation} options.situation As read after the last change.
  * @param {() => Promise<import('./verdict').Situation>} options.nextSituation Waits a moment, then reads it afresh.
+ * @param {import('../resolver').Resolver} options.resolver
  * @param {import('../resolver').Endpoint} options.endpoint
  * @param {Promise<object> | null} options.earlyProbe A probe that was started while the OS was being told.
  * @param {import('~/services/transport').Transport} options.transport
@@ -46,6 +48,7 @@ export async function checkProtection(options) {
     if (verdict) return verdict;
 
     const firstLookup = lookUp(options);
+    const inspected = isInspected(options);
     let probed = await (earlyProbe ?? probe(transport, endpoint, signal));
     // An early probe may have had to find the resolver's host through the resolver before it, which can be dead.
     if (!probed.ok && earlyProbe && (await firstLookup) !== 'failed') probed = await probe(transport, endpoint, signal);
@@ -58,5 +61,5 @@ export async function checkProtection(options) {
         // An answer from the cache says nothing new, so it cannot clear what a real lookup showed.
         if (again !== 'unknown') lookup = again;
     }
-    return judgeTraffic(situation, { probe: probed, lookup });
+    return { ...judgeTraffic(situation, { probe: probed, lookup }), inspected: await inspected };
 }

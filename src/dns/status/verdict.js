@@ -20,7 +20,7 @@ import { hangsOnUnreadName, matchRule, protectsOn } from '../rules';
  * @property {string | null} errorCode
  * @property {Facts} facts
  * @property {'doh' | 'dot'} [alternative] The other protocol, when the probe failed and that one is reachable.
- * @property {boolean} [inspected] Connected, but on the word of a root certificate that someone installed.
+ * @property {boolean} [inspected] The resolver is trusted on the word of a root certificate that someone installed.
  */
 
 /** Every reason for a status, with the state and the error code that it gives. */

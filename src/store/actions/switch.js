@@ -3,7 +3,7 @@ import { isWanted, needsSetup } from '~/dns/status/verdict';
 
 import { checkStarted, phoneRead } from '../reducers/protection';
 import { selectActiveEndpoint, selectSituation } from '../selectors';
-import { check, detailVerdict, writeSnapshot } from './check';
+import { check, writeSnapshot } from './check';
 import { callPhone, orderFor, readBack, readPhone, writePlan } from './phone';
 
 /**
@@ -66,8 +66,7 @@ export const matchWish = (intent, change) => async (dispatch, getState, services
 
     const written = change && writeWish(services, change);
     const told = tasks.switchTurn(() => dispatch(tellOs({ intent, written, superseded, signal })));
-    tasks.checking = dispatch(check(told, signal));
-    tasks.checking.then(() => dispatch(detailVerdict(signal))).finally(() => thisCheck.abort());
+    tasks.checking = dispatch(check(told, signal)).finally(() => thisCheck.abort());
     const { failure } = await told;
     if (failure) throw failure;
 };

@@ -43,9 +43,11 @@ const slice = createSlice({
             // Once a resolver has worked, a later fault is no reason to go back, which might drop a family filter.
             if (verdict.state === 'connected') state.previousResolverId = null;
         },
-        verdictDetailed: (state, { payload }) => void Object.assign(state.verdict, payload),
+        alternativeFound(state, { payload: protocol }) {
+            state.verdict.alternative = protocol;
+        },
     },
 });
 
-export const { checkStarted, phoneRead, osRead, checkFinished, verdictDetailed } = slice.actions;
+export const { checkStarted, phoneRead, osRead, checkFinished, alternativeFound } = slice.actions;
 export default slice.reducer;
