@@ -1,5 +1,5 @@
 import { DnsFormatError } from './error';
-import { LABEL_TEXT } from './text';
+import { ESCAPES, LABEL_TEXT } from './text';
 
 export const MAX_LABEL_BYTES = 63;
 export const MAX_NAME_BYTES = 255;
@@ -7,6 +7,8 @@ const QUESTION_OFFSET = 12;
 const POINTER = 0xc0;
 // A name has at most 127 labels, and needs no more than one pointer for each.
 const MAX_POINTERS = 127;
+
+const ascii = new TextDecoder();
 
 /** A cursor over one message. No read goes past `end`, which `within` narrows to one record or option. */
 export class Reader {
@@ -46,9 +48,17 @@ export class Reader {
         return this.bytes.subarray(this.skip(count), this.offset);
     }
 
-    /** One character a byte, not yet escaped. */
-    chars(count) {
-        return String.fromCharCode.apply(null, this.take(count));
+    /** These bytes as they are written between quotes. Those that need no escape are decoded a run at a time. */
+    text(count = this.remaining) {
+        const { bytes } = this;
+        let text = '';
+        let runStart = this.skip(count);
+        for (let at = runStart; at < this.offset; at++) {
+            if (ESCAPES[bytes[at]] === null) continue;
+            text += ascii.decode(bytes.subarray(runStart, at)) + ESCAPES[bytes[at]];
+            runStart = at + 1;
+        }
+        return text + ascii.decode(bytes.subarray(runStart, this.offset));
     }
 
     /** Reads a 16-bit length, then has `read` consume exactly that many bytes. */

@@ -1,12 +1,11 @@
 import { readIpv4, readIpv6 } from './addresses';
 import { readServiceBinding } from './svcb';
-import { quote } from './text';
 
 /** EDNS's pseudo-record (RFC 6891), which says something of the message and nothing of a name. */
 export const OPT = 41;
 
 const readName = reader => reader.name();
-const readString = reader => quote(reader.chars(reader.u8()));
+const readString = reader => `"${reader.text(reader.u8())}"`;
 
 function readSoa(reader) {
     const names = `${reader.name()} ${reader.name()}`;
@@ -38,7 +37,7 @@ const TYPES = [
     { code: 47, name: 'NSEC', read: readGeneric },
     { code: 64, name: 'SVCB', read: readServiceBinding },
     { code: 65, name: 'HTTPS', read: readServiceBinding },
-    { code: 257, name: 'CAA', read: reader => `${reader.u8()} ${readString(reader).slice(1, -1)} ${quote(reader.chars())}` },
+    { code: 257, name: 'CAA', read: reader => `${reader.u8()} ${reader.text(reader.u8())} "${reader.text()}"` },
 ];
 
 const BY_CODE = new Map(TYPES.map(type => [type.code, type]));

@@ -1,21 +1,20 @@
 import { fromByteArray } from 'base64-js';
 
 import { readIpv4, readIpv6 } from './addresses';
-import { quote } from './text';
 
 const list = read => reader => reader.untilEnd(read).join(',');
 
-const readOpaque = reader => (reader.remaining > 0 ? quote(reader.chars()) : '');
+const readOpaque = reader => (reader.remaining > 0 ? `"${reader.text()}"` : '');
 
 // A comma or backslash inside one protocol name is escaped for the list, and then again for the quotes.
-const readProtocols = list(reader => reader.chars(reader.u8()).replace(/[,\\]/g, '\\$&'));
+const readProtocols = list(reader => reader.text(reader.u8()).replace(/,|\\\\/g, '\\\\$&'));
 
 const keyName = key => PARAMETERS[key]?.name ?? `key${key}`;
 
 /** By key number. */
 const PARAMETERS = [
     { name: 'mandatory', read: list(reader => keyName(reader.u16())) },
-    { name: 'alpn', read: reader => quote(readProtocols(reader)) },
+    { name: 'alpn', read: reader => `"${readProtocols(reader)}"` },
     { name: 'no-default-alpn', read: () => '' },
     { name: 'port', read: reader => String(reader.u16()) },
     { name: 'ipv4hint', read: list(readIpv4) },
