@@ -1,29 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import Wifi from 'lucide-react-native/icons/wifi';
-import X from 'lucide-react-native/icons/x';
 import { useDispatch } from 'react-redux';
 
 import Button from '~/components/Button';
-import Card from '~/components/Card';
 import Field from '~/components/Field';
-import IconButton from '~/components/IconButton';
-import Row from '~/components/Row';
 import Section from '~/components/Section';
 import { addName } from '~/dns/input/rulesDraft';
 import { NAME_UNAVAILABLE } from '~/dns/rules/wording';
-import { colors, space } from '~/global/theme';
+import { space } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import { identifyNetwork } from '~/store/actions/rules';
 
+import ListedNames from './ListedNames';
+
 const UNREAD = `${NAME_UNAVAILABLE}. Type the name, or allow location for Sotto in Settings.`;
 const NOT_ON_WIFI = 'This phone is not on Wi-Fi. Type the name instead.';
-
-/** A space at either end counts in a match but cannot be seen, and keyboards add one unasked. */
-function spaceNote(name) {
-    if (name.endsWith(' ')) return 'Ends with a space';
-    return name.startsWith(' ') ? 'Starts with a space' : null;
-}
 
 function withTyped(list) {
     const { names, error } = addName(list.names, list.typed);
@@ -38,8 +30,6 @@ function withNetwork({ names, typed }, { type, ssid }) {
 /** Edits one `list` of `{ names, typed, error }`. `onChange` is given a function from the list to its next value. */
 export default function NameList({ ref, title, note, list, onChange }) {
     const dispatch = useDispatch();
-
-    const remove = name => onChange(({ names, typed }) => ({ names: names.filter(each => each !== name), typed }));
 
     async function addCurrent() {
         const network = await dispatch(identifyNetwork());
@@ -67,27 +57,7 @@ export default function NameList({ ref, title, note, list, onChange }) {
                         Add current network
                     </Button>
                 </View>
-                {list.names.length > 0 && (
-                    <Card>
-                        {[...list.names].reverse().map(name => (
-                            <Row
-                                key={name}
-                                title={name}
-                                subtitle={spaceNote(name)}
-                                trailing={
-                                    <View style={styles.remove}>
-                                        <IconButton
-                                            icon={X}
-                                            label={`Remove “${name}”`}
-                                            color={colors.muted}
-                                            onPress={() => remove(name)}
-                                        />
-                                    </View>
-                                }
-                            />
-                        ))}
-                    </Card>
-                )}
+                {list.names.length > 0 && <ListedNames names={list.names} onChange={onChange} />}
             </Section>
         </View>
     );
@@ -96,5 +66,4 @@ export default function NameList({ ref, title, note, list, onChange }) {
 const styles = StyleSheet.create({
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
     button: { flexGrow: 1 },
-    remove: { margin: -space.sm },
 });

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Text } from 'react-native';
 import { dequal } from 'dequal';
 import { useDispatch, useSelector } from 'react-redux';
@@ -23,6 +23,8 @@ const withErrors = (draft, errors = {}) => ({
     trusted: { ...draft.trusted, error: errors.trusted },
 });
 
+const editing = (list, update) => draft => ({ ...draft, [list]: update(draft[list]) });
+
 export default function Rules() {
     const dispatch = useDispatch();
     const situation = useSelector(selectSituation);
@@ -34,7 +36,8 @@ export default function Rules() {
     const { settings, errors } = readRules(draft);
     const specific = draft.ruleMode === 'ssids';
 
-    const editList = name => update => setDraft(current => ({ ...current, [name]: update(current[name]) }));
+    const editIncluded = useCallback(update => setDraft(editing('included', update)), []);
+    const editTrusted = useCallback(update => setDraft(editing('trusted', update)), []);
 
     async function save() {
         setDraft(withErrors(draft, errors));
@@ -58,12 +61,7 @@ export default function Rules() {
             <InertNotice />
             <ModePicker value={draft.ruleMode} onChange={ruleMode => setDraft(withErrors({ ...draft, ruleMode }))} />
             {(specific || draft.included.typed !== '') && (
-                <NameList
-                    ref={includedPart}
-                    title="Included networks"
-                    list={draft.included}
-                    onChange={editList('included')}
-                />
+                <NameList ref={includedPart} title="Included networks" list={draft.included} onChange={editIncluded} />
             )}
             {specific && <LocationNotice settings={settings} />}
             <NameList
@@ -71,7 +69,7 @@ export default function Rules() {
                 title="Trusted networks"
                 note="Protection is off on these in every mode. Anyone can give a hotspot the same name, so trust only what you must."
                 list={draft.trusted}
-                onChange={editList('trusted')}
+                onChange={editTrusted}
             />
             {!specific && <LocationNotice settings={settings} />}
             {needsWatcher(settings, situation.os) && (
