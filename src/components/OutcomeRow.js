@@ -8,7 +8,7 @@ import { tones } from '~/global/theme';
 import Badge from './Badge';
 import Row from './Row';
 
-const OUTCOMES = {
+export const CHECK_OUTCOMES = {
     pass: { icon: CircleCheck, tone: 'good', word: 'Pass' },
     warn: { icon: TriangleAlert, tone: 'warning', word: 'Warn' },
     fail: { icon: CircleX, tone: 'bad', word: 'Fail' },
@@ -18,7 +18,7 @@ const OUTCOMES = {
 
 /** One check and how it came out, told by shape, word and colour. */
 export default function OutcomeRow({ outcome, title, detail }) {
-    const { icon, tone, word } = OUTCOMES[outcome];
+    const { icon, tone, word } = CHECK_OUTCOMES[outcome];
     return (
         <Row
             icon={icon}

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { fromByteArray, toByteArray } from 'base64-js';
 
+import { isAnswer } from '~/dns/client/reply';
 import { decodeMessage } from '~/dns/codec';
 import { Failure } from '~/dns/failure';
 
@@ -120,8 +121,8 @@ export const transport = {
 
     async lookup(options) {
         const { reply, ...answer } = await open(options, (id, json) => native.lookup(id, json));
-        const { rcode, answers } = decodeMessage(toByteArray(reply));
-        if (rcode !== 'NOERROR' && rcode !== 'NXDOMAIN') throw new Failure('refused');
-        return { ...answer, answers };
+        const message = decodeMessage(toByteArray(reply));
+        if (!isAnswer(message)) throw new Failure('refused');
+        return { ...answer, answers: message.answers };
     },
 };

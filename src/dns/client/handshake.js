@@ -6,3 +6,7 @@ export function connectTls(transport, endpoint, limits) {
     const dial = (address, shared) => transport.connect({ ...peerOf(endpoint), address, tls: true, ...shared });
     return firstToAnswer(endpoint.bootstrapIps, limits, dial, stream => stream.close());
 }
+
+/** The chain that a peer shows at whichever of its addresses answers first, with the OS's verdict on it. */
+export const inspectPeer = (transport, { host, port }, addresses, limits) =>
+    firstToAnswer(addresses, limits, (address, shared) => transport.inspect({ host, port, address, ...shared }));

@@ -1,3 +1,4 @@
 export { createClient, queryOnce } from './encrypted';
+export { inspectPeer } from './handshake';
 export { queryPlain } from './plain';
 export { firstToAnswer } from './race';

@@ -1,4 +1,4 @@
-import { firstToAnswer } from '../client';
+import { inspectPeer } from '../client';
 import { isReachable, PROBE_TIMEOUT_MS } from '../probe';
 import { endpointOf, peerOf } from '../resolver';
 
@@ -15,8 +15,8 @@ export async function findAlternative({ resolver, endpoint, situation, transport
 /** Whether iOS trusts the resolver on the word of a root that someone installed. Android never does. */
 export async function isInspected({ resolver, endpoint, situation, transport, signal }) {
     if (!resolver.isPreset || situation.os.setup !== 'select') return false;
-    const inspect = (address, limits) => transport.inspect({ ...peerOf(endpoint), address, ...limits });
-    return firstToAnswer(endpoint.bootstrapIps, { timeoutMs: PROBE_TIMEOUT_MS, signal }, inspect).then(
+    const limits = { timeoutMs: PROBE_TIMEOUT_MS, signal };
+    return inspectPeer(transport, peerOf(endpoint), endpoint.bootstrapIps, limits).then(
         ({ userRoot }) => userRoot,
         () => false,
     );

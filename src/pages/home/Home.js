@@ -12,6 +12,7 @@ import Card from '~/components/Card';
 import Row from '~/components/Row';
 import Screen from '~/components/Screen';
 import { PROTOCOL_NAMES } from '~/dns/resolver';
+import { needsWatcher } from '~/dns/rules/needs';
 import { networkLabel, ruleLabel } from '~/dns/rules/wording';
 import KeptResolverNotice from '~/pages/settings/KeptResolverNotice';
 import { selectActiveEndpoint, selectActiveResolver, selectSettings, selectSituation } from '~/store/selectors';
@@ -27,11 +28,11 @@ export default function Home({ navigation: { navigate } }) {
     const status = useSelector(selectStatus);
     const resolver = useSelector(selectActiveResolver);
     const { protocol } = useSelector(selectActiveEndpoint);
-    const { os, plan, network } = useSelector(selectSituation);
+    const { os, network } = useSelector(selectSituation);
     const settings = useSelector(selectSettings);
     const remedies = useRemedies(status);
     const { notice } = status;
-    const rulesInert = !os.canWrite && plan.onRules.length > 1;
+    const rulesInert = !os.canWrite && needsWatcher(settings, os);
 
     return (
         <Screen>

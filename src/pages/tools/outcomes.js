@@ -1,10 +1,6 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { CHECK_OUTCOMES } from '~/components/OutcomeRow';
 
-/** How a run came out, told by shape, word and colour. */
-export const OUTCOMES = {
-    ok: { icon: CircleCheck, tone: 'good', word: 'OK' },
-    warn: { icon: TriangleAlert, tone: 'warning', word: 'Warn' },
-    fail: { icon: CircleX, tone: 'bad', word: 'Fail' },
-};
+const { pass, warn, fail } = CHECK_OUTCOMES;
+
+/** How a run came out. It looks as a single check does. */
+export const OUTCOMES = { ok: { ...pass, word: 'OK' }, warn, fail };

@@ -1,6 +1,6 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 
-import { firstToAnswer } from '~/dns/client';
+import { inspectPeer } from '~/dns/client';
 import { parseIp } from '~/dns/input/ip';
 import { PROBE_TIMEOUT_MS } from '~/dns/probe';
 import { peerOf } from '~/dns/resolver';
@@ -60,11 +60,10 @@ function parseChain([leaf, ...issuers]) {
  * @param {string[]} [addresses] Where to dial. With none, the phone looks the host up.
  * @returns {Promise<Chain>}
  */
-export async function fetchChain({ transport, timeLeft }, { host, port }, addresses = []) {
-    const inspect = (address, limits) => transport.inspect({ host, port, address, ...limits });
-    const peer = await firstToAnswer(addresses, timeLeft(), inspect);
-    const certificates = parseChain(peer.chain);
-    return { certificates, trusted: peer.trusted, flaw: flawOf(certificates, peer, host) };
+export async function fetchChain({ transport, timeLeft }, peer, addresses = []) {
+    const shown = await inspectPeer(transport, peer, addresses, timeLeft());
+    const certificates = parseChain(shown.chain);
+    return { certificates, trusted: shown.trusted, flaw: flawOf(certificates, shown, peer.host) };
 }
 
 /**
