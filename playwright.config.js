@@ -2,7 +2,8 @@ const { defineConfig } = require('@playwright/test');
 
 const { launchOptions } = require('./test/support/chromium');
 
-const baseURL = 'http://localhost:8081';
+const port = Number(process.env.PREVIEW_PORT ?? 8090);
+const baseURL = `http://localhost:${port}`;
 
 module.exports = defineConfig({
     testDir: 'test/e2e',
@@ -18,12 +19,5 @@ module.exports = defineConfig({
         viewport: { width: 390, height: 844 },
         permissions: ['clipboard-read', 'clipboard-write'],
     },
-    webServer: {
-        command: 'npm run dev',
-        env: { BROWSER: 'none', CI: '1' },
-        // Waiting for the bundle keeps its first, slow build out of the first test's time.
-        url: `${baseURL}/index.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
-        timeout: 300_000,
-        reuseExistingServer: !process.env.CI,
-    },
+    webServer: { command: `node test/support/servePreview.js ${port}`, url: baseURL, timeout: 600_000 },
 });
