@@ -10,9 +10,16 @@ const MESSAGES = {
 
 /** An expected failure of the network or the OS. Its message is fit to show, so it never holds a resolver's address. */
 export class Failure extends Error {
-    constructor(code, message = MESSAGES[code]) {
-        super(message);
+    /** @param {{ cause?: unknown }} [options] */
+    constructor(code, message = MESSAGES[code], options = undefined) {
+        super(message, options);
         this.name = 'Failure';
         this.code = code;
     }
 }
+
+/** A Failure with the code's usual message, which keeps the error that led to it. */
+export const failureFrom = (cause, code) => new Failure(code, MESSAGES[code], { cause });
+
+/** Whether an error is one that no code expected, such as a TypeError. */
+export const isBug = error => error instanceof Error && !(error instanceof Failure);

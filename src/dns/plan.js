@@ -1,4 +1,4 @@
-import { configOf, endpointOf, nameKey, obstacleTo } from './resolver';
+import { configOf, endpointOf, nameKey, unsupportedReason } from './resolver';
 import { compileRules } from './rules';
 
 /**
@@ -16,13 +16,13 @@ export function buildPlan({ resolvers, settings, protocols, presetProtocol, loca
         resolvers: resolvers.map((resolver, index) => {
             const { id, name } = resolver;
             const key = keys[index];
-            const obstacle = obstacleTo(resolver, protocols);
+            const unsupported = unsupportedReason(resolver, protocols);
             return {
                 id,
                 name,
                 key,
-                config: obstacle ? null : configOf(endpointOf(resolver, presetProtocol)),
-                error: shared.has(key) ? `More than one resolver is named ${name}. Rename one in Sotto.` : obstacle,
+                config: unsupported ? null : configOf(endpointOf(resolver, presetProtocol)),
+                error: shared.has(key) ? `More than one resolver is named ${name}. Rename one in Sotto.` : unsupported,
             };
         }),
         automationToken: settings.automationToken,

@@ -40,7 +40,7 @@ export function peerOf({ protocol, url, serverName, port }) {
 }
 
 /** Why a phone whose OS has these protocols cannot apply the resolver, or null if it can. */
-export function obstacleTo({ name, isPreset, protocol, port }, protocols) {
+export function unsupportedReason({ name, isPreset, protocol, port }, protocols) {
     if (isPreset) return null;
     if (!protocols.includes(protocol)) {
         return `This phone can only apply DoT, and ${name} uses DoH. Add the provider’s DoT name instead.`;

@@ -1,6 +1,10 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { isBug } from '~/dns/failure';
+
+const BUG_MESSAGE = 'Sotto ran into a bug. “Copy log” in Settings has the details.';
+
 function show(type, text, visibilityTime) {
     Toast.show({ type, text1: text, visibilityTime });
     AccessibilityInfo.announceForAccessibility(text);
@@ -8,5 +12,5 @@ function show(type, text, visibilityTime) {
 
 export const toastDone = text => show('success', text, 2500);
 
-/** Shows an error whose message is fit to show, as a Failure's is. */
-export const toastFailure = ({ message }) => show('error', message, 6000);
+/** Shows a Failure, or any plain `{ message }`. The message of a bug is for the log, and not for the user. */
+export const toastFailure = error => show('error', isBug(error) ? BUG_MESSAGE : error.message, 6000);

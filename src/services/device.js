@@ -4,6 +4,7 @@ import { applicationId, nativeApplicationVersion } from 'expo-application';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 
 import { dnsApplier } from './dnsApplier';
+import { logFile } from './logFile';
 import { networkMonitor } from './networkMonitor';
 import { sharedContainer } from './sharedContainer';
 import { syncStore } from './syncStore';
@@ -12,11 +13,13 @@ import { transport } from './transport';
 /**
  * @typedef {object} Services All that the app asks of the phone. Thunks get it as their extra argument.
  * @property {import('./dnsApplier').DnsApplier} dnsApplier
+ * @property {import('./logFile').LogFile} logFile
  * @property {import('./networkMonitor').NetworkMonitor} networkMonitor
  * @property {import('./sharedContainer').SharedContainer} sharedContainer
  * @property {import('./syncStore').SyncStore} syncStore
  * @property {import('./transport').Transport} transport
- * @property {{ getItem(key: string): Promise<string | null>, setItem(key: string, text: string): Promise<void> }} storage
+ * @property {Pick<typeof AsyncStorage, 'getItem' | 'setItem' | 'getAllKeys' | 'multiRemove'>} storage
+ * @property {{ now(): number }} clock The phone's date and time, which the user can set wrong.
  * @property {{ uuid(): string, bytes(count: number): Uint8Array }} random
  * @property {Application} application
  *
@@ -37,11 +40,13 @@ const inBackground = () => AppState.currentState === 'background';
 /** @type {Services} */
 export const deviceServices = {
     dnsApplier,
+    logFile,
     networkMonitor,
     sharedContainer,
     syncStore,
     transport,
     storage: AsyncStorage,
+    clock: { now: Date.now },
     random: { uuid: randomUUID, bytes: count => getRandomValues(new Uint8Array(count)) },
     application: { id: applicationId, version: nativeApplicationVersion, inBackground, onForeground },
 };

@@ -3,7 +3,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 
 import { isAnswer } from '~/dns/client/reply';
 import { decodeMessage } from '~/dns/codec';
-import { Failure } from '~/dns/failure';
+import { Failure, failureFrom } from '~/dns/failure';
 
 import { native } from './native';
 
@@ -73,8 +73,8 @@ async function call(id, signal, start) {
     try {
         return await start();
     } catch (error) {
-        // Native messages may quote the host, which can hold an account id, so only the code is kept.
-        throw new Failure(signal?.aborted ? 'cancelled' : error.code);
+        // A native message may quote the host, which can hold an account id, so it is never the one that is shown.
+        throw failureFrom(error, signal?.aborted ? 'cancelled' : error.code);
     } finally {
         signal?.removeEventListener('abort', close);
     }

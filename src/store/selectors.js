@@ -7,11 +7,30 @@ import { endpointOf } from '~/dns/resolver';
 export const selectApplication = state => state.app.application;
 export const selectSettings = state => state.settings;
 export const selectCustomResolvers = state => state.resolvers;
-export const selectWish = state => state.protection.wish;
-export const selectVerdict = state => state.protection.verdict;
+export const selectDesired = state => state.protection.wish;
+export const selectCheck = state => state.protection.verdict;
 
 /** @returns {import('~/services/dnsApplier').DnsStatus} */
 export const selectOs = state => state.protection.os;
+
+/** @returns {import('~/services/dnsApplier').Capabilities} */
+export const selectCapabilities = createSelector(
+    [state => selectOs(state).protocols, state => selectOs(state).setup],
+    (protocols, setup) => {
+        const ios = setup === 'select';
+        return {
+            protocols,
+            followsRules: ios,
+            takesExceptions: ios,
+            trustsInstalledRoots: ios,
+            usesBootstrapIps: ios,
+            syncsLive: ios,
+        };
+    },
+);
+
+/** False while the store holds defaults in place of settings that could not be read. Those must never reach the OS. */
+export const selectSettingsReadable = state => !('data' in state.app.troubles);
 
 /** @returns {import('~/services/networkMonitor').Network} */
 export const selectNetwork = state => state.protection.network;
@@ -20,7 +39,7 @@ export const selectResolvers = createSelector([selectCustomResolvers], custom =>
 
 export const selectResolver = (state, id) => selectResolvers(state).find(resolver => resolver.id === id);
 
-export const selectActiveResolver = state => selectResolver(state, selectWish(state).resolverId) ?? PRESETS[0];
+export const selectActiveResolver = state => selectResolver(state, selectDesired(state).resolverId) ?? PRESETS[0];
 
 /** The protocol that presets really use: the user's choice, if this phone has it. */
 export function selectPresetProtocol(state) {
@@ -43,8 +62,8 @@ export const selectPlan = createSelector(
 );
 
 /** @returns {import('~/dns/status/verdict').Situation} */
-export const selectSituation = createSelector(
-    [selectWish, selectPlan, selectOs, selectNetwork],
+export const selectStatusInputs = createSelector(
+    [selectDesired, selectPlan, selectOs, selectNetwork],
     (wish, plan, os, network) => ({ wish, plan, os, network }),
 );
 

@@ -7,7 +7,7 @@ import { TOOLS } from './table';
  * @typedef {object} Context All that a diagnostic may ask for. It returns a Result if it learned something about its
  *     subject, and throws a Failure if it did not.
  * @property {import('~/services/transport').Transport} transport
- * @property {import('~/services/lookupClient').LookupClient} lookupClient
+ * @property {import('~/tools/lookupClient').LookupClient} lookupClient
  * @property {import('~/services/networkMonitor').Network} network
  * @property {{ bytes(count: number): Uint8Array }} random
  * @property {import('~/dns/resolver').Resolver} resolver The active resolver.

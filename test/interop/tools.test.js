@@ -3,8 +3,8 @@ import { createServer as createTlsServer } from 'node:tls';
 
 import { PRESETS } from '~/dns/presets';
 import { endpointOf } from '~/dns/resolver';
-import { createLookupClient } from '~/services/lookupClient';
 import { HOSTS } from '~/tools/hosts';
+import { createLookupClient } from '~/tools/lookupClient';
 import { runDiagnostic } from '~/tools/run';
 
 import { valuesOf } from '../support/toolbox';

@@ -1,5 +1,5 @@
 import { followPhone, launch } from '~/store/actions/launch';
-import { selectVerdict } from '~/store/selectors';
+import { selectCheck } from '~/store/selectors';
 import { createStore } from '~/store/store';
 
 /** Launches the real store on a phone's services, as App does. `settled` resolves with the verdict once there is one. */
@@ -12,7 +12,7 @@ export async function startApp({ services }) {
         new Promise(resolve => {
             const unsubscribe = store.subscribe(look);
             function look() {
-                const verdict = selectVerdict(store.getState());
+                const verdict = selectCheck(store.getState());
                 if (verdict.state === 'checking') return;
                 unsubscribe();
                 resolve(verdict);

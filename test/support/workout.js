@@ -1,7 +1,7 @@
 import { Failure } from '~/dns/failure';
 import { setProtection } from '~/store/actions/protection';
 import { runTool } from '~/store/actions/tools';
-import { selectWish } from '~/store/selectors';
+import { selectDesired } from '~/store/selectors';
 import { TOOLS } from '~/tools/table';
 
 /** A request for each tool, with the example that its field shows. */
@@ -19,7 +19,7 @@ export const TOOL_REQUESTS = Object.entries(TOOLS).map(([tool, { field }]) => ({
 export async function workOut(app, rounds, signalFor = () => undefined) {
     let results = 0;
     for (let round = 0; round < rounds; round++) {
-        await app.dispatch(setProtection(!selectWish(app.getState()).enabled));
+        await app.dispatch(setProtection(!selectDesired(app.getState()).enabled));
         // Each tool twice in a row, so that it runs with protection both on and off.
         const request = TOOL_REQUESTS[Math.floor(round / 2) % TOOL_REQUESTS.length];
         try {

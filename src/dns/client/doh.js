@@ -8,7 +8,7 @@ const HEADERS = { accept: MEDIA_TYPE, 'content-type': MEDIA_TYPE };
 const MAX_MESSAGE_BYTES = 0xffff;
 
 /** Why an HTTP response holds no DNS message, or null if it may. */
-function flawOf({ status, headers, truncated }) {
+function errorIn({ status, headers, truncated }) {
     if (status >= 500) return `The server could not handle the query (HTTP ${status}).`;
     if (status === 429) return 'The server is getting too many queries (HTTP 429). Try again later.';
     if (status >= 400) return `The server turned the query down (HTTP ${status}). Check the resolver’s address.`;
@@ -34,8 +34,8 @@ export function createDohClient(transport, { url, bootstrapIps }) {
     async function ask(address, query, limits) {
         const request = { url, method: 'POST', headers: HEADERS, body: query, maxBytes: MAX_MESSAGE_BYTES, address };
         const response = await transport.request({ ...request, ...limits });
-        const flaw = flawOf(response);
-        if (flaw) throw new BadReply(flaw);
+        const error = errorIn(response);
+        if (error) throw new BadReply(error);
         const reply = readReply(query, response.body);
         kept ??= { address };
         return reply;

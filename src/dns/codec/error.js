@@ -2,8 +2,8 @@ import { Failure } from '../failure';
 
 /** The only error that the codec throws. Its message quotes none of the bytes or names at fault. */
 export class DnsFormatError extends Failure {
-    constructor(flaw) {
-        super('refused', `The DNS message is malformed: ${flaw}.`);
+    constructor(reason) {
+        super('refused', `The DNS message is malformed: ${reason}.`);
         this.name = 'DnsFormatError';
     }
 }

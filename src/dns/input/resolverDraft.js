@@ -50,7 +50,7 @@ export function protocolOf(address) {
 }
 
 /** Why no resolver can join these custom ones, or null if one can. */
-export function obstacleToAdding(custom) {
+export function limitReachedReason(custom) {
     const full = custom.length >= MAX_RESOLVERS;
     return full ? `Sotto holds ${MAX_RESOLVERS} custom resolvers at most. Delete one to add another.` : null;
 }

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 
-import { endpointOf, obstacleTo } from '../resolver';
+import { endpointOf, unsupportedReason } from '../resolver';
 import { profileOf, writeRecord } from './record';
 
 /**
@@ -47,7 +47,7 @@ function afterEdit(local, shared, active, { protocols, newId }) {
     if (!active) return [shared];
 
     const readdressed = !dequal(endpointOf(local), endpointOf(shared));
-    if (readdressed && obstacleTo(shared, protocols)) return [copyOf(local, 'unusable')];
+    if (readdressed && unsupportedReason(shared, protocols)) return [copyOf(local, 'unusable')];
     return [readdressed || local.elsewhere === 'readdressed' ? { ...shared, elsewhere: 'readdressed' } : shared];
 }
 

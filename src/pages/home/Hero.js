@@ -10,7 +10,7 @@ import { waitsOnUser } from '~/dns/status/verdict';
 import { colors, size, space, tones, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import { setProtection } from '~/store/actions/protection';
-import { selectSituation, selectWish } from '~/store/selectors';
+import { selectDesired, selectStatusInputs } from '~/store/selectors';
 
 import ProtectionSwitch from './ProtectionSwitch';
 import useCheckedAgo from './useCheckedAgo';
@@ -36,7 +36,7 @@ function useVerdictFeedback({ state, headline }) {
 export default function Hero({ status }) {
     const { dispatch, getState } = useStore();
     const { navigate } = useNavigation();
-    const { enabled } = useSelector(selectWish);
+    const { enabled } = useSelector(selectDesired);
     const { height } = useWindowDimensions();
     const checkedAgo = useCheckedAgo();
     const onTap = useVerdictFeedback(status);
@@ -44,7 +44,7 @@ export default function Hero({ status }) {
     async function toggle() {
         onTap();
         await dispatch(setProtection(!enabled)).catch(toastFailure);
-        if (waitsOnUser(selectSituation(getState()))) navigate('Setup');
+        if (waitsOnUser(selectStatusInputs(getState()))) navigate('Setup');
     }
 
     return (

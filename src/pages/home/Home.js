@@ -15,7 +15,7 @@ import { PROTOCOL_NAMES } from '~/dns/resolver';
 import { needsWatcher } from '~/dns/rules/needs';
 import { networkLabel, ruleLabel } from '~/dns/rules/wording';
 import KeptResolverNotice from '~/pages/settings/KeptResolverNotice';
-import { selectActiveEndpoint, selectActiveResolver, selectSettings, selectSituation } from '~/store/selectors';
+import { selectActiveEndpoint, selectActiveResolver, selectSettings, selectStatusInputs } from '~/store/selectors';
 
 import Hero from './Hero';
 import { selectStatus } from './selectStatus';
@@ -28,7 +28,7 @@ export default function Home({ navigation: { navigate } }) {
     const status = useSelector(selectStatus);
     const resolver = useSelector(selectActiveResolver);
     const { protocol } = useSelector(selectActiveEndpoint);
-    const { os, network } = useSelector(selectSituation);
+    const { os, network } = useSelector(selectStatusInputs);
     const settings = useSelector(selectSettings);
     const remedies = useRemedies(status);
     const { notice } = status;

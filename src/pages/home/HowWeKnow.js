@@ -7,14 +7,14 @@ import OutcomeRow from '~/components/OutcomeRow';
 import Screen from '~/components/Screen';
 import { describeFacts } from '~/dns/status/facts';
 import { type } from '~/global/theme';
-import { refresh } from '~/store/actions/protection';
-import { selectActiveEndpoint, selectActiveResolver, selectVerdict } from '~/store/selectors';
+import { reconcile } from '~/store/actions/protection';
+import { selectActiveEndpoint, selectActiveResolver, selectCheck } from '~/store/selectors';
 
 import StatusLine from './StatusLine';
 
 export default function HowWeKnow() {
     const dispatch = useDispatch();
-    const verdict = useSelector(selectVerdict);
+    const verdict = useSelector(selectCheck);
     const resolver = useSelector(selectActiveResolver);
     const endpoint = useSelector(selectActiveEndpoint);
     const checking = verdict.state === 'checking';
@@ -30,7 +30,7 @@ export default function HowWeKnow() {
                     <OutcomeRow key={label} title={label} outcome={checking ? 'pending' : outcome} detail={detail} />
                 ))}
             </Card>
-            <Button loading={checking} onPress={() => dispatch(refresh())}>
+            <Button loading={checking} onPress={() => dispatch(reconcile())}>
                 Check again
             </Button>
             <Text style={type.note}>

@@ -9,8 +9,8 @@ import Steps from '~/components/Steps';
 import { holdsWish, needsSetup, waitsOnUser } from '~/dns/status/verdict';
 import { colors, space, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
-import { installConfiguration, openDnsSettings, refresh, setProtection } from '~/store/actions/protection';
-import { selectActiveResolver, selectApplication, selectOs, selectSituation } from '~/store/selectors';
+import { installConfiguration, openDnsSettings, reconcile, setProtection } from '~/store/actions/protection';
+import { selectActiveResolver, selectApplication, selectOs, selectStatusInputs } from '~/store/selectors';
 
 import { grantOverAdb, selectInSettings, turnOffByHand, turnOnByHand } from './setupGuides';
 
@@ -27,7 +27,7 @@ function firstRoute(situation) {
 /** The steps that only the user can take. The screen closes by itself once the OS shows that they were taken. */
 export default function Setup({ navigation, route: { params } }) {
     const { dispatch, getState } = useStore();
-    const situation = useSelector(selectSituation);
+    const situation = useSelector(selectStatusInputs);
     const { name, serverName } = useSelector(selectActiveResolver);
     const application = useSelector(selectApplication);
     const { os, wish } = situation;
@@ -49,7 +49,7 @@ export default function Setup({ navigation, route: { params } }) {
 
     // The grant arrives while the app stays in front, and Android announces nothing.
     async function checkGrant() {
-        await dispatch(refresh());
+        await dispatch(reconcile());
         if (!selectOs(getState()).canWrite) toastFailure({ message: 'Sotto does not have the permission yet.' });
     }
 

@@ -2,13 +2,13 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { PROTOCOL_NAMES } from '~/dns/resolver';
 import { configInUse, needsSetup, plannedFor } from '~/dns/status/verdict';
-import { selectActiveEndpoint, selectActiveResolver, selectSituation, selectVerdict } from '~/store/selectors';
+import { selectActiveEndpoint, selectActiveResolver, selectCheck, selectStatusInputs } from '~/store/selectors';
 
 import { WORDING } from './statusWording';
 
 /** The verdict with its wording, and the resolver that the phone really uses if that is one of Sotto's. */
 export const selectStatus = createSelector(
-    [selectVerdict, selectSituation, selectActiveResolver, selectActiveEndpoint],
+    [selectCheck, selectStatusInputs, selectActiveResolver, selectActiveEndpoint],
     (verdict, situation, resolver, endpoint) => {
         const { wish, plan, os, network } = situation;
         const config = configInUse(situation);

@@ -10,7 +10,7 @@ import {
     openDnsSettings,
     protectWith,
     reapply,
-    refresh,
+    reconcile,
     setPresetProtocol,
     setProtection,
 } from '~/store/actions/protection';
@@ -33,7 +33,7 @@ export default function useRemedies({ notice, alternative, resolverInUse }) {
     const remedies = {
         setUp: run('Show me how', setUp),
         applyAgain: run('Apply again', reapply()),
-        checkAgain: run('Check again', refresh()),
+        checkAgain: run('Check again', reconcile()),
         turnOff: run('Turn off', setProtection(false)),
         keepInUse: resolverInUse && run(`Keep ${resolverInUse.name}`, protectWith(resolverInUse.id)),
         otherProtocol: alternative && run(`Use ${PROTOCOL_NAMES[alternative]}`, setPresetProtocol(alternative)),

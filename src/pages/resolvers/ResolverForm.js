@@ -11,7 +11,7 @@ import FormScreen from '~/components/FormScreen';
 import OutcomeRow from '~/components/OutcomeRow';
 import Section from '~/components/Section';
 import { blankDraft, draftOf, protocolOf, readEndpoint, readResolver } from '~/dns/input/resolverDraft';
-import { obstacleTo } from '~/dns/resolver';
+import { unsupportedReason } from '~/dns/resolver';
 import { saveResolver } from '~/store/actions/resolvers';
 import { selectOs, selectResolvers, selectSettings } from '~/store/selectors';
 
@@ -41,7 +41,7 @@ export default function ResolverForm({ route }) {
     const test = useEndpointTest();
 
     const { endpoint, errors: endpointErrors } = readEndpoint(draft);
-    const obstacle = endpoint && obstacleTo({ ...endpoint, name: 'this resolver' }, protocols);
+    const unsupported = endpoint && unsupportedReason({ ...endpoint, name: 'this resolver' }, protocols);
 
     const edit = change => setDraft(current => ({ ...current, ...change }));
 
@@ -120,7 +120,7 @@ export default function ResolverForm({ route }) {
                         returnKeyType="done"
                     />
                 </View>
-                {obstacle && <Banner title="You can save and test it, but not select it" message={obstacle} />}
+                {unsupported && <Banner title="You can save and test it, but not select it" message={unsupported} />}
             </Section>
             <View collapsable={false} ref={view => void (parts.current.bootstrap = view)}>
                 <Field

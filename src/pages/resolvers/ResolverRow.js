@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import Badge from '~/components/Badge';
 import Row from '~/components/Row';
-import { endpointOf, FILTERING_NAMES, obstacleTo, peerOf, PROTOCOL_NAMES } from '~/dns/resolver';
+import { endpointOf, FILTERING_NAMES, peerOf, PROTOCOL_NAMES, unsupportedReason } from '~/dns/resolver';
 import { colors, size, space, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import { chooseResolver } from '~/store/actions/protection';
@@ -14,14 +14,14 @@ import { selectActiveResolver, selectOs, selectPresetProtocol } from '~/store/se
 export default function ResolverRow({ resolver, ...props }) {
     const dispatch = useDispatch();
     const active = useSelector(state => selectActiveResolver(state).id === resolver.id);
-    const obstacle = useSelector(state => obstacleTo(resolver, selectOs(state).protocols));
+    const unsupported = useSelector(state => unsupportedReason(resolver, selectOs(state).protocols));
     const endpoint = endpointOf(resolver, useSelector(selectPresetProtocol));
 
     const summary = resolver.summary ?? peerOf(endpoint).host;
     const badges = [
-        { tone: obstacle ? 'neutral' : 'good', text: PROTOCOL_NAMES[endpoint.protocol] },
+        { tone: unsupported ? 'neutral' : 'good', text: PROTOCOL_NAMES[endpoint.protocol] },
         { tone: resolver.filtering === 'none' ? 'neutral' : 'warning', text: FILTERING_NAMES[resolver.filtering] },
-        ...(obstacle ? [{ tone: 'bad', text: 'Not for this phone' }] : []),
+        ...(unsupported ? [{ tone: 'bad', text: 'Not for this phone' }] : []),
     ];
 
     return (

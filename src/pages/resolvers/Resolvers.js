@@ -8,7 +8,7 @@ import { useSelector } from 'react-redux';
 import Dock from '~/components/Dock';
 import { useColumnStyle } from '~/components/Screen';
 import Section from '~/components/Section';
-import { obstacleToAdding } from '~/dns/input/resolverDraft';
+import { limitReachedReason } from '~/dns/input/resolverDraft';
 import { space, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import StatusLine from '~/pages/home/StatusLine';
@@ -41,8 +41,8 @@ export default function Resolvers({ navigation }) {
     const countBeforeAdding = useRef(Infinity);
 
     function add() {
-        const obstacle = obstacleToAdding(custom);
-        if (obstacle) return toastFailure({ message: obstacle });
+        const reason = limitReachedReason(custom);
+        if (reason) return toastFailure({ message: reason });
         countBeforeAdding.current = custom.length;
         navigation.navigate('ResolverForm');
     }

@@ -10,7 +10,7 @@ import { needsWatcher } from '~/dns/rules/needs';
 import { ruleSentence } from '~/dns/rules/wording';
 import { type } from '~/global/theme';
 import { saveRules } from '~/store/actions/rules';
-import { selectSettings, selectSituation } from '~/store/selectors';
+import { selectSettings, selectStatusInputs } from '~/store/selectors';
 
 import InertNotice from './InertNotice';
 import LocationNotice from './LocationNotice';
@@ -27,7 +27,7 @@ const editing = (list, update) => draft => ({ ...draft, [list]: update(draft[lis
 
 export default function Rules() {
     const dispatch = useDispatch();
-    const situation = useSelector(selectSituation);
+    const situation = useSelector(selectStatusInputs);
     const stored = draftOf(useSelector(selectSettings));
     const [draft, setDraft] = useState(stored);
     const form = useRef(null);

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '~/components/Button';
-import { obstacleTo } from '~/dns/resolver';
+import { unsupportedReason } from '~/dns/resolver';
 import { toastDone, toastFailure } from '~/global/toast';
 import { chooseResolver } from '~/store/actions/protection';
 import { selectActiveResolver, selectOs, selectResolver } from '~/store/selectors';
@@ -11,7 +11,7 @@ function selectBetterResolver(state, ranking) {
     const fastest = ranking
         .filter(answeredMost)
         .map(({ resolverId }) => selectResolver(state, resolverId))
-        .find(resolver => resolver && !obstacleTo(resolver, selectOs(state).protocols));
+        .find(resolver => resolver && !unsupportedReason(resolver, selectOs(state).protocols));
     return fastest === selectActiveResolver(state) ? undefined : fastest;
 }
 

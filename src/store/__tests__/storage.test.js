@@ -8,7 +8,7 @@ import { deleteResolver, saveResolver } from '../actions/resolvers';
 import { save } from '../actions/storage';
 import { troubleDismissed } from '../reducers/app';
 import { settingsChanged } from '../reducers/settings';
-import { selectActiveResolver, selectVerdict, selectWish } from '../selectors';
+import { selectActiveResolver, selectCheck, selectDesired } from '../selectors';
 import { createStore } from '../store';
 
 const DATA = 'sotto/data';
@@ -46,7 +46,7 @@ describe.each(['iphone', 'android'])('killing the app on %s', kind => {
         names: namesIn(app),
         trusted: app.getState().settings.excludeSsids,
         active: selectActiveResolver(app.getState()).name,
-        enabled: selectWish(app.getState()).enabled,
+        enabled: selectDesired(app.getState()).enabled,
     });
 
     /** Plays the script until the process dies after its nth write. Returns what the user had seen after each step. */
@@ -93,7 +93,7 @@ describe.each(['iphone', 'android'])('killing the app on %s', kind => {
             const [before, after] = whole.seen.slice(seen.length - 1);
             for (const [field, value] of Object.entries(summary(app)))
                 expect([before[field], after[field]]).toContainEqual(value);
-            expect(selectVerdict(app.getState()).state).toBe(summary(app).enabled ? 'connected' : 'off');
+            expect(selectCheck(app.getState()).state).toBe(summary(app).enabled ? 'connected' : 'off');
             app.stop();
         }
     }, 60_000);

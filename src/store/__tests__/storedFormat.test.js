@@ -6,7 +6,7 @@ import { createPhone } from '../../../test/standIns/phone';
 import { playOut } from '../../../test/support/clock';
 import { startApp } from '../../../test/support/startApp';
 import { setSync } from '../actions/settings';
-import { selectActiveResolver, selectVerdict } from '../selectors';
+import { selectActiveResolver, selectCheck } from '../selectors';
 
 // The fixture is what format version 1 leaves on a phone and in its cloud. It never changes: a new format adds its own.
 
@@ -25,7 +25,7 @@ test('what format version 1 stored opens whole', async () => {
     expect(state.app.troubles).toEqual({});
     expect(state).toMatchObject({ settings, resolvers, sync });
     expect(selectActiveResolver(state).name).toBe('Kids');
-    expect(selectVerdict(state).state).toBe('connected');
+    expect(selectCheck(state).state).toBe('connected');
     expect(phone.resolverInUse().url).toBe('https://dns.example.net/Ab12Cd/Kid%20Tablet?k=1');
     expect(state.history.map(run => formatReport(fromToolRun(run)))).toEqual(
         ['WHOIS reply for example.de', 'Cloudflare is fastest', '5. Website certificate: pass', 'Priority 10'].map(text =>

@@ -9,7 +9,7 @@ import { unreliable } from '../../../test/support/unreliable';
 import { chooseResolver, reapply, setPresetProtocol, setProtection } from '../actions/protection';
 import { save } from '../actions/storage';
 import { settingsChanged } from '../reducers/settings';
-import { selectActiveResolver, selectVerdict, selectWish } from '../selectors';
+import { selectActiveResolver, selectCheck, selectDesired } from '../selectors';
 
 const SEQUENCES_A_PHONE = 1000;
 
@@ -81,7 +81,7 @@ async function createWorld(kind) {
 
     const world = {
         tap() {
-            const enabled = !selectWish(app.getState()).enabled;
+            const enabled = !selectDesired(app.getState()).enabled;
             wishFor({ enabled }, setProtection(enabled));
         },
         select: index => wishFor({ preset: PRESETS[index] }, chooseResolver(PRESETS[index].id)),
@@ -108,7 +108,7 @@ async function createWorld(kind) {
 
         async settle() {
             await playOut();
-            const { state } = selectVerdict(app.getState());
+            const { state } = selectCheck(app.getState());
             const inUse = phone.resolverInUse();
 
             expect(state).not.toBe('checking');
@@ -124,14 +124,14 @@ async function createWorld(kind) {
             phone.setNetwork('wifi');
             phone.setPermission('granted');
             await world.settle();
-            expect(selectWish(app.getState()).enabled).toBe(wished.enabled);
+            expect(selectDesired(app.getState()).enabled).toBe(wished.enabled);
             expect(selectActiveResolver(app.getState())).toBe(wished.preset);
 
             world.rules(RULES[0]);
             for (const enabled of [false, true]) {
                 wishFor({ enabled }, setProtection(enabled));
                 await world.settle();
-                expect(selectVerdict(app.getState()).state).toBe(enabled ? 'connected' : 'off');
+                expect(selectCheck(app.getState()).state).toBe(enabled ? 'connected' : 'off');
             }
             app.stop();
         },

@@ -7,7 +7,7 @@ import { chooseResolver, reapply, removeConfiguration, setPresetProtocol, setPro
 import { saveResolver } from '../actions/resolvers';
 import { save } from '../actions/storage';
 import { settingsChanged } from '../reducers/settings';
-import { selectActiveResolver, selectCustomResolvers, selectVerdict, selectWish } from '../selectors';
+import { selectActiveResolver, selectCheck, selectCustomResolvers, selectDesired } from '../selectors';
 
 const [CLOUDFLARE, FAMILIES, , , , QUAD9] = PRESETS;
 const PHONES = ['iphone', 'android'];
@@ -27,7 +27,7 @@ async function open(options, phone = createPhone(options)) {
     async function run(...thunks) {
         for (const thunk of thunks) await Promise.all([app.dispatch(thunk), jest.runAllTimersAsync()]);
         await jest.runAllTimersAsync();
-        return selectVerdict(app.getState());
+        return selectCheck(app.getState());
     }
     await run();
     return { phone, app, run, faults: process.faults };
@@ -40,8 +40,8 @@ describe.each(PHONES)('on %s', kind => {
     test('a tap shows at once, and connected rests on four facts', async () => {
         const { app, run, phone } = await open({ kind });
         app.dispatch(ON);
-        expect(selectWish(app.getState()).enabled).toBe(true);
-        expect(selectVerdict(app.getState()).state).toBe('checking');
+        expect(selectDesired(app.getState()).enabled).toBe(true);
+        expect(selectCheck(app.getState()).state).toBe('checking');
 
         expect(await run()).toMatchObject({
             state: 'connected',
@@ -282,7 +282,7 @@ describe('on android', () => {
     test('no error shows while the link catches up', async () => {
         const { app, run } = await open({ kind, latency: 20 });
         const states = new Set();
-        app.subscribe(() => states.add(selectVerdict(app.getState()).state));
+        app.subscribe(() => states.add(selectCheck(app.getState()).state));
         await run(ON);
         expect([...states]).toEqual(['checking', 'connected']);
     });

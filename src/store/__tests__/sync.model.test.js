@@ -11,7 +11,7 @@ import { setSync } from '../actions/settings';
 import { save } from '../actions/storage';
 import { runRecorded } from '../reducers/history';
 import { settingsChanged } from '../reducers/settings';
-import { selectActiveResolver, selectWish } from '../selectors';
+import { selectActiveResolver, selectDesired } from '../selectors';
 
 const START = Date.UTC(2030, 0, 1);
 const HOUR_MS = 3_600_000;
@@ -116,7 +116,7 @@ async function play(skews, steps) {
         await STEPS[name]({ diary, device, pick, resolver: device.resolvers()[pick % device.resolvers().length] });
         await playOut();
         for (const state of devices.map(each => each.state())) {
-            expect(selectActiveResolver(state).id).toBe(selectWish(state).resolverId ?? PRESETS[0].id);
+            expect(selectActiveResolver(state).id).toBe(selectDesired(state).resolverId ?? PRESETS[0].id);
         }
     }
     await heal(devices);

@@ -6,7 +6,7 @@ import { resolverNamed, startDevice } from '../../../test/support/syncedDevice';
 import { chooseResolver, protectWith } from '../actions/protection';
 import { deleteResolver, saveResolver } from '../actions/resolvers';
 import { setSync } from '../actions/settings';
-import { selectActiveResolver, selectVerdict } from '../selectors';
+import { selectActiveResolver, selectCheck } from '../selectors';
 
 const add = (device, name, fields) => device.act(saveResolver(resolverNamed(name, fields)));
 const edit = (device, name, fields) => device.act(saveResolver({ ...device.find(name), ...fields }));
@@ -126,7 +126,7 @@ describe('two iPhones', () => {
 
         function expectProtected(serverName, resolver) {
             expect(b.phone.resolverInUse()).toMatchObject({ serverName });
-            expect(selectVerdict(b.state()).state).toBe('connected');
+            expect(selectCheck(b.state()).state).toBe('connected');
             expect(selectActiveResolver(b.state())).toMatchObject({ serverName, ...resolver });
         }
 

@@ -4,7 +4,7 @@ import { findAlternative } from '~/dns/status/presetChecks';
 import { verdictOf } from '~/dns/status/verdict';
 
 import { alternativeFound, checkFinished } from '../reducers/protection';
-import { selectActiveEndpoint, selectActiveResolver, selectNetwork, selectSituation } from '../selectors';
+import { selectActiveEndpoint, selectActiveResolver, selectNetwork, selectStatusInputs } from '../selectors';
 import { readBackOnChange } from './phone';
 
 /** Tells the widgets. A snapshot that cannot be written is left to the next check; the old one shows its age. */
@@ -26,7 +26,7 @@ export const writeSnapshot =
 export const check = (told, signal) => async (dispatch, getState, services) => {
     const { application, transport, tasks } = services;
     const subject = () => ({
-        situation: selectSituation(getState()),
+        situation: selectStatusInputs(getState()),
         resolver: selectActiveResolver(getState()),
         endpoint: selectActiveEndpoint(getState()),
         transport,

@@ -1,7 +1,7 @@
 import { launched, launchFailed } from '../reducers/app';
 import { phoneRead } from '../reducers/protection';
 import { readPhone } from './phone';
-import { refresh, refreshIfChanged } from './protection';
+import { reconcile, reconcileIfChanged } from './protection';
 import { load } from './storage';
 import { synchronize } from './sync';
 
@@ -9,7 +9,7 @@ import { synchronize } from './sync';
 // freeze timers or cut the network, and a check would report a failure that never was.
 
 const catchUp = () => dispatch => {
-    dispatch(refresh());
+    dispatch(reconcile());
     dispatch(synchronize());
 };
 
@@ -35,8 +35,8 @@ export const followPhone = () => (dispatch, getState, services) => {
     const whileInUse = thunk => () => isReady() && !application.inBackground() && dispatch(thunk());
     const stops = [
         application.onForeground(() => dispatch(isReady() ? catchUp() : launch())),
-        networkMonitor.onChange(whileInUse(refresh)),
-        dnsApplier.onChange(whileInUse(refreshIfChanged)),
+        networkMonitor.onChange(whileInUse(reconcile)),
+        dnsApplier.onChange(whileInUse(reconcileIfChanged)),
         syncStore.onChange(whileInUse(synchronize)),
         tasks.nextCheck,
     ];

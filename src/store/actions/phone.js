@@ -5,7 +5,7 @@ import { Failure } from '~/dns/failure';
 import { wishedConfig } from '~/dns/status/verdict';
 
 import { osRead } from '../reducers/protection';
-import { selectPlan, selectSituation } from '../selectors';
+import { selectPlan, selectStatusInputs } from '../selectors';
 
 const OS_TIMEOUT_MS = 10_000;
 const READ_BACK_EVERY_MS = 250;
@@ -28,7 +28,7 @@ export const readBack =
     () =>
     async (dispatch, getState, { dnsApplier }) => {
         dispatch(osRead(await callPhone('unconfirmed', () => dnsApplier.status())));
-        return selectSituation(getState());
+        return selectStatusInputs(getState());
     };
 
 /** Reads back as soon as the OS announces a change, or after a moment if it does not. Rejects once the signal aborts. */

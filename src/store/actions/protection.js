@@ -1,10 +1,10 @@
 import { dequal } from 'dequal';
 
 import { Failure } from '~/dns/failure';
-import { obstacleTo } from '~/dns/resolver';
+import { unsupportedReason } from '~/dns/resolver';
 
 import { settingsChanged } from '../reducers/settings';
-import { selectOs, selectResolver, selectVerdict } from '../selectors';
+import { selectCheck, selectOs, selectResolver } from '../selectors';
 import { readPhone, writePlan } from './phone';
 import { save } from './storage';
 import { matchWish } from './switch';
@@ -15,8 +15,8 @@ export const protectWith = resolverId => matchWish('apply', { enabled: true, res
 
 export const chooseResolver = resolverId => async (dispatch, getState) => {
     const resolver = selectResolver(getState(), resolverId);
-    const obstacle = resolver ? obstacleTo(resolver, selectOs(getState()).protocols) : 'Resolver not found';
-    if (obstacle) throw new Failure('disabled_by_os', obstacle);
+    const unsupported = resolver ? unsupportedReason(resolver, selectOs(getState()).protocols) : 'Resolver not found';
+    if (unsupported) throw new Failure('disabled_by_os', unsupported);
     await dispatch(matchWish('apply', { resolverId }));
 };
 
@@ -33,10 +33,10 @@ export const installConfiguration = () => matchWish('install');
 export const removeConfiguration = () => matchWish('remove', { enabled: false });
 
 /** Looks at the phone again. It never rejects: the status says what went wrong. */
-export const refresh = () => dispatch => dispatch(matchWish('follow')).catch(() => {});
+export const reconcile = () => dispatch => dispatch(matchWish('follow')).catch(() => {});
 
 /** Refreshes unless the phone is as the app last saw it, which is the case after each of the app's own changes. */
-export const refreshIfChanged = () => async (dispatch, getState, services) => {
+export const reconcileIfChanged = () => async (dispatch, getState, services) => {
     const unchanged = await services.tasks.switchTurn(async () => {
         const phone = await readPhone(services).catch(() => null);
         const { wish, os, network, verdict } = getState().protection;
@@ -44,24 +44,24 @@ export const refreshIfChanged = () => async (dispatch, getState, services) => {
         const awaited = verdict.state === 'checking' && !os.settled;
         return verdict.cause !== 'os_silent' && dequal(phone, { wish, network, os: awaited ? phone?.os : os });
     });
-    if (!unchanged) await dispatch(refresh());
+    if (!unchanged) await dispatch(reconcile());
 };
 
 /** Refreshes, and resolves with the verdict once no newer check is under way. */
 export const checkNow =
     () =>
     async (dispatch, getState, { tasks }) => {
-        dispatch(refresh());
+        dispatch(reconcile());
         let awaited;
         while (awaited !== tasks.checking) {
             awaited = tasks.checking;
             await awaited;
         }
-        return selectVerdict(getState());
+        return selectCheck(getState());
     };
 
 /** Gives the tile and the actions the current resolvers and token, without touching the OS. */
-export const publishPlan =
+export const applySavedSettings =
     () =>
     (dispatch, getState, { tasks }) =>
         tasks.switchTurn(() => dispatch(writePlan()));

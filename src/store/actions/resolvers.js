@@ -1,12 +1,12 @@
 import { Failure } from '~/dns/failure';
 import { PRESETS } from '~/dns/presets';
-import { obstacleTo } from '~/dns/resolver';
+import { unsupportedReason } from '~/dns/resolver';
 import { recordOfChange, timeAfter } from '~/dns/sync/merge';
 import { profileOf } from '~/dns/sync/record';
 
 import { resolverDeleted, resolverSaved } from '../reducers/resolvers';
 import { selectActiveResolver, selectOs, selectResolver } from '../selectors';
-import { chooseResolver, publishPlan, reapply } from './protection';
+import { applySavedSettings, chooseResolver, reapply } from './protection';
 import { save } from './storage';
 import { synchronize } from './sync';
 
@@ -29,13 +29,14 @@ export const saveResolver =
     async (dispatch, getState, { random }) => {
         const id = fields.id ?? random.uuid();
         const active = id === selectActiveResolver(getState()).id;
-        const obstacle = active && obstacleTo(fields, selectOs(getState()).protocols);
-        if (obstacle) throw new Failure('disabled_by_os', `${obstacle} To keep this change, select another resolver first.`);
+        const unsupported = active && unsupportedReason(fields, selectOs(getState()).protocols);
+        if (unsupported)
+            throw new Failure('disabled_by_os', `${unsupported} To keep this change, select another resolver first.`);
 
         await dispatch(save(saving(id, fields)));
         dispatch(synchronize());
-        // The resolver is saved by now. If the phone does not take it, the status says so and the next refresh tries again.
-        await dispatch(active ? reapply() : publishPlan()).catch(() => {});
+        // The resolver is saved by now. If the phone does not take it, the status says so and the next reconcile tries again.
+        await dispatch(active ? reapply() : applySavedSettings()).catch(() => {});
     };
 
 /** The wish moves first, so that it never names a resolver that is gone. */
@@ -43,5 +44,5 @@ export const deleteResolver = id => async (dispatch, getState) => {
     if (id === selectActiveResolver(getState()).id) await dispatch(chooseResolver(PRESETS[0].id));
     await dispatch(save(deleting(id)));
     dispatch(synchronize());
-    await dispatch(publishPlan());
+    await dispatch(applySavedSettings());
 };

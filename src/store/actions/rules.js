@@ -1,6 +1,6 @@
 import { settingsChanged } from '../reducers/settings';
 import { callPhone } from './phone';
-import { reapply, refreshIfChanged } from './protection';
+import { reapply, reconcileIfChanged } from './protection';
 import { save } from './storage';
 
 /** Stores validated `{ ruleMode, includeSsids, excludeSsids }` and applies them at once. */
@@ -15,7 +15,7 @@ export const requestLocation =
     () =>
     async (dispatch, getState, { networkMonitor }) => {
         await networkMonitor.requestLocation();
-        await dispatch(refreshIfChanged());
+        await dispatch(reconcileIfChanged());
     };
 
 /** Resolves with the network, asking for location only if its name cannot be read without. */

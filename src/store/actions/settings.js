@@ -1,6 +1,6 @@
 import { settingsChanged } from '../reducers/settings';
 import { selectSettings } from '../selectors';
-import { publishPlan } from './protection';
+import { applySavedSettings } from './protection';
 import { save } from './storage';
 import { synchronize } from './sync';
 
@@ -16,7 +16,7 @@ const setAutomationToken = automationToken => async (dispatch, getState) => {
     const previous = selectSettings(getState()).automationToken;
     await dispatch(save(settingsChanged({ automationToken })));
     try {
-        await dispatch(publishPlan());
+        await dispatch(applySavedSettings());
     } catch (failure) {
         await dispatch(save(settingsChanged({ automationToken: previous })));
         throw failure;

@@ -2,7 +2,7 @@ import { probe } from '~/dns/probe';
 import { isWanted, needsSetup } from '~/dns/status/verdict';
 
 import { checkStarted, phoneRead } from '../reducers/protection';
-import { selectActiveEndpoint, selectSituation } from '../selectors';
+import { selectActiveEndpoint, selectStatusInputs } from '../selectors';
 import { check, writeSnapshot } from './check';
 import { callPhone, orderFor, readBack, readPhone, writePlan } from './phone';
 
@@ -32,7 +32,7 @@ const tellOs =
         if (superseded.aborted) return { failure };
         dispatch(phoneRead(phone));
 
-        const situation = selectSituation(getState());
+        const situation = selectStatusInputs(getState());
         const order = orderFor(situation, failure ? 'follow' : intent);
         const earlyProbe = order && isWanted(situation) ? probe(transport, selectActiveEndpoint(getState()), signal) : null;
         // It rejects only when cancelled, by which time the check may have ended without it.

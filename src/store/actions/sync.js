@@ -7,7 +7,7 @@ import { cloudMerged } from '../reducers/resolvers';
 import { settingsChanged } from '../reducers/settings';
 import { syncEnded } from '../reducers/sync';
 import { selectActiveResolver, selectOs, selectSettings } from '../selectors';
-import { publishPlan, refresh } from './protection';
+import { applySavedSettings, reconcile } from './protection';
 import { save } from './storage';
 
 const isOn = state => selectSettings(state).syncEnabled;
@@ -38,7 +38,7 @@ const download =
         );
         if (getState().resolvers === before.resolvers) return;
         const activeChanged = !dequal(selectActiveResolver(before), selectActiveResolver(getState()));
-        await dispatch(activeChanged ? refresh() : publishPlan());
+        await dispatch(activeChanged ? reconcile() : applySavedSettings());
     };
 
 /** A write that fails does not stop the rest, or one record too many for a full store would hold back every tombstone. */

@@ -39,7 +39,7 @@ export const runTool =
     (request, { signal, onProgress = () => {} } = {}) =>
     async (dispatch, getState, { transport, networkMonitor, random, tasks }) => {
         // Required here so that a launch does not evaluate axios, and kept because it holds IANA's list of registries.
-        tasks.lookupClient ??= require('~/services/lookupClient').createLookupClient(transport);
+        tasks.lookupClient ??= require('~/tools/lookupClient').createLookupClient(transport);
         const network = await callPhone('unconfirmed', () => networkMonitor.current());
         const state = getState();
         const withEndpoint = resolver => ({ resolver, endpoint: endpointOf(resolver, selectPresetProtocol(state)) });

@@ -1,6 +1,7 @@
+import { covers } from '~/dns/certificate';
+
 import { chainOf } from '../../../test/standIns/internet/certificates';
 import { openToolbox, valuesOf } from '../../../test/support/toolbox';
-import { covers } from '../support/certificate';
 
 jest.useFakeTimers();
 beforeEach(() => jest.setSystemTime(new Date('2030-03-01T00:00:00Z')));

@@ -1,5 +1,6 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 
+import { covers, parseCertificate } from '~/dns/certificate';
 import { inspectPeer } from '~/dns/client';
 import { parseIp } from '~/dns/input/ip';
 import { PROBE_TIMEOUT_MS } from '~/dns/probe';
@@ -7,13 +8,12 @@ import { peerOf } from '~/dns/resolver';
 
 import { fields, labelled } from '../report/result';
 import { counted, formatUtc } from '../report/wording';
-import { covers, parseCertificate } from './certificate';
 import { onFailure, unusable } from './failures';
 import { locate } from './networkDns';
 
 /**
  * @typedef {object} Chain
- * @property {import('./certificate').ParsedCertificate[]} certificates Leaf first.
+ * @property {import('~/dns/certificate').ParsedCertificate[]} certificates Leaf first.
  * @property {boolean} trusted Whether this phone would accept it.
  * @property {{ headline: string, detail: string } | null} flaw Null only if it is trusted and leads to a public CA.
  */

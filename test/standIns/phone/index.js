@@ -101,7 +101,14 @@ export function createPhone({
         storage: {
             getItem: async key => memory.storage[key] ?? null,
             setItem: writing((key, text) => void (memory.storage[key] = text)),
+            getAllKeys: async () => Object.keys(memory.storage),
+            multiRemove: writing(keys => keys.forEach(key => delete memory.storage[key])),
         },
+        logFile: {
+            append: async line => void (memory.log = [...(memory.log ?? []), line].slice(-300)),
+            read: async () => (memory.log ?? []).join('\n'),
+        },
+        clock: { now: () => Date.now() },
         syncStore: cloud.connect(),
         transport: createTransport({
             kind,

@@ -1,5 +1,5 @@
 import { PRESETS } from '../../presets';
-import { blankDraft, draftOf, obstacleToAdding, protocolOf, readEndpoint, readResolver } from '../resolverDraft';
+import { blankDraft, draftOf, limitReachedReason, protocolOf, readEndpoint, readResolver } from '../resolverDraft';
 
 const common = { bootstrapIps: ['192.0.2.53', '2001:db8::53'], filtering: 'ads', synced: true };
 const LAB = { ...common, id: 'lab', name: 'Home lab', protocol: 'doh', url: 'https://lab.example.net/~Ab%2Fc' };
@@ -90,6 +90,6 @@ test('typing a URL letter by letter never calls for DoT', () => {
 });
 
 test('there is room for 200 custom resolvers', () => {
-    expect(obstacleToAdding(Array(199).fill(LAB))).toBeNull();
-    expect(obstacleToAdding(Array(200).fill(LAB))).toMatch('200 custom resolvers');
+    expect(limitReachedReason(Array(199).fill(LAB))).toBeNull();
+    expect(limitReachedReason(Array(200).fill(LAB))).toMatch('200 custom resolvers');
 });

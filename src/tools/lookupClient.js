@@ -3,12 +3,13 @@ import axios from 'axios';
 import { withDeadline } from '~/dns/deadline';
 import { Failure } from '~/dns/failure';
 import { parseIp } from '~/dns/input/ip';
-import { HOSTS } from '~/tools/hosts';
-import { MAX_BODY_BYTES, tooLarge, unusable } from '~/tools/support/failures';
-import { parseRdapDomain } from '~/tools/support/rdap';
+
+import { HOSTS } from './hosts';
+import { MAX_BODY_BYTES, tooLarge, unusable } from './support/failures';
+import { parseRdapDomain } from './support/rdap';
 
 /**
- * @typedef {import('./transport').Limits} Limits
+ * @typedef {import('~/services/transport').Limits} Limits
  * @typedef {{ ip: string, country?: string, city?: string, operator?: string }} Place
  *
  * @typedef {object} LookupClient The public lookup endpoints. Every call rejects with a Failure.
@@ -17,7 +18,7 @@ import { parseRdapDomain } from '~/tools/support/rdap';
  * @property {(name: string, limits: Limits) => Promise<string | null>} findRegistry The base URL of the name's RDAP
  *     service, or null if IANA lists none with https.
  * @property {(registry: string, name: string, limits: Limits) => Promise<{ throttled: true, retryAfterSeconds?: number }
- *     | { registration: import('~/tools/support/rdap').Registration | null }>} fetchRegistration
+ *     | { registration: import('./support/rdap').Registration | null }>} fetchRegistration
  * @property {(url: string, limits: Limits) => Promise<object | null>} fetchJson Null for a 404.
  * @property {(url: string, limits: Limits) => Promise<{ status: number, headers: [string, string][] }>} fetchHeaders Of the
  *     URL itself, in the order sent. It does not wait for the body.
@@ -60,7 +61,7 @@ function redirectOf({ status, headers: { location = '' }, config: { url } }) {
 }
 
 /**
- * @param {import('./transport').Transport} transport
+ * @param {import('~/services/transport').Transport} transport
  * @returns {LookupClient}
  */
 export function createLookupClient(transport) {

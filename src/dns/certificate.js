@@ -1,7 +1,7 @@
 import { AsnConvert } from '@peculiar/asn1-schema';
 import { Certificate, id_ce_subjectAltName, SubjectAlternativeName } from '@peculiar/asn1-x509';
 
-import { parseIp } from '~/dns/input/ip';
+import { parseIp } from './input/ip';
 
 /**
  * @typedef {object} ParsedCertificate
