@@ -13,8 +13,8 @@ import { synchronize } from './sync';
 const saving = (id, fields) => state => {
     const before = selectResolver(state, id);
     const updatedAt = timeAfter(state.sync.records[id], Date.now());
-    const profile = profileOf({ ...fields, createdAt: before?.createdAt ?? updatedAt });
-    const resolver = { ...profile, id, isPreset: false, synced: fields.synced, updatedAt };
+    const profile = profileOf({ ...before, ...fields, createdAt: before?.createdAt ?? updatedAt });
+    const resolver = { ...profile, id, isPreset: false, synced: fields.synced ?? before.synced, updatedAt };
     return resolverSaved(resolver, recordOfChange(before, resolver, updatedAt));
 };
 
@@ -23,13 +23,14 @@ const deleting = id => state => {
     return resolverDeleted({ id }, recordOfChange(selectResolver(state, id), undefined, deletedAt));
 };
 
-/** Stores a custom resolver from its validated fields. With an `id` it replaces that resolver; without one it is new. */
+/** Adds a custom resolver or, given an `id`, changes only the given fields of that one. Resolves with its id. */
 export const saveResolver =
     fields =>
     async (dispatch, getState, { random }) => {
         const id = fields.id ?? random.uuid();
         const active = id === selectActiveResolver(getState()).id;
-        const unsupported = active && unsupportedReason(fields, selectOs(getState()).protocols);
+        const unsupported =
+            active && unsupportedReason({ ...selectActiveResolver(getState()), ...fields }, selectOs(getState()).protocols);
         if (unsupported)
             throw new Failure('disabled_by_os', `${unsupported} To keep this change, select another resolver first.`);
 
@@ -37,6 +38,7 @@ export const saveResolver =
         dispatch(synchronize());
         // The resolver is saved by now. If the phone does not take it, the status says so and the next reconcile tries again.
         await dispatch(active ? reapply() : applySavedSettings()).catch(() => {});
+        return id;
     };
 
 /** The wish moves first, so that it never names a resolver that is gone. */
