@@ -1,4 +1,4 @@
-import { configOf, endpointOf, nameKey, unsupportedReason } from './resolver';
+import { endpointFor, nameKey, serverOf, unsupportedReason } from './resolver';
 import { compileRules } from './rules';
 
 /**
@@ -6,7 +6,7 @@ import { compileRules } from './rules';
  *
  * @returns {import('~/services/sharedContainer').Plan}
  */
-export function buildPlan({ resolvers, settings, protocols, presetProtocol, locationDenied }) {
+export function buildPlan({ resolvers, settings, protocols, locationDenied }) {
     const keys = resolvers.map(({ name }) => nameKey(name));
     const shared = new Set(keys.filter((key, index) => keys.indexOf(key) < index));
     return {
@@ -21,7 +21,7 @@ export function buildPlan({ resolvers, settings, protocols, presetProtocol, loca
                 id,
                 name,
                 key,
-                config: unsupported ? null : configOf(endpointOf(resolver, presetProtocol)),
+                config: unsupported ? null : serverOf(endpointFor(resolver, settings, protocols)),
                 error: shared.has(key) ? `More than one resolver is named ${name}. Rename one in Sotto.` : unsupported,
             };
         }),

@@ -1,3 +1,5 @@
+import { hostedFilterOf, otherEndpoint } from './providers';
+
 /**
  * @typedef {object} Resolver A preset has both `url` and `serverName`, a `summary`, and no `protocol` or dates.
  * @property {string} id
@@ -25,11 +27,39 @@ export const DEFAULT_PORTS = { doh: 443, dot: 853 };
 /** The form in which names are compared, both for uniqueness and by automation actions. */
 export const nameKey = name => name.trim().normalize('NFC').toLowerCase();
 
-/** A custom resolver has one endpoint. A preset has two, and `presetProtocol` picks. */
-export function endpointOf({ protocol, url, serverName, port, bootstrapIps }, presetProtocol) {
-    return (protocol ?? presetProtocol) === 'doh'
-        ? { protocol: 'doh', url, bootstrapIps }
-        : { protocol: 'dot', serverName, port, bootstrapIps };
+/** The resolver's endpoint for this protocol, if it has one or one can be derived. Otherwise its own. */
+export function endpointOf(resolver, protocol = resolver.protocol) {
+    const { url, serverName, port, bootstrapIps } = resolver;
+    const own =
+        (resolver.protocol ?? protocol) === 'doh'
+            ? { protocol: 'doh', url, bootstrapIps }
+            : { protocol: 'dot', serverName, port, bootstrapIps };
+    return protocol && protocol !== own.protocol ? (otherEndpoint(own) ?? own) : own;
+}
+
+/**
+ * The endpoint that a phone with these protocols uses: the user's choice of protocol, or else the resolver's own, or else
+ * any other that both have. If they have none in common it is the resolver's own, which can still be tested.
+ *
+ * @param {{ presetProtocol: string, protocolChoices?: Record<string, string> }} settings The choices are by resolver id.
+ */
+export function endpointFor(resolver, settings, protocols) {
+    const chosen = resolver.isPreset ? settings.presetProtocol : settings.protocolChoices?.[resolver.id];
+    const usable = protocol => protocols.includes(protocol) && endpointOf(resolver, protocol).protocol === protocol;
+    return endpointOf(resolver, [chosen, resolver.protocol, ...protocols].find(usable));
+}
+
+/** A custom resolver's or an endpoint's DoH URL or DoT name. */
+export const addressOf = ({ protocol, url, serverName }) => (protocol === 'doh' ? url : serverName);
+
+/** Whether the resolver is known to be on the public internet, with a certificate from a public authority. */
+export const isPublicResolver = resolver => resolver.isPreset || hostedFilterOf(addressOf(resolver)) !== null;
+
+/** Whether the resolver blocks anything. A hosted profile is taken to, even if the user has not said what. */
+export function hasFilter(resolver) {
+    if (resolver.filtering !== 'none') return true;
+    const hosted = resolver.isPreset ? null : hostedFilterOf(addressOf(resolver));
+    return Boolean(hosted?.profileId) && hosted.service.publicProfiles?.get(hosted.profileId) !== 'none';
 }
 
 /** The host and port behind an endpoint. An IPv6 host comes without its brackets. */
@@ -40,8 +70,9 @@ export function peerOf({ protocol, url, serverName, port }) {
 }
 
 /** Why a phone whose OS has these protocols cannot apply the resolver, or null if it can. */
-export function unsupportedReason({ name, isPreset, protocol, port }, protocols) {
-    if (isPreset) return null;
+export function unsupportedReason(resolver, protocols) {
+    const { name } = resolver;
+    const { protocol, port } = endpointFor(resolver, {}, protocols);
     if (!protocols.includes(protocol)) {
         return `This phone can only apply DoT, and ${name} uses DoH. Add the provider’s DoT name instead.`;
     }
@@ -52,7 +83,7 @@ export function unsupportedReason({ name, isPreset, protocol, port }, protocols)
 }
 
 /** An endpoint as the OS takes it. */
-export function configOf(endpoint) {
+export function serverOf(endpoint) {
     const { port, ...config } = endpoint;
     // iOS keeps to a URL's own port only when it is given no addresses.
     return peerOf(endpoint).port === DEFAULT_PORTS[endpoint.protocol] ? config : { ...config, bootstrapIps: [] };

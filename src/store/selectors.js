@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { buildPlan } from '~/dns/plan';
 import { PRESETS } from '~/dns/presets';
-import { endpointOf } from '~/dns/resolver';
+import { endpointFor } from '~/dns/resolver';
 
 export const selectApplication = state => state.app.application;
 export const selectSettings = state => state.settings;
@@ -47,18 +47,19 @@ export function selectPresetProtocol(state) {
     return protocols.find(protocol => protocol === state.settings.presetProtocol) ?? protocols[0];
 }
 
-export const selectActiveEndpoint = createSelector([selectActiveResolver, selectPresetProtocol], endpointOf);
+export const selectActiveEndpoint = createSelector(
+    [selectActiveResolver, selectSettings, state => selectOs(state).protocols],
+    endpointFor,
+);
 
 export const selectPlan = createSelector(
     [
         selectResolvers,
         selectSettings,
         state => selectOs(state).protocols,
-        selectPresetProtocol,
         state => selectNetwork(state).location === 'denied',
     ],
-    (resolvers, settings, protocols, presetProtocol, locationDenied) =>
-        buildPlan({ resolvers, settings, protocols, presetProtocol, locationDenied }),
+    (resolvers, settings, protocols, locationDenied) => buildPlan({ resolvers, settings, protocols, locationDenied }),
 );
 
 /** @returns {import('~/dns/status/verdict').Situation} */

@@ -61,7 +61,7 @@ function inFull({ applied, wish, snapshot, ...outcome }, start, plan) {
  */
 export function actionCases(kind) {
     const { protocols, never } = PHONES[kind];
-    const plan = buildPlan({ resolvers, settings, protocols, presetProtocol: protocols[0], locationDenied: false });
+    const plan = buildPlan({ resolvers, settings, protocols, locationDenied: false });
     return table.cases
         .filter(({ given }) => given.phone !== never)
         .map(({ name, given: { phone, start, action }, expected }) => ({

@@ -4,18 +4,19 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import Badge from '~/components/Badge';
 import Row from '~/components/Row';
-import { endpointOf, FILTERING_NAMES, peerOf, PROTOCOL_NAMES, unsupportedReason } from '~/dns/resolver';
+import { endpointFor, FILTERING_NAMES, peerOf, PROTOCOL_NAMES, unsupportedReason } from '~/dns/resolver';
 import { colors, size, space, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import { chooseResolver } from '~/store/actions/protection';
-import { selectActiveResolver, selectOs, selectPresetProtocol } from '~/store/selectors';
+import { selectActiveResolver, selectCapabilities, selectSettings } from '~/store/selectors';
 
 /** Selects its resolver when tapped. It reads the store itself, so that a selection redraws two rows and not the list. */
 export default function ResolverRow({ resolver, ...props }) {
     const dispatch = useDispatch();
     const active = useSelector(state => selectActiveResolver(state).id === resolver.id);
-    const unsupported = useSelector(state => unsupportedReason(resolver, selectOs(state).protocols));
-    const endpoint = endpointOf(resolver, useSelector(selectPresetProtocol));
+    const { protocols } = useSelector(selectCapabilities);
+    const unsupported = unsupportedReason(resolver, protocols);
+    const endpoint = endpointFor(resolver, useSelector(selectSettings), protocols);
 
     const summary = resolver.summary ?? peerOf(endpoint).host;
     const badges = [

@@ -1,7 +1,7 @@
 /* global require */
 import { createSelector } from '@reduxjs/toolkit';
 
-import { endpointOf } from '~/dns/resolver';
+import { endpointFor } from '~/dns/resolver';
 import { conceal } from '~/tools/report/conceal';
 import { toToolRun } from '~/tools/report/toolRun';
 import { runDiagnostic } from '~/tools/run';
@@ -11,9 +11,10 @@ import { settingsChanged } from '../reducers/settings';
 import {
     selectActiveEndpoint,
     selectActiveResolver,
+    selectCapabilities,
     selectCustomResolvers,
-    selectPresetProtocol,
     selectResolvers,
+    selectSettings,
 } from '../selectors';
 import { callPhone } from './phone';
 import { checkNow } from './protection';
@@ -42,7 +43,8 @@ export const runTool =
         tasks.lookupClient ??= require('~/tools/lookupClient').createLookupClient(transport);
         const network = await callPhone('unconfirmed', () => networkMonitor.current());
         const state = getState();
-        const withEndpoint = resolver => ({ resolver, endpoint: endpointOf(resolver, selectPresetProtocol(state)) });
+        const { protocols } = selectCapabilities(state);
+        const withEndpoint = resolver => ({ resolver, endpoint: endpointFor(resolver, selectSettings(state), protocols) });
 
         const report = await runDiagnostic(request, {
             transport,

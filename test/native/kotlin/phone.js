@@ -10,7 +10,7 @@ import { harness } from './harness';
 const SETTINGS = { ruleMode: 'always', includeSsids: [], excludeSsids: [], automationToken: null };
 
 export const planWith = settings =>
-    buildPlan({ resolvers: PRESETS, settings: { ...SETTINGS, ...settings }, protocols: ['dot'], presetProtocol: 'dot' });
+    buildPlan({ resolvers: PRESETS, settings: { ...SETTINGS, ...settings }, protocols: ['dot'] });
 
 export const rulesOf = settings => compileRules({ ...SETTINGS, ...settings });
 

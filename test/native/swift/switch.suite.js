@@ -2,7 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { PRESETS } from '~/dns/presets';
-import { configOf, endpointOf } from '~/dns/resolver';
+import { endpointOf, serverOf } from '~/dns/resolver';
 import { compileRules } from '~/dns/rules';
 import { dnsApplier } from '~/services/dnsApplier';
 import { sharedContainer } from '~/services/sharedContainer';
@@ -10,7 +10,7 @@ import { sharedContainer } from '~/services/sharedContainer';
 import { createIphoneDns } from '../../standIns/phone/iphoneDns';
 import { phone } from './phone';
 
-const [DOH, DOT] = ['doh', 'dot'].map(protocol => configOf(endpointOf(PRESETS[0], protocol)));
+const [DOH, DOT] = ['doh', 'dot'].map(protocol => serverOf(endpointOf(PRESETS[0], protocol)));
 const rulesFor = ruleMode => compileRules({ ruleMode, includeSsids: [' Café ', '"a"'], excludeSsids: ['Up, Stairs'] });
 const ON = rulesFor('always');
 const OFF = compileRules({ enabled: false });

@@ -3,7 +3,7 @@ import { X509Certificate } from 'node:crypto';
 import { queryOnce, queryPlain } from '~/dns/client';
 import { PRESETS } from '~/dns/presets';
 import { probe } from '~/dns/probe';
-import { configOf, endpointOf } from '~/dns/resolver';
+import { endpointOf, serverOf } from '~/dns/resolver';
 
 import { createTransport } from '..';
 
@@ -15,7 +15,7 @@ const dot = (serverName, bootstrapIps = []) => ({ protocol: 'dot', serverName, p
 let transport;
 
 function goOnline({ kind = 'iphone', network = 'wifi', using = null } = {}) {
-    transport = createTransport({ kind, network: () => network, systemResolver: () => using && configOf(using) });
+    transport = createTransport({ kind, network: () => network, systemResolver: () => using && serverOf(using) });
 }
 
 /** Lets simulated time pass, and gives the call's result or the code that it failed with. */

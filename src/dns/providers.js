@@ -1,0 +1,154 @@
+/**
+ * @typedef {object} Provider A company whose resolvers Sotto recognises.
+ * @property {string} name
+ * @property {string[]} domains Its resolvers are at these names or below them.
+ * @property {HostedService[]} hosted
+ *
+ * @typedef {object} HostedService A filter that the provider runs, selected by a profile id in the address.
+ * @property {string} name
+ * @property {RegExp} doh Matches a URL's host and path, and captures `id` and `device` where they are given.
+ * @property {RegExp} dot The same for a DoT name.
+ * @property {(id: string, device: string) => string} url `device` is a name that labels the provider's log, or ''.
+ * @property {(id: string, device: string) => string} serverName
+ * @property {Map<string, string>} [publicProfiles] Present if the ids are shared by everyone: what the known ones filter.
+ *
+ * @typedef {object} HostedFilter What one address says about a hosted service.
+ * @property {HostedService} service
+ * @property {string | null} profileId In lower case. Without one, the service filters nothing.
+ * @property {string | null} accountId The profile id, if it identifies a subscriber.
+ * @property {string} device
+ */
+
+const DOT_PORT = 853;
+const MAX_LABEL_LENGTH = 63;
+
+const joinPresent = (separator, ...parts) => parts.filter(Boolean).join(separator);
+
+/** As much of a device's name as a hostname label can hold beside the id. `space` is how the provider spells a space. */
+const deviceLabel = (device, id, space) =>
+    device
+        .replace(/%20|[ +]/g, space)
+        .replace(/%[\da-f]{2}|[^a-z\d-]/gi, '')
+        .slice(0, Math.max(0, MAX_LABEL_LENGTH - id.length - 1))
+        .replace(/^-+|-+$/g, '')
+        .toLowerCase();
+
+/** @type {Provider[]} */
+export const PROVIDERS = [
+    {
+        name: 'NextDNS',
+        domains: ['nextdns.io'],
+        hosted: [
+            {
+                name: 'NextDNS',
+                doh: /^dns\.nextdns\.io(?:\/dns-query|\/(?<id>[a-z\d]{1,63})(?:\/(?<device>[^/]+))?)?$/i,
+                dot: /^(?:(?:(?<device>[a-z\d-]+)-)?(?<id>[a-z\d]+)\.)?dns\.nextdns\.io$/i,
+                url: (id, device) => joinPresent('/', 'https://dns.nextdns.io', id, device.replace(/--/g, '%20')),
+                serverName: (id, device) => `${joinPresent('-', deviceLabel(device, id, '--'), id)}.dns.nextdns.io`,
+            },
+        ],
+    },
+    {
+        name: 'Control D',
+        domains: ['controld.com'],
+        hosted: [
+            {
+                name: 'Control D',
+                doh: /^dns\.controld\.com(?:\/dns-query|\/(?<id>[a-z\d]{1,63})(?:\/(?<device>[^/]+))?)?$/i,
+                dot: /^(?:(?<id>[a-z\d]+)(?:-(?<device>[a-z\d-]+))?\.)?dns\.controld\.com$/i,
+                url: (id, device) => joinPresent('/', 'https://dns.controld.com', id, device),
+                serverName: (id, device) => `${joinPresent('-', id, deviceLabel(device, id, '-'))}.dns.controld.com`,
+            },
+            {
+                name: 'Control D Free',
+                doh: /^freedns\.controld\.com(?:\/dns-query|\/(?<id>[a-z\d](?:[a-z\d-]{0,61}[a-z\d])?))?$/i,
+                dot: /^(?:(?<id>[a-z\d-]+)\.)?freedns\.controld\.com$/i,
+                url: id => `https://freedns.controld.com/${id}`,
+                serverName: id => `${id}.freedns.controld.com`,
+                publicProfiles: new Map([
+                    ['p0', 'none'],
+                    ['p1', 'malware'],
+                    ['p2', 'ads'],
+                    ['p3', 'ads'],
+                    ['family', 'family'],
+                ]),
+            },
+        ],
+    },
+    {
+        name: 'AdGuard',
+        domains: ['adguard-dns.com'],
+        hosted: [
+            {
+                name: 'AdGuard DNS',
+                doh: /^d\.adguard-dns\.com(?:\/dns-query(?:\/(?<id>[a-z\d]{1,63}))?)?$/i,
+                dot: /^(?:(?<id>[a-z\d]+)\.)?d\.adguard-dns\.com$/i,
+                url: id => `https://d.adguard-dns.com/dns-query/${id}`,
+                serverName: id => `${id}.d.adguard-dns.com`,
+            },
+        ],
+    },
+    {
+        name: 'Cloudflare',
+        domains: ['cloudflare-dns.com', 'one.one.one.one', 'cloudflare-gateway.com'],
+        hosted: [
+            {
+                name: 'Cloudflare Gateway',
+                doh: /^(?<id>[a-z\d]+)\.cloudflare-gateway\.com\/dns-query$/i,
+                dot: /^(?<id>[a-z\d]+)\.cloudflare-gateway\.com$/i,
+                url: id => `https://${id}.cloudflare-gateway.com/dns-query`,
+                serverName: id => `${id}.cloudflare-gateway.com`,
+            },
+        ],
+    },
+    {
+        name: 'Quad9',
+        domains: ['quad9.net'],
+        hosted: [],
+    },
+];
+
+/** @type {HostedService[]} */
+export const HOSTED_SERVICES = PROVIDERS.flatMap(provider => provider.hosted);
+
+/** @returns {Provider | null} Whose resolver is at this lower-case hostname. */
+export const providerOf = host =>
+    PROVIDERS.find(({ domains }) => domains.some(domain => host === domain || host.endsWith(`.${domain}`))) ?? null;
+
+function matchService(protocol, text) {
+    const service = HOSTED_SERVICES.find(candidate => candidate[protocol].test(text));
+    if (!service) return null;
+    const { id, device = '' } = service[protocol].exec(text).groups;
+    const profileId = id?.toLowerCase() ?? null;
+    return { service, profileId, accountId: service.publicProfiles ? null : profileId, device };
+}
+
+/**
+ * @param {string} address A URL or a hostname. A port, a query and a final dot or slash are ignored.
+ * @returns {HostedFilter | null}
+ */
+export function hostedFilterOf(address) {
+    const [, scheme, host, path] = /^(https?:\/\/)?([^/?#:]*)[^/?#]*([^?#]*)/i.exec(address);
+    return matchService(scheme || path ? 'doh' : 'dot', host.replace(/\.$/, '') + path.replace(/\/$/, ''));
+}
+
+/**
+ * The same hosted profile in the other protocol. Bootstrap IPs are one host's addresses, so they carry over only when the
+ * host stays the same.
+ *
+ * @param {import('./resolver').Endpoint} endpoint
+ * @returns {import('./resolver').Endpoint | null} Null if it cannot be known, which includes an address with a port or a
+ *     query of its own, since the other protocol has no place for those.
+ */
+export function otherEndpoint({ protocol, url, serverName, port = DOT_PORT, bootstrapIps = [] }) {
+    const hosted = hostedFilterOf(protocol === 'doh' ? url : serverName);
+    const customised = protocol === 'doh' ? /^https:\/\/[^/]*:|\?/.test(url) : port !== DOT_PORT;
+    if (!hosted?.profileId || customised) return null;
+
+    const { service, profileId, device } = hosted;
+    const derived = { url: service.url(profileId, device), serverName: service.serverName(profileId, device) };
+    const ips = derived.url.startsWith(`https://${derived.serverName}/`) ? bootstrapIps : [];
+    return protocol === 'doh'
+        ? { protocol: 'dot', serverName: derived.serverName, port: DOT_PORT, bootstrapIps: ips }
+        : { protocol: 'doh', url: derived.url, bootstrapIps: ips };
+}
