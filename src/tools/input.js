@@ -1,5 +1,5 @@
 import { Failure } from '~/dns/failure';
-import { parseHostname } from '~/dns/input/hostname';
+import { parseWebHost } from '~/dns/input/hostname';
 import { parseIp } from '~/dns/input/ip';
 import { escapePath, foldWidth, unwrap } from '~/dns/input/pasted';
 
@@ -25,7 +25,7 @@ function split(text, whenEmpty) {
     if (port < 1 || port > 65535) throw invalid('The port is out of range. Use 1 to 65535.');
 
     const ip = parseIp(typedHost);
-    const host = ip ?? parseHostname(typedHost, { underscores: true });
+    const host = ip ?? parseWebHost(typedHost);
     return { scheme: scheme?.toLowerCase(), user, ip, host, port, path };
 }
 

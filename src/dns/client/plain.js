@@ -1,4 +1,4 @@
-import { encodeQuery } from '../codec';
+import { encodeQuery, isTruncated } from '../codec';
 import { Failure } from '../failure';
 import { frameMessages } from './framing';
 import { firstToAnswer } from './race';
@@ -11,10 +11,10 @@ const RESEND_MS = 2000;
 async function overUdp(transport, address, query, limits) {
     const send = timeoutMs => transport.exchange({ address, port: PORT, body: query, ...limits, timeoutMs });
     try {
-        return readReply(query, await send(RESEND_MS));
+        return await send(RESEND_MS);
     } catch (error) {
         if (error.code !== 'timeout') throw error;
-        return readReply(query, await send(limits.timeoutMs));
+        return send(limits.timeoutMs);
     }
 }
 
@@ -35,10 +35,11 @@ async function overTcp(transport, address, query, limits) {
  * @returns {Promise<import('../codec/decode').Message>}
  */
 export async function queryPlain(transport, { addresses, id }, name, type, limits) {
-    if (addresses.length === 0) throw new Failure('refused', 'This network names no DNS server of its own.');
+    if (addresses.length === 0)
+        throw new Failure('refused', 'The phone cannot tell which DNS server is this network’s own.');
     const query = encodeQuery({ id, name, type });
     return firstToAnswer(addresses, limits, async (address, shared) => {
-        const reply = await overUdp(transport, address, query, shared);
-        return reply.flags.includes('tc') ? overTcp(transport, address, query, shared) : reply;
+        const datagram = await overUdp(transport, address, query, shared);
+        return isTruncated(datagram) ? overTcp(transport, address, query, shared) : readReply(query, datagram);
     });
 }

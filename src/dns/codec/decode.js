@@ -1,4 +1,3 @@
-import { DnsFormatError } from './error';
 import { Reader } from './reader';
 import { OPT, typeByCode } from './records';
 
@@ -26,10 +25,11 @@ const RCODES = {
     9: 'NOTAUTH',
     16: 'BADVERS',
 };
+const TRUNCATED = 0x0200;
 const FLAGS = [
     { name: 'qr', mask: 0x8000 },
     { name: 'aa', mask: 0x0400 },
-    { name: 'tc', mask: 0x0200 },
+    { name: 'tc', mask: TRUNCATED },
     { name: 'rd', mask: 0x0100 },
     { name: 'ra', mask: 0x0080 },
     { name: 'ad', mask: 0x0020 },
@@ -84,9 +84,11 @@ function readEdns(reader, count) {
 }
 
 /**
- * @param {Uint8Array} bytes Exactly one message.
+ * Bytes after the message are ignored, as phones ignore them. Refusing them would hide a forged answer that a phone takes.
+ *
+ * @param {Uint8Array} bytes
  * @returns {Message}
- * @throws {DnsFormatError}
+ * @throws {import('./error').DnsFormatError}
  */
 export function decodeMessage(bytes) {
     const reader = new Reader(bytes);
@@ -97,9 +99,11 @@ export function decodeMessage(bytes) {
     const answers = readSection(reader, counts[1], readRecord);
     const authority = readSection(reader, counts[2], readRecord);
     const { upperRcode, errors } = readEdns(reader, counts[3]);
-    if (reader.remaining > 0) throw new DnsFormatError('it holds more than its header counts');
 
     const rcode = (upperRcode << 4) | (bits & 0xf);
     const flags = FLAGS.filter(flag => bits & flag.mask).map(flag => flag.name);
     return { id, rcode: RCODES[rcode] ?? `RCODE${rcode}`, flags, questions, answers, authority, ede: errors };
 }
+
+/** Reads the TC flag alone, since a server may have cut the rest of such a message in the middle of a record. */
+export const isTruncated = bytes => Boolean((bytes[2] << 8) & TRUNCATED);

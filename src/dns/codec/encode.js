@@ -1,6 +1,6 @@
 import { DnsFormatError } from './error';
 import { MAX_LABEL_BYTES, MAX_NAME_BYTES } from './reader';
-import { OPT, typeByName } from './records';
+import { OPT, typeCode } from './records';
 
 const RECURSION_DESIRED = 0x0100;
 const INTERNET = 1;
@@ -12,14 +12,24 @@ const PADDING_BLOCK = 128;
 
 const words = (...values) => values.flatMap(value => [value >> 8, value & 0xff]);
 
+/** One byte of a label, as a zone file writes it: `\032`, `\.` or a printable character. */
+const BYTE = /\\(?:[01]\d\d|2[0-4]\d|25[0-5]|[!-/:-~])|(?![.\\])[!-~]/g;
+const LABEL = new RegExp(`(?:${BYTE.source})+`, 'g');
+
+const byteOf = text => (text.length > 2 ? Number(text.slice(1)) : text.charCodeAt(text.length - 1));
+
 function encodeLabel(label) {
-    if (!/^[!-~]+$/.test(label)) throw new DnsFormatError('a name has a part that is empty or not printable ASCII');
-    if (label.length > MAX_LABEL_BYTES) throw new DnsFormatError('a name is too long');
-    return [label.length, ...Array.from(label, char => char.charCodeAt(0))];
+    const bytes = label.match(BYTE).map(byteOf);
+    if (bytes.length > MAX_LABEL_BYTES) throw new DnsFormatError('a name is too long');
+    return [bytes.length, ...bytes];
 }
 
 function encodeName(name) {
-    const labels = name === '.' ? [] : name.replace(/\.$/, '').split('.');
+    const labels = name.match(LABEL) ?? [];
+    const joined = labels.join('.');
+    if (name === '' || (name !== joined && name !== `${joined}.`)) {
+        throw new DnsFormatError('a name has a part that is empty or not printable ASCII');
+    }
     const bytes = [...labels.flatMap(encodeLabel), 0];
     if (bytes.length > MAX_NAME_BYTES) throw new DnsFormatError('a name is too long');
     return bytes;
@@ -37,12 +47,13 @@ function encodePadding(size) {
  * A recursive query. A `padded` one is for an encrypted transport: its EDNS hides the name's length and invites Extended
  * DNS Errors. Any other has no EDNS, which some routers and captive portals cannot read.
  *
- * @param {{ id: number, name: string, type: string, padded?: boolean }} query The name's final dot is optional.
+ * @param {{ id: number, name: string, type: string, padded?: boolean }} query The name is written as in a zone file, and
+ *     its final dot is optional. The type is one that `typeCode` takes.
  * @returns {Uint8Array}
  * @throws {DnsFormatError}
  */
 export function encodeQuery({ id, name, type, padded }) {
-    const code = typeByName(type)?.code;
+    const code = typeCode(type);
     if (!code) throw new DnsFormatError('its record type is unknown');
 
     const header = words(id, RECURSION_DESIRED, 1, 0, 0, padded ? 1 : 0);

@@ -36,7 +36,7 @@ const soaOf = domain => ({
     mname: `ns1.${domain}`,
     rname: `hostmaster.${domain}`,
     serial: 2026010100 + (hashOf(domain) % 90),
-    reconcile: 7200,
+    refresh: 7200,
     retry: 900,
     expire: 1209600,
     minimum: 300,

@@ -29,11 +29,11 @@ test('gives a silent server all of the time', async () => {
     expect(await ask()).toMatchObject({ error: { code: 'timeout' }, ms: 10_000 });
 });
 
-test('asks over TCP after a truncated reply', async () => {
+test('asks over TCP after a truncated reply, even one that ends inside a record', async () => {
     const stream = scriptedStream();
     transport.connect.mockResolvedValue(stream);
     transport.exchange.mockImplementation(async ({ body }) =>
-        replyTo(body, { flags: packet.TRUNCATED_RESPONSE, answers: [] }),
+        replyTo(body, { flags: packet.TRUNCATED_RESPONSE }).subarray(0, -2),
     );
     expect(await ask()).toMatchObject(ANSWERED);
     expect(transport.connect.mock.calls).toMatchObject([[{ address: ROUTER, port: 53, tls: false }]]);
@@ -45,6 +45,6 @@ test('takes no reply that has another id', async () => {
     expect(await ask()).toMatchObject({ error: { message: expect.stringContaining('does not match') } });
 });
 
-test('says so when the network has no server', async () => {
-    expect(await ask([])).toMatchObject({ error: { code: 'refused', message: expect.stringContaining('no DNS server') } });
+test('says so when the network’s servers are not known', async () => {
+    expect(await ask([])).toMatchObject({ error: { code: 'refused', message: expect.stringContaining('cannot tell') } });
 });

@@ -1,7 +1,7 @@
 import packet from 'dns-packet';
 import fc from 'fast-check';
 
-import { decodeMessage, DnsFormatError, encodeQuery } from '..';
+import { decodeMessage, DnsFormatError, encodeQuery, typeCode, typeName } from '..';
 
 // An OPT record, and the head of its one option.
 const EMPTY_PADDING_BYTES = 11 + 4;
@@ -22,6 +22,8 @@ test.each([
     ['example.com', 'example.com.'],
     ['example.com.', 'example.com.'],
     ['.', '.'],
+    ['*.0/26.example', '*.0/26.example.'],
+    ['a\\032b\\.c\\\\.\\100.example', 'a\\032b\\.c\\\\.d.example.'],
 ])('"%s" is asked as "%s"', (name, asked) => {
     expect(decodeMessage(encodeQuery({ id: 0, name, type: 'HTTPS' })).questions).toEqual([{ name: asked, type: 'HTTPS' }]);
 });
@@ -45,6 +47,8 @@ test('padding brings a name of any length to the next 128 bytes, with zeros', ()
 test.each([
     ['an empty name', '', 'A'],
     ['an empty label', 'a..b', 'A'],
+    ['a leading dot', '.a', 'A'],
+    ['an escape past 255', 'a\\256.com', 'A'],
     ['a space', 'a b.com', 'A'],
     ['a name that is not ASCII', 'bücher.de', 'A'],
     ['a label of 64 characters', `${'a'.repeat(64)}.com`, 'A'],
@@ -52,4 +56,18 @@ test.each([
     ['an unknown type', 'example.com', 'AAA'],
 ])('refuses %s', (_, name, type) => {
     expect(() => encodeQuery({ id: 0, name, type })).toThrow(DnsFormatError);
+});
+
+test.each([
+    ['MX', 15],
+    ['TYPE15', 15],
+    ['TYPE65535', 65535],
+    ['TYPE65536', null],
+    ['TYPE0', null],
+    ['constructor', null],
+])('the type %s has the code %s', (type, code) => expect(typeCode(type)).toBe(code));
+
+test('every code has a name that leads back to it', () => {
+    const codes = Array.from({ length: 300 }, (_, index) => index + 1);
+    expect(codes.map(typeName).map(typeCode)).toEqual(codes);
 });
