@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { parseHostname } from '../input/hostname';
+import { parseWebHost } from '../input/hostname';
 import { Protocol } from './resolver';
 
 export const MAX_WIFI_NAMES = 100;
@@ -31,10 +31,10 @@ export const WifiNames = v.pipe(
     noRepeats,
 );
 
-/** In lower-case ASCII, as `parseHostname(text, { underscores: true })` gives it. */
+/** In lower-case ASCII, as `parseWebHost(text)` gives it. */
 export const ExceptedDomain = v.pipe(
     v.string(),
-    v.check(domain => parseHostname(domain, { underscores: true }) === domain, 'Enter a domain, such as example.com.'),
+    v.check(domain => parseWebHost(domain) === domain, 'Enter a domain, such as example.com.'),
 );
 
 export const ExceptedDomains = v.pipe(
