@@ -12,7 +12,7 @@ import { hostedFilterOf, otherEndpoint } from './providers';
  * @property {boolean} isPreset
  * @property {'none' | 'malware' | 'ads' | 'family'} filtering
  * @property {boolean} synced
- * @property {import('./sync/merge').Elsewhere} [elsewhere]
+ * @property {import('./sync/apply').Elsewhere} [elsewhere]
  * @property {string} [createdAt] ISO 8601.
  * @property {string} [updatedAt] ISO 8601.
  *

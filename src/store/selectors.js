@@ -4,6 +4,8 @@ import { buildPlan } from '~/dns/plan';
 import { PRESETS } from '~/dns/presets';
 import { endpointFor } from '~/dns/resolver';
 
+import { isUsable } from './storage/damage';
+
 export const selectApplication = state => state.app.application;
 export const selectSettings = state => state.settings;
 export const selectCustomResolvers = state => state.resolvers;
@@ -30,7 +32,7 @@ export const selectCapabilities = createSelector(
 );
 
 /** False while the store holds defaults in place of settings that could not be read. Those must never reach the OS. */
-export const selectSettingsReadable = state => !('data' in state.app.troubles);
+export const selectSettingsReadable = state => isUsable(state.app.documents.data);
 
 /** @returns {import('~/services/networkMonitor').Network} */
 export const selectNetwork = state => state.protection.network;

@@ -15,7 +15,7 @@ const logRejections = log => () => next => action => {
 /** @param {import('~/services/device').Services} services */
 export function createStore(services) {
     const log = createLog(services.logFile);
-    const extraArgument = { ...services, log, tasks: createTasks(services) };
+    const extraArgument = { ...services, log, tasks: createTasks({ ...services, log }) };
     return configureStore({
         reducer,
         // Both checks walk the whole state on every action, which a full History makes slow. Immer freezes it anyway.

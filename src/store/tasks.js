@@ -1,14 +1,7 @@
 import { lookupNames } from '~/dns/status/check';
 
-/** Returns a function that runs its jobs one at a time, in the order given. A job's failure reaches only its own caller. */
-function createQueue() {
-    let tail = Promise.resolve();
-    return job => {
-        const result = tail.then(job);
-        tail = result.catch(() => {});
-        return result;
-    };
-}
+import { createQueue } from './queue';
+import { createDocumentFile } from './storage/documentFile';
 
 /** Returns a function that aborts the controller it last gave out, and gives out a new one. */
 function createRelay() {
@@ -21,10 +14,14 @@ function createRelay() {
 }
 
 /** What one store's thunks share besides its state: the work under way. */
-export function createTasks({ random }) {
+export function createTasks({ log, random, storage }) {
     return {
-        storageTurn: createQueue(),
-        syncTurn: createQueue(),
+        documentFiles: {
+            data: createDocumentFile('sotto/data', { storage, log }),
+            history: createDocumentFile('sotto/history', { storage, log }),
+        },
+        syncQueue: createQueue(),
+        syncRequests: 0,
         wishTurn: createQueue(),
         switchTurn: createQueue(),
         nextChange: createRelay(),

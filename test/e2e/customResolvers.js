@@ -30,7 +30,7 @@ export async function actOn(app, name, action) {
 export async function storeResolvers(app, count) {
     const at = new Date().toISOString();
     const resolvers = Array.from({ length: count }, (_, index) => ({
-        id: `stored-${index + 1}`,
+        id: crypto.randomUUID(),
         name: `Site ${index + 1}`,
         protocol: 'dot',
         serverName: `site${index + 1}.example.net`,

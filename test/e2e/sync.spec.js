@@ -75,9 +75,16 @@ test('Settings says why sync stopped, and offers a way on', async ({ app }) => {
     expect(await stored()).toContain(LAB_URL);
 });
 
-test('reinstalling on Android restores the backed-up resolvers', async ({ app }) => {
-    await startSyncing(app, { phone: 'android' });
+test('turning backup on asks to include a resolver, and reinstalling on Android restores it', async ({ app }) => {
+    await app.start({ phone: 'android' });
+    await app.visit('Resolvers');
     await addResolver(app, 'Home lab', 'lab.example.net');
+    await app.page.reload();
+    await app.visit('Settings');
+    await cloudSwitch(app).click();
+    await expect(app.text('“Home lab” will be copied to your Android backup')).toBeVisible();
+    await app.button('Include').click();
+    await expect(app.button(/^Include 1 resolver/)).toBeHidden();
 
     await Promise.all([app.page.waitForEvent('load'), app.phone('erase')]);
     await app.start({ phone: 'android' });

@@ -2,7 +2,7 @@ import { createEmitter } from './emitter';
 
 const PREFIX = 'sotto-cloud/';
 
-const refusal = code => Object.assign(new Error(`The cloud store is ${code}.`), { code });
+const cloudError = code => Object.assign(new Error(`The cloud store is ${code}.`), { code });
 
 /**
  * A cloud key-value service. Like iCloud's it knows nothing of what the values mean: the write that arrives last stays.
@@ -24,7 +24,9 @@ export function createCloud({ shelf = {}, account: firstAccount = 'first' } = {}
     function connect() {
         const ownChanges = createEmitter();
         let account = firstAccount;
-        let fault = null;
+        let driveOn = false;
+        let errorCode = null;
+        let nextDelay = {};
         // While the phone is cut off it works on the copy that it last had, and its writes wait.
         let copy = null;
         const unsent = new Map();
@@ -35,13 +37,21 @@ export function createCloud({ shelf = {}, account: firstAccount = 'first' } = {}
             changes.emit();
         }
 
+        async function waitIfDelayed(call) {
+            const { [call]: ms, ...others } = nextDelay;
+            nextDelay = others;
+            if (ms) await new Promise(resolve => setTimeout(resolve, ms));
+        }
+
         return {
             async read() {
-                if (fault === 'unavailable') throw refusal(fault);
-                return { account, entries: { ...(copy ?? entriesOf(account)) } };
+                await waitIfDelayed('read');
+                if (errorCode === 'unavailable') throw cloudError(errorCode);
+                return { account: driveOn ? `${account}:identity` : account, entries: { ...(copy ?? entriesOf(account)) } };
             },
             async write(key, value) {
-                if (fault) throw refusal(fault);
+                await waitIfDelayed('write');
+                if (errorCode) throw cloudError(errorCode);
                 unsent.set(key, value);
                 if (copy) copy[key] = value;
                 else send(key);
@@ -52,7 +62,14 @@ export function createCloud({ shelf = {}, account: firstAccount = 'first' } = {}
             },
 
             /** @param {'unavailable' | 'full' | null} next */
-            setFault: next => void (fault = next),
+            setFault: next => void (errorCode = next),
+            /** @param {'read' | 'write'} call */
+            delayNext: (call, ms) => void (nextDelay[call] = ms),
+            /** iOS gives the account's identity only while iCloud Drive is on. The store works either way. */
+            setDrive(on) {
+                driveOn = on;
+                ownChanges.emit();
+            },
             signIn(next) {
                 account = next;
                 ownChanges.emit();

@@ -105,7 +105,11 @@ export const StoredResolver = withEndpoint({
     id: CustomResolverId,
     isPreset: v.literal(false),
     synced: v.boolean(),
+    /** The id of its sync record, where that is not its own id. */
+    cloudId: v.exactOptional(CustomResolverId),
     elsewhere: v.exactOptional(Elsewhere),
+    /** Its name before sync merged it with the same resolver from another device, until the user has seen the new one. */
+    formerName: v.exactOptional(ResolverName),
     createdAt: Timestamp,
     updatedAt: Timestamp,
 });

@@ -1,75 +1,73 @@
-import { dequal } from 'dequal';
+import { addressKey } from '../sync/addressKey';
+import { cloudIdOf, knownText, recordOf } from './record';
 
-import { endpointOf, unsupportedReason } from '../resolver';
-import { profileOf, writeRecord } from './record';
+/** @typedef {import('./record').SyncRecords} SyncRecords */
 
-/**
- * @typedef {'deleted' | 'withdrawn' | 'readdressed' | 'unusable'} Elsewhere What another device did to a resolver. It stays
- *     on the resolver, as `elsewhere`, until the user has seen it or saves the resolver.
- */
+const STRONGEST_FILTER_FIRST = ['family', 'ads', 'malware', 'none'];
 
 /** The time of a change made here: later than the record that it replaces, whatever this phone's clock says. */
 export const timeAfter = (record, now) =>
     new Date(Math.max(now, record ? Date.parse(record.updatedAt) + 1 : 0)).toISOString();
 
-/** What other devices must hear of a change made here, if anything. `after` is undefined for a deletion. */
-export function recordOfChange(before, after, updatedAt) {
-    if (after?.synced) return { updatedAt, profile: profileOf(after) };
-    return before?.synced ? { updatedAt, removed: after ? 'withdrawn' : 'deleted' } : undefined;
-}
-
 /** The last writer wins, and a tie goes to the tombstone. Any other tie goes by the text, so that all devices agree. */
-function beats(record, rival) {
-    if (record.updatedAt !== rival.updatedAt) return record.updatedAt > rival.updatedAt;
-    if (Boolean(record.removed) !== Boolean(rival.removed)) return Boolean(record.removed);
-    return writeRecord(record) > writeRecord(rival);
+function latestOf(ours, theirs) {
+    if (ours.updatedAt !== theirs.updatedAt) return ours.updatedAt > theirs.updatedAt ? ours : theirs;
+    if (Boolean(ours.removed) !== Boolean(theirs.removed)) return ours.removed ? ours : theirs;
+    if (knownText(ours) !== knownText(theirs)) return knownText(ours) > knownText(theirs) ? ours : theirs;
+    // They are the same change, but one side may have lost the unknown fields.
+    return { ...ours, ...theirs, ...(ours.profile && { profile: { ...ours.profile, ...theirs.profile } }) };
 }
 
-/** The winning record for each resolver. One that a side lacks is kept: absence is never deletion. */
+/** @returns {SyncRecords} The winning record for each id. One that a side lacks is kept: absence is never deletion. */
 export function mergeRecords(ours, theirs) {
-    const newer = Object.entries(theirs).filter(([id, record]) => !ours[id] || beats(record, ours[id]));
-    return { ...ours, ...Object.fromEntries(newer) };
+    const merged = { ...ours };
+    for (const [id, record] of Object.entries(theirs)) merged[id] = ours[id] ? latestOf(ours[id], record) : record;
+    return merged;
 }
 
-const resolverOf = (id, { profile, updatedAt }) => ({ ...profile, id, isPreset: false, synced: true, updatedAt });
-
-const copyOf = (resolver, elsewhere) => ({ ...resolver, synced: false, elsewhere });
-
-function afterRemoval(local, removed, active) {
-    if (!local.synced) return [local];
-    return removed === 'withdrawn' || active ? [copyOf(local, removed)] : [];
+/** Gives a record to each synced resolver whose own was damaged and set aside. */
+export function withMissingRecords(records, resolvers) {
+    const missing = resolvers.filter(resolver => resolver.synced && !records[cloudIdOf(resolver)]);
+    return { ...records, ...Object.fromEntries(missing.map(resolver => [cloudIdOf(resolver), recordOf(resolver)])) };
 }
 
-function afterEdit(local, shared, active, { protocols, newId }) {
-    const follows = local.synced || local.elsewhere === 'withdrawn' || dequal(profileOf(local), profileOf(shared));
-    // Both versions are kept. The wish names the active one by its id, so that one gives the id up only once it is left.
-    if (!follows) return active ? [local] : [{ ...local, id: newId() }, shared];
-    if (!active) return [shared];
+/** The ids of the records that hold a profile, oldest resolver first, in an order that all devices agree on. */
+export function liveIds(records) {
+    const sortKey = id => records[id].profile.createdAt + id;
+    return Object.keys(records)
+        .filter(id => records[id].profile)
+        .sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
+}
 
-    const readdressed = !dequal(endpointOf(local), endpointOf(shared));
-    if (readdressed && unsupportedReason(shared, protocols)) return [copyOf(local, 'unusable')];
-    return [readdressed || local.elsewhere === 'readdressed' ? { ...shared, elsewhere: 'readdressed' } : shared];
+/** The first record, with the strongest filter label among them all, and with bootstrap IPs if any has them. */
+function combine([first, ...others]) {
+    const profiles = [first, ...others].map(({ profile }) => profile);
+    const filtering = STRONGEST_FILTER_FIRST.find(label => profiles.some(profile => profile.filtering === label));
+    const { bootstrapIps } =
+        profiles.find(profile => profile.protocol === first.profile.protocol && profile.bootstrapIps.length > 0) ??
+        first.profile;
+
+    if (filtering === first.profile.filtering && bootstrapIps === first.profile.bootstrapIps) return first;
+    return { ...first, updatedAt: timeAfter(first, 0), profile: { ...first.profile, filtering, bootstrapIps } };
 }
 
 /**
- * The custom resolvers as the records leave them. The active resolver is never removed or made unusable, and nothing that
- * exists only on this phone is overwritten.
+ * Leaves one record for each address: the oldest. The others are withdrawn, not deleted, so no device can lose a resolver
+ * by it. Each change is dated 1 ms after the record that it replaces, so all devices write the same and a user's edit wins.
  *
- * @param {import('../resolver').Resolver[]} resolvers
- * @param {import('./record').SyncRecords} records
- * @param {{ activeIds: string[], protocols: string[], newId: () => string }} phone
+ * @returns {SyncRecords}
  */
-export function applyRecords(resolvers, records, phone) {
-    const known = resolvers.flatMap(local => {
-        const record = records[local.id];
-        const active = phone.activeIds.includes(local.id);
-        if (!record) return [local];
-        if (record.removed) return afterRemoval(local, record.removed, active);
-        return afterEdit(local, resolverOf(local.id, record), active, phone);
-    });
-    const arrived = Object.entries(records)
-        .filter(([id, record]) => record.profile && !resolvers.some(local => local.id === id))
-        .map(([id, record]) => resolverOf(id, record))
-        .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
-    return [...known, ...arrived];
+export function mergeDuplicates(records) {
+    const idsByAddress = new Map();
+    for (const id of liveIds(records)) {
+        const address = addressKey(records[id].profile);
+        idsByAddress.set(address, [...(idsByAddress.get(address) ?? []), id]);
+    }
+
+    const merged = { ...records };
+    for (const ids of idsByAddress.values()) {
+        merged[ids[0]] = combine(ids.map(id => records[id]));
+        for (const id of ids.slice(1)) merged[id] = { updatedAt: timeAfter(records[id], 0), removed: 'withdrawn' };
+    }
+    return merged;
 }

@@ -1,21 +1,35 @@
-import { parseResolverAddress } from '../input/address';
-import { parseHostname } from '../input/hostname';
-import { parseIp } from '../input/ip';
-import { PRESETS } from '../presets';
-import { endpointOf, FILTERING_NAMES } from '../resolver';
+import * as v from 'valibot';
+
+import { parseJsonObject } from '../json';
+import { endpointOf } from '../resolver';
+import { CustomResolverId, Profile, Timestamp } from '../schema';
 
 /**
- * @typedef {object} SyncRecord The latest word on one resolver: its profile, or a tombstone that holds no address.
- * @property {string} updatedAt ISO 8601 in UTC with milliseconds, so that text order is time order.
+ * @typedef {object} SyncRecord One resolver in the cloud: its profile, or a tombstone that holds no name or address. A
+ *     record and its profile may also have fields that a later release added.
+ * @property {string} updatedAt
  * @property {object} [profile]
- * @property {'deleted' | 'withdrawn'} [removed] 'withdrawn' means that it was un-synced, and other devices keep a copy.
+ * @property {'deleted' | 'withdrawn'} [removed] After 'withdrawn', other devices keep a copy.
  *
- * @typedef {Record<string, SyncRecord>} SyncRecords By resolver id.
+ * @typedef {Record<string, SyncRecord>} SyncRecords By cloud id.
  */
 
 const VERSION = 1;
-const KEY = /^resolver\.([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/;
-const DATE = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+const KEY_PREFIX = 'resolver.';
+
+const SyncRecord = v.union([
+    v.object({ updatedAt: Timestamp, profile: Profile, removed: v.optional(v.never()) }),
+    v.object({ updatedAt: Timestamp, profile: v.optional(v.never()), removed: v.picklist(['deleted', 'withdrawn']) }),
+]);
+
+export const isRecord = (cloudId, value) => v.is(CustomResolverId, cloudId) && v.is(SyncRecord, value);
+
+export const keyOf = cloudId => KEY_PREFIX + cloudId;
+
+export const isRecordKey = key => key.startsWith(KEY_PREFIX);
+
+/** The id of a resolver's record. Its own id never changes, because the phone's selection refers to that. */
+export const cloudIdOf = ({ id, cloudId = id }) => cloudId;
 
 /** All of a resolver that ever leaves the phone. */
 export const profileOf = resolver => ({
@@ -25,56 +39,40 @@ export const profileOf = resolver => ({
     createdAt: resolver.createdAt,
 });
 
-export const keyOf = id => `resolver.${id}`;
+/** The record of a synced resolver. It keeps the unknown fields of the record that it replaces. */
+export function recordOf(resolver, previous) {
+    const { updatedAt } = resolver;
+    if (!previous?.profile) return { updatedAt, profile: profileOf(resolver) };
 
-export const writeRecord = ({ updatedAt, profile, removed }) =>
-    JSON.stringify({ version: VERSION, updatedAt, profile, removed });
-
-const isText = value => typeof value === 'string' && value.trim() !== '';
-const isDate = value => isText(value) && DATE.test(value) && !Number.isNaN(Date.parse(value));
-const isPort = value => Number.isInteger(value) && value > 0 && value <= 0xffff;
-
-function isEndpoint({ protocol, url, serverName, port, bootstrapIps }) {
-    if (!Array.isArray(bootstrapIps) || !bootstrapIps.every(ip => isText(ip) && parseIp(ip) === ip)) return false;
-    if (protocol === 'doh') return isText(url) && parseResolverAddress(url).url === url;
-    return protocol === 'dot' && isText(serverName) && parseHostname(serverName) === serverName && isPort(port);
+    const known = profileOf(previous.profile);
+    const unknown = Object.entries(previous.profile).filter(([field]) => !Object.hasOwn(known, field));
+    return { ...previous, updatedAt, profile: { ...Object.fromEntries(unknown), ...profileOf(resolver) } };
 }
 
-const isProfile = profile =>
-    isText(profile?.name) &&
-    isEndpoint(profile) &&
-    Object.keys(FILTERING_NAMES).includes(profile.filtering) &&
-    isDate(profile.createdAt);
+export const writeRecord = record => JSON.stringify({ version: VERSION, ...record });
 
-function parse(text) {
-    try {
-        return JSON.parse(text) ?? {};
-    } catch {
-        return {};
-    }
-}
+/** A record as every release writes it, which is without the fields that only some know. */
+export const knownText = ({ updatedAt, profile, removed }) =>
+    writeRecord({ updatedAt, profile: profile && profileOf(profile), removed });
 
-function readRecord(text) {
-    const { version, updatedAt, profile, removed } = parse(text);
-    if (version !== VERSION || !isDate(updatedAt)) return null;
-    if (removed === 'deleted' || removed === 'withdrawn') return { updatedAt, removed };
-    return isProfile(profile) ? { updatedAt, profile: profileOf(profile) } : null;
-}
-
-/**
- * The well-formed records among the cloud's entries. Only their format is checked, so duplicates are kept.
- *
- * @returns {SyncRecords}
- */
+/** @returns {SyncRecords} The valid records among the cloud's entries. */
 export function readRecords(entries) {
     const records = {};
-    for (const [key, text] of Object.entries(entries)) {
-        const id = KEY.exec(key)?.[1];
-        const record = id && !PRESETS.some(preset => preset.id === id) && readRecord(text);
-        if (record) records[id] = record;
+    for (const key of Object.keys(entries).filter(isRecordKey)) {
+        const cloudId = key.slice(KEY_PREFIX.length);
+        const { version, ...record } = parseJsonObject(entries[key]) ?? {};
+        if (version === VERSION && isRecord(cloudId, record)) records[cloudId] = record;
     }
     return records;
 }
 
-/** Whether a cloud entry needs a record that has been merged with it. One in a newer format is never written over. */
-export const lacksRecord = (entry, record) => entry !== writeRecord(record) && !(parse(entry).version > VERSION);
+/** Whether the cloud's entry should be replaced by a record that has been merged with it. */
+export function needsUpload(cloudId, record, entries) {
+    const { version, ...entry } = parseJsonObject(entries[keyOf(cloudId)]) ?? {};
+    if (version > VERSION) return false;
+    if (version !== VERSION) return true;
+    // Sotto 1.0 strips unknown fields whenever it sees them, so putting them back would have two phones writing for ever.
+    if (isRecord(cloudId, entry)) return knownText(entry) !== knownText(record);
+    // A later change that cannot be read may have a value that a later release added.
+    return !(v.is(Timestamp, entry.updatedAt) && entry.updatedAt > record.updatedAt);
+}

@@ -1,32 +1,69 @@
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Banner from '~/components/Banner';
+import ConfirmDialog from '~/components/ConfirmDialog';
 import { toastFailure } from '~/global/toast';
-import { launch } from '~/store/actions/launch';
-import { save } from '~/store/actions/storage';
-import { troubleDismissed } from '~/store/reducers/app';
+import { acceptDocument, retryLoad } from '~/store/actions/recovery';
 
-const SUBJECTS = { data: 'Your saved resolvers and rules', history: 'Your History' };
+import { describeDamage, DOCUMENT_WORDING } from './storageWording';
 
-const MESSAGES = {
-    set_aside: 'The data is damaged. Sotto has set a copy aside on this phone, and starts afresh.',
-    locked: 'The data is untouched, and nothing is saved over it. If a newer Sotto wrote it, update the app.',
-};
-
-/** Tells the user of each stored document that could not be read. */
-export default function StorageNotices() {
+function Unreadable({ name, onAccept }) {
     const dispatch = useDispatch();
-    const troubles = useSelector(state => state.app.troubles);
+    const [asking, setAsking] = useState(false);
+    const [retrying, setRetrying] = useState(false);
+    const { unreadableTitle, untouched, startAfresh } = DOCUMENT_WORDING[name];
 
-    return Object.entries(troubles).map(([name, trouble]) => {
-        const [label, thunk] = trouble === 'locked' ? ['Try again', launch()] : ['OK', save(troubleDismissed(name))];
-        return (
+    async function retry() {
+        setRetrying(true);
+        await dispatch(retryLoad(name)).catch(toastFailure);
+        setRetrying(false);
+    }
+
+    function confirm() {
+        setAsking(false);
+        onAccept();
+    }
+
+    return (
+        <>
             <Banner
-                key={name}
-                title={`${SUBJECTS[name]} could not be read`}
-                message={MESSAGES[trouble]}
-                actions={[{ label, kind: 'tonal', onPress: () => dispatch(thunk).catch(toastFailure) }]}
+                title={unreadableTitle}
+                message={`${untouched} If trying again does not help, restart the phone.`}
+                actions={[
+                    { label: 'Try again', kind: 'tonal', loading: retrying, onPress: retry },
+                    { label: 'Start afresh', kind: 'danger', onPress: () => setAsking(true) },
+                ]}
             />
+            <ConfirmDialog
+                visible={asking}
+                title="Start afresh?"
+                message={startAfresh}
+                confirmLabel="Erase"
+                onConfirm={confirm}
+                onCancel={() => setAsking(false)}
+            />
+        </>
+    );
+}
+
+function Notice({ name, status, damage }) {
+    const dispatch = useDispatch();
+    const accept = () => dispatch(acceptDocument(name)).catch(toastFailure);
+    const { unreadableTitle, untouched } = DOCUMENT_WORDING[name];
+
+    if (status === 'unreadable') return <Unreadable name={name} onAccept={accept} />;
+    if (status === 'newer') {
+        return (
+            <Banner title={unreadableTitle} message={`The data is from a newer Sotto, so update the app. ${untouched}`} />
         );
-    });
+    }
+    if (damage.length === 0) return null;
+    return <Banner {...describeDamage(damage)} actions={[{ label: 'OK', kind: 'tonal', onPress: accept }]} />;
+}
+
+/** Tells the user of each stored document that could not be read, or was mended. */
+export default function StorageNotices() {
+    const documents = useSelector(state => state.app.documents);
+    return Object.entries(documents).map(([name, document]) => <Notice key={name} name={name} {...document} />);
 }

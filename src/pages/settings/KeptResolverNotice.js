@@ -3,37 +3,51 @@ import { useDispatch, useSelector } from 'react-redux';
 import Banner from '~/components/Banner';
 import { toastFailure } from '~/global/toast';
 import { save } from '~/store/actions/storage';
-import { changeElsewhereSeen } from '~/store/reducers/resolvers';
-import { selectActiveResolver } from '~/store/selectors';
+import { changeElsewhereSeen, newNameSeen } from '~/store/reducers/resolvers';
+import { selectActiveResolver, selectCustomResolvers } from '~/store/selectors';
 
 const NOTICES = {
     deleted: {
-        deed: 'was deleted',
+        event: 'was deleted',
         message: 'It is selected here, so this phone keeps a copy, which is no longer synced.',
     },
     readdressed: {
-        deed: 'got a new address',
+        event: 'got a new address',
         message: 'This phone has taken the new address too. If you rely on its filter, check that it still blocks.',
     },
     unusable: {
-        deed: 'got a new address',
+        event: 'got a new address',
         message: 'This phone cannot apply that address, so it keeps the old one in a copy that is no longer synced.',
     },
 };
 
-/** Says what another device did to the active resolver, so that a filter never changes unseen. */
-export default function KeptResolverNotice() {
+function Notice({ seenAction, ...words }) {
     const dispatch = useDispatch();
-    const { id, name, elsewhere } = useSelector(selectActiveResolver);
-    const notice = NOTICES[elsewhere];
-    if (!notice) return null;
+    const dismiss = () => dispatch(save(seenAction)).catch(toastFailure);
+    return <Banner {...words} actions={[{ label: 'OK', kind: 'tonal', onPress: dismiss }]} />;
+}
 
-    const dismiss = () => dispatch(save(changeElsewhereSeen(id))).catch(toastFailure);
+/** Says what sync did to the active resolver, or to a name that an automation may use, so that no filter changes unseen. */
+export default function KeptResolverNotice() {
+    const active = useSelector(selectActiveResolver);
+    const renamed = useSelector(state => selectCustomResolvers(state).find(({ formerName }) => formerName));
+    const notice = NOTICES[active.elsewhere];
+
+    if (notice) {
+        return (
+            <Notice
+                title={`${active.name} ${notice.event} on another device`}
+                message={notice.message}
+                seenAction={changeElsewhereSeen(active.id)}
+            />
+        );
+    }
+    if (!renamed) return null;
     return (
-        <Banner
-            title={`${name} ${notice.deed} on another device`}
-            message={notice.message}
-            actions={[{ label: 'OK', kind: 'tonal', onPress: dismiss }]}
+        <Notice
+            title={`${renamed.formerName} is now called ${renamed.name}`}
+            message="Another device has the same resolver under that name. Change any automation that uses the old one."
+            seenAction={newNameSeen(renamed.id)}
         />
     );
 }

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Card from '~/components/Card';
+import ConfirmDialog from '~/components/ConfirmDialog';
 import CopyBox from '~/components/CopyBox';
 import Section from '~/components/Section';
 import SwitchRow from '~/components/SwitchRow';
@@ -13,15 +15,27 @@ import { selectSettings } from '~/store/selectors';
 
 import ConfirmRow from './ConfirmRow';
 
+const NEW_TOKEN = 'New token made. Give it to your automations.';
+
 /** The switch of Android's automation receiver, and the token that it demands. */
 export default function ReceiverSection() {
     const dispatch = useDispatch();
     const { automationToken } = useSelector(selectSettings);
-    const change = allowed => dispatch(allowed ? issueAutomationToken() : revokeAutomationToken()).catch(toastFailure);
+    const [asking, setAsking] = useState(false);
+
+    function change(allowed) {
+        if (allowed) dispatch(issueAutomationToken()).then(() => toastDone(NEW_TOKEN), toastFailure);
+        else setAsking(true);
+    }
+
+    function revoke() {
+        setAsking(false);
+        dispatch(revokeAutomationToken()).catch(toastFailure);
+    }
 
     async function regenerate() {
         await dispatch(issueAutomationToken());
-        toastDone('Token regenerated');
+        toastDone(NEW_TOKEN);
     }
 
     return (
@@ -51,6 +65,14 @@ export default function ReceiverSection() {
                     />
                 )}
             </Card>
+            <ConfirmDialog
+                visible={asking}
+                title="Stop allowing automation apps?"
+                message="The token is erased. If you allow them again the token changes, and your automations will need the new one."
+                confirmLabel="Stop allowing"
+                onConfirm={revoke}
+                onCancel={() => setAsking(false)}
+            />
         </Section>
     );
 }

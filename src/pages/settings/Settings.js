@@ -1,6 +1,8 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Info from 'lucide-react-native/icons/info';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Share from 'lucide-react-native/icons/share';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
-import Trash from 'lucide-react-native/icons/trash';
 import Zap from 'lucide-react-native/icons/zap';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -8,12 +10,13 @@ import Card from '~/components/Card';
 import Row from '~/components/Row';
 import Screen from '~/components/Screen';
 import Section from '~/components/Section';
-import { toastDone } from '~/global/toast';
+import { copyText } from '~/global/clipboard';
+import { toastDone, toastFailure } from '~/global/toast';
 import { removeConfiguration } from '~/store/actions/protection';
-import { save } from '~/store/actions/storage';
-import { historyCleared } from '~/store/reducers/history';
+import { readLog } from '~/store/actions/settings';
 import { selectOs } from '~/store/selectors';
 
+import ClearHistoryRow from './ClearHistoryRow';
 import ConfirmRow from './ConfirmRow';
 import SyncSection from './SyncSection';
 
@@ -35,13 +38,7 @@ function removalWording({ setup, canWrite }) {
 export default function Settings({ navigation }) {
     const dispatch = useDispatch();
     const os = useSelector(selectOs);
-    const runs = useSelector(state => state.history.length);
     const removal = removalWording(os);
-
-    async function clearHistory() {
-        await dispatch(save(historyCleared()));
-        toastDone('History cleared');
-    }
 
     async function remove() {
         await dispatch(removeConfiguration());
@@ -52,6 +49,22 @@ export default function Settings({ navigation }) {
     return (
         <Screen>
             <SyncSection />
+            <Section title="Another phone">
+                <Card>
+                    <Row
+                        icon={Share}
+                        title="Share set-up"
+                        subtitle="Send your resolvers and rules to an iPhone or an Android"
+                        onPress={() => navigation.navigate('ShareSetup')}
+                    />
+                    <Row
+                        icon={ClipboardPaste}
+                        title="Import set-up"
+                        subtitle="Paste what another phone shared"
+                        onPress={() => navigation.navigate('ImportSetup')}
+                    />
+                </Card>
+            </Section>
             <Section title="General">
                 <Card>
                     <Row
@@ -70,17 +83,13 @@ export default function Settings({ navigation }) {
             </Section>
             <Section title="On this phone">
                 <Card>
-                    <ConfirmRow
-                        icon={Trash}
-                        title="Clear History"
-                        subtitle={`${runs || 'No'} tool ${runs === 1 ? 'run' : 'runs'} stored`}
-                        disabled={runs === 0}
-                        question={{
-                            title: 'Clear History?',
-                            message: 'The results of all tool runs are erased from this phone.',
-                            confirmLabel: 'Clear',
-                        }}
-                        onConfirm={clearHistory}
+                    <ClearHistoryRow />
+                    <Row
+                        icon={ScrollText}
+                        title="Copy log"
+                        subtitle="Recent changes and errors, with no resolver address, Wi-Fi name or looked-up name"
+                        trailing={null}
+                        onPress={() => dispatch(readLog()).then(copyText).catch(toastFailure)}
                     />
                     <ConfirmRow
                         icon={ShieldOff}

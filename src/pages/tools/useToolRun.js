@@ -26,9 +26,9 @@ export default function useToolRun(tool) {
         show({ running: true });
         try {
             const onProgress = partial => show({ running: true, partial });
-            const { saveFailure, ...finished } = await dispatch(runTool({ tool, ...input }, { signal, onProgress }));
+            const { recorded, ...finished } = await dispatch(runTool({ tool, ...input }, { signal, onProgress }));
             show(finished);
-            if (saveFailure) toastFailure(saveFailure);
+            recorded.catch(toastFailure);
         } catch (error) {
             show({ failure: error instanceof Failure ? error : UNEXPECTED });
         }

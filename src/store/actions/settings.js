@@ -1,6 +1,9 @@
+import { Failure } from '~/dns/failure';
+
 import { settingsChanged } from '../reducers/settings';
 import { selectSettings } from '../selectors';
-import { applySavedSettings } from './protection';
+import { timedCall } from '../storage/timedCall';
+import { applySavedSettings, reconcile } from './protection';
 import { save } from './storage';
 import { synchronize } from './sync';
 
@@ -8,18 +11,19 @@ const TOKEN_BYTES = 16;
 
 export const setSync = syncEnabled => async dispatch => {
     await dispatch(save(settingsChanged({ syncEnabled })));
-    await dispatch(synchronize({ asked: syncEnabled }));
+    dispatch(synchronize({ asked: syncEnabled }));
 };
 
-/** The receiver reads the plan, so a token that the plan cannot take is undone: Settings never shows one that is not live. */
+/** A token that the phone does not take is undone, so that Settings never shows one that the receiver does not know. */
 const setAutomationToken = automationToken => async (dispatch, getState) => {
     const previous = selectSettings(getState()).automationToken;
     await dispatch(save(settingsChanged({ automationToken })));
     try {
         await dispatch(applySavedSettings());
-    } catch (failure) {
+    } catch (error) {
         await dispatch(save(settingsChanged({ automationToken: previous })));
-        throw failure;
+        await dispatch(reconcile());
+        throw error;
     }
 };
 
@@ -32,3 +36,14 @@ export const issueAutomationToken =
     };
 
 export const revokeAutomationToken = () => setAutomationToken(null);
+
+/** Resolves with the log, under a line that gives the app's version. */
+export const readLog =
+    () =>
+    async (dispatch, getState, { application, logFile }) => {
+        try {
+            return `Sotto ${application.version}\n${await timedCall(() => logFile.read())}`;
+        } catch (cause) {
+            throw new Failure('storage', 'The log could not be read. Try again.', { cause });
+        }
+    };

@@ -1,65 +1,83 @@
 import { Failure } from '~/dns/failure';
 
-import { DOCUMENTS, readDocument, writeDocument } from '../documents';
 import reducer from '../reducers';
-import { storageLoaded } from '../reducers/app';
+import { documentLoaded, documentLocked } from '../reducers/app';
+import { isUsable } from '../storage/damage';
+import { parseDocument, serializeDocument } from '../storage/documents';
 
-async function open(storage, document) {
-    try {
-        const text = await storage.getItem(document.key);
-        if (text === null) return {};
-        const { slices, fault } = readDocument(document, text);
-        if (!fault) return { slices };
-        if (fault === 'newer') return { trouble: 'locked' };
-        await storage.setItem(`${document.key}/set-aside/${Date.now()}`, text);
-        return { trouble: 'set_aside' };
-    } catch {
-        return { trouble: 'locked' };
-    }
-}
+const NOT_SAVED = 'Not saved: Sotto could not read all of its stored data. Answer the notice on Home first.';
 
-export const load =
-    () =>
-    (dispatch, getState, { storage, tasks }) =>
-        tasks.storageTurn(async () => {
-            const loaded = { data: {}, troubles: {} };
-            await Promise.all(
-                DOCUMENTS.map(async document => {
-                    const { slices, trouble } = await open(storage, document);
-                    Object.assign(loaded.data, slices);
-                    if (trouble) loaded.troubles[document.name] = trouble;
-                }),
-            );
-            dispatch(storageLoaded(loaded));
-        });
+const statusOf = (state, name) => state.app.documents[name].status;
+
+/** Reads a document into the store, unless it is there already. Call it inside the document's queue. */
+const open =
+    name =>
+    async (dispatch, getState, { log, random, tasks }) => {
+        if (statusOf(getState(), name) === 'ready') return;
+        const file = tasks.documentFiles[name];
+
+        let text;
+        try {
+            text = await file.read();
+        } catch (error) {
+            log.error(`The stored ${name} could not be read`, error);
+            dispatch(documentLocked({ name, status: 'unreadable' }));
+            return;
+        }
+
+        const parsed = text === null ? { content: {}, damage: [], setAside: null } : parseDocument(name, text, random.uuid);
+        if (!parsed) {
+            log.info(`The stored ${name} is from a newer release`);
+            dispatch(documentLocked({ name, status: 'newer' }));
+            return;
+        }
+
+        const { content, damage, setAside } = parsed;
+        dispatch(documentLoaded({ name, content, damage }));
+        if (setAside === null) return;
+        log.info(`The stored ${name} is damaged: ${[...new Set(damage.map(({ kind }) => kind))].join(', ')}`);
+        file.setAside(setAside);
+        // Nothing waits for the repair to be written. If it is not, the next save writes it or the next launch repeats it.
+        file.queue(() => file.write(serializeDocument(name, getState()))).catch(error =>
+            log.error(`The mended ${name} could not be written`, error),
+        );
+    };
+
+/** @param {'data' | 'history'} name */
+export const loadDocument =
+    name =>
+    async (dispatch, getState, { tasks }) => {
+        if (statusOf(getState(), name) !== 'ready') await tasks.documentFiles[name].queue(() => dispatch(open(name)));
+    };
+
+/** Reads each document that the store lacks, so calling it again retries a failed read. It does not wait for History. */
+export const load = () => async dispatch => {
+    await dispatch(loadDocument('data'));
+    dispatch(loadDocument('history'));
+};
 
 /**
- * The only way to change what is stored: writes the state that the action leads to, and dispatches it once that is safe.
- * Saves run one at a time and after loading, so a `change` that is a function gets the state that it will apply to.
+ * The only way to change a document: writes the state that a change leads to, and then dispatches it. `change` is an
+ * action, a list of actions, or a function that returns either. Saves run one at a time and after loading, so the function
+ * gets the state that its result will apply to.
  *
+ * @param {'data' | 'history'} name
  * @throws {Failure} If the write fails, in which case nothing has changed.
  */
-export const save =
-    change =>
-    (dispatch, getState, { storage, tasks }) =>
-        tasks.storageTurn(async () => {
-            const before = getState();
-            const action = typeof change === 'function' ? change(before) : change;
-            const after = reducer(before, action);
+export const saveTo =
+    (name, change) =>
+    (dispatch, getState, { tasks }) =>
+        tasks.documentFiles[name].queue(async () => {
+            if (statusOf(getState(), name) === 'loading') await dispatch(open(name));
 
-            for (const document of DOCUMENTS) {
-                const trouble = before.app.troubles[document.name];
-                const dismissed = trouble !== after.app.troubles[document.name];
-                if (!dismissed && document.slices.every(name => before[name] === after[name])) continue;
-                if (trouble === 'locked') {
-                    throw new Failure(
-                        'storage',
-                        'Not saved: Sotto could not open its stored data, and will not write over it.',
-                    );
-                }
-                await storage.setItem(document.key, writeDocument(document, after)).catch(() => {
-                    throw new Failure('storage');
-                });
-            }
-            dispatch(action);
+            const actions = [typeof change === 'function' ? change(getState()) : change].flat();
+            if (actions.length === 0) return;
+            const after = actions.reduce(reducer, getState());
+            if (!isUsable(after.app.documents[name])) throw new Failure('storage', NOT_SAVED);
+
+            await tasks.documentFiles[name].write(serializeDocument(name, after));
+            actions.forEach(action => dispatch(action));
         });
+
+/** Saves a change to the settings, the custom resolvers or their sync records. */
+export const save = change => saveTo('data', change);

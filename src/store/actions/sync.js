@@ -1,88 +1,117 @@
 import { dequal } from 'dequal';
 
-import { applyRecords, mergeRecords } from '~/dns/sync/merge';
-import { keyOf, lacksRecord, readRecords, writeRecord } from '~/dns/sync/record';
+import { Failure, failureFrom, isBug } from '~/dns/failure';
+import { matchAccount } from '~/dns/sync/account';
+import { applyRecords } from '~/dns/sync/apply';
+import { mergeDuplicates, mergeRecords, withMissingRecords } from '~/dns/sync/merge';
+import { isRecordKey, keyOf, needsUpload, readRecords, writeRecord } from '~/dns/sync/record';
 
-import { cloudMerged } from '../reducers/resolvers';
+import { resolversChanged } from '../reducers/resolvers';
 import { settingsChanged } from '../reducers/settings';
-import { syncEnded } from '../reducers/sync';
-import { selectActiveResolver, selectOs, selectSettings } from '../selectors';
-import { applySavedSettings, reconcile } from './protection';
+import { accountAgreed, syncEnded } from '../reducers/sync';
+import { selectCapabilities, selectDesired, selectSettings, selectSettingsReadable } from '../selectors';
+import { timedCall } from '../storage/timedCall';
+import { reconcile } from './protection';
 import { save } from './storage';
 
 const isOn = state => selectSettings(state).syncEnabled;
 
-/** Keeps the old value if the new one equals it, so that a sync with no news writes nothing. */
-const unlessEqual = (old, next) => (dequal(old, next) ? old : next);
+async function callCloud(call, onLateSuccess) {
+    try {
+        return await timedCall(call, onLateSuccess);
+    } catch (cause) {
+        const code = cause?.code === 'full' ? 'full' : 'unavailable';
+        throw new Failure(code, `Cloud storage is ${code}.`, { cause });
+    }
+}
 
-const download =
-    cloud =>
-    async (dispatch, getState, { sharedContainer, random }) => {
-        // An action may have chosen a resolver that the app has yet to hear of.
-        const wish = await sharedContainer.readWish();
-        const before = getState();
-        await dispatch(
-            save(state => {
-                const records = mergeRecords(state.sync.records, readRecords(cloud.entries));
-                const resolvers = applyRecords(state.resolvers, records, {
-                    activeIds: [wish.resolverId, selectActiveResolver(state).id],
-                    protocols: selectOs(state).protocols,
-                    newId: random.uuid,
-                });
-                return cloudMerged({
-                    account: cloud.account,
-                    records: unlessEqual(state.sync.records, records),
-                    resolvers: unlessEqual(state.resolvers, resolvers),
-                });
-            }),
+/** A write that lands after its deadline may have replaced a newer one, which another sync puts back. */
+const writeEntry =
+    (key, text) =>
+    (dispatch, getState, { syncStore }) =>
+        callCloud(
+            () => syncStore.write(key, text),
+            () => dispatch(synchronize()),
         );
-        if (getState().resolvers === before.resolvers) return;
-        const activeChanged = !dequal(selectActiveResolver(before), selectActiveResolver(getState()));
-        await dispatch(activeChanged ? reconcile() : applySavedSettings());
-    };
 
-/** A write that fails does not stop the rest, or one record too many for a full store would hold back every tombstone. */
-const upload =
-    ({ entries }) =>
-    async (dispatch, getState, { syncStore }) => {
-        let failure;
-        const note = error => void (failure ??= error);
-        for (const id of Object.keys(getState().sync.records)) {
-            // Read anew for each write, since the user may un-sync a resolver or switch sync off meanwhile.
-            const record = getState().sync.records[id];
-            const due = isOn(getState()) && lacksRecord(entries[keyOf(id)], record);
-            if (due) await syncStore.write(keyOf(id), writeRecord(record)).catch(note);
+/** An action may have chosen a resolver that the app has yet to hear of. */
+async function readSelectedId({ sharedContainer }) {
+    try {
+        return (await timedCall(() => sharedContainer.readWish())).resolverId;
+    } catch (error) {
+        throw failureFrom(error, 'unconfirmed');
+    }
+}
+
+/** Resolves with whether a resolver was left out because the list is full. */
+const download = (entries, account) => async (dispatch, getState, services) => {
+    const selectedId = await readSelectedId(services);
+    const before = getState().resolvers;
+    let applied;
+    await dispatch(
+        save(state => {
+            const ours = withMissingRecords(state.sync.records, state.resolvers);
+            const records = mergeDuplicates(mergeRecords(ours, readRecords(entries)));
+            applied = applyRecords(state.resolvers, records, {
+                activeIds: [selectedId, selectDesired(state).resolverId],
+                protocols: selectCapabilities(state).protocols,
+                newId: services.random.uuid,
+            });
+            const resolvers = dequal(applied.resolvers, state.resolvers) ? state.resolvers : applied.resolvers;
+            const unchanged =
+                resolvers === state.resolvers && account === state.sync.account && dequal(records, state.sync.records);
+            return unchanged ? [] : [accountAgreed(account), resolversChanged({ resolvers, records })];
+        }),
+    );
+    if (getState().resolvers !== before) await dispatch(reconcile());
+    return applied.overLimit;
+};
+
+/** A full store does not stop the rest, or one record too many would hold back every tombstone. */
+const upload = entries => async (dispatch, getState) => {
+    let fullError;
+    for (const cloudId of Object.keys(getState().sync.records)) {
+        // Read anew for each write, since the user may un-sync a resolver or switch sync off meanwhile.
+        const record = getState().sync.records[cloudId];
+        if (!isOn(getState()) || !needsUpload(cloudId, record, entries)) continue;
+        try {
+            await dispatch(writeEntry(keyOf(cloudId), writeRecord(record)));
+        } catch (error) {
+            if (error.code !== 'full') throw error;
+            fullError = error;
         }
-        if (failure) throw failure;
-    };
+    }
+    if (fullError) throw fullError;
+};
 
 /**
- * Android's store is a file of this phone's own, which the OS backs up whatever Sotto's switch says. So it is kept blank
- * while the switch is off, and records that a new install finds in it were restored from a phone that had it on.
+ * A backup is a file of this phone's own, which the OS copies whatever Sotto's switch says. So it is kept blank while the
+ * switch is off, and records that a new install finds in it were restored from a phone that had it on.
  */
-const restoreOrBlank =
-    ({ entries }) =>
-    async (dispatch, getState, { syncStore }) => {
-        const ids = Object.keys(readRecords(entries));
-        if (getState().sync.account !== null) await Promise.all(ids.map(id => syncStore.write(keyOf(id), '')));
-        else if (ids.length > 0) await dispatch(save(settingsChanged({ syncEnabled: true })));
-    };
+const restoreOrBlank = entries => async (dispatch, getState) => {
+    if (getState().sync.account !== null) {
+        const keys = Object.keys(entries).filter(key => isRecordKey(key) && entries[key] !== '');
+        await Promise.all(keys.map(key => dispatch(writeEntry(key, ''))));
+    } else if (Object.keys(readRecords(entries)).length > 0) {
+        await dispatch(save(settingsChanged({ syncEnabled: true })));
+    }
+};
 
-/** Resolves with the trouble that stopped it, or null. */
+/** Resolves with 'other_account', 'limit' or null. */
 const exchange =
     asked =>
     async (dispatch, getState, { syncStore }) => {
-        const isBackup = selectOs(getState()).setup === 'grant';
-        if (!isBackup && !isOn(getState())) return null;
-        const cloud = await syncStore.read();
-        if (isBackup && !isOn(getState())) await dispatch(restoreOrBlank(cloud));
+        const { syncsLive } = selectCapabilities(getState());
+        if (!selectSettingsReadable(getState()) || (syncsLive && !isOn(getState()))) return null;
+        const cloud = await callCloud(() => syncStore.read());
+        if (!syncsLive && !isOn(getState())) await dispatch(restoreOrBlank(cloud.entries));
         if (!isOn(getState())) return null;
 
-        const agreed = getState().sync.account ?? cloud.account;
-        if (agreed !== cloud.account && !asked) return 'other_account';
-        await dispatch(download(cloud));
-        await dispatch(upload(cloud));
-        return null;
+        const account = matchAccount(getState().sync.account, cloud.account);
+        if (account === null && !asked) return 'other_account';
+        const overLimit = await dispatch(download(cloud.entries, account ?? cloud.account));
+        await dispatch(upload(cloud.entries));
+        return overLimit ? 'limit' : null;
     };
 
 /**
@@ -93,8 +122,16 @@ const exchange =
  */
 export const synchronize =
     ({ asked = false } = {}) =>
-    (dispatch, getState, { tasks }) =>
-        tasks.syncTurn(async () => {
-            const trouble = await dispatch(exchange(asked)).catch(({ code }) => (code === 'full' ? 'full' : 'unavailable'));
-            if (trouble !== getState().sync.trouble) await dispatch(save(syncEnded(trouble))).catch(() => {});
+    (dispatch, getState, { log, tasks }) => {
+        const request = ++tasks.syncRequests;
+        return tasks.syncQueue(async () => {
+            // Skipped if a newer sync is already queued, unless this one carries the user's consent.
+            if (request < tasks.syncRequests && !asked) return;
+            try {
+                dispatch(syncEnded(await dispatch(exchange(asked))));
+            } catch (error) {
+                log.error('Sync failed', error);
+                dispatch(syncEnded(isBug(error) ? 'bug' : error.code));
+            }
         });
+    };

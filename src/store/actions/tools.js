@@ -6,7 +6,6 @@ import { conceal } from '~/tools/report/conceal';
 import { toToolRun } from '~/tools/report/toolRun';
 import { runDiagnostic } from '~/tools/run';
 
-import { runRecorded } from '../reducers/history';
 import { settingsChanged } from '../reducers/settings';
 import {
     selectActiveEndpoint,
@@ -16,6 +15,7 @@ import {
     selectResolvers,
     selectSettings,
 } from '../selectors';
+import { recordRun } from './history';
 import { callPhone } from './phone';
 import { checkNow } from './protection';
 import { save } from './storage';
@@ -33,8 +33,8 @@ export const tickResolver = (id, ticked) =>
  * Runs a tool and records it in History. A run that learns nothing rejects with a Failure, and is not recorded.
  *
  * @param {{ tool: string, text?: string, type?: string }} request
- * @returns {Promise<{ report: object, concealed: object, saveFailure?: Error }>} `report` is for the tool's own screen,
- *     and `concealed` for anywhere else. If History could not be written, the result is still given.
+ * @returns {Promise<{ report: object, concealed: object, recorded: Promise<void> }>} `report` is for the tool's own screen,
+ *     and `concealed` for anywhere else. The result does not wait for History: `recorded` rejects if that was not written.
  */
 export const runTool =
     (request, { signal, onProgress = () => {} } = {}) =>
@@ -62,6 +62,5 @@ export const runTool =
         // A preset's address is public, so it is hidden only where it is the subject, and not in "who is 9.9.9.9?"
         const subjects = request.tool === 'certInspector' ? [selectActiveResolver(state)] : [];
         const concealed = conceal(report, [...selectCustomResolvers(state), ...subjects]);
-        const recorded = dispatch(save(runRecorded(toToolRun(concealed, random.uuid()))));
-        return { report, concealed, saveFailure: await recorded.catch(failure => failure) };
+        return { report, concealed, recorded: dispatch(recordRun(toToolRun(concealed, random.uuid()))) };
     };

@@ -1,25 +1,31 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 /**
- * `troubles` says, by name, what became of each stored document that could not be read: 'set_aside' once a copy of it is
- * safe, or 'locked' when it must be left as it is, so that nothing is saved over it.
+ * `documents` says what became of each stored document. Its `status` is 'loading', 'ready', 'unreadable' or 'newer' (from
+ * a newer release), and only one that is ready is saved over. `damage` lists the repairs that the user has yet to see.
  */
 const slice = createSlice({
     name: 'app',
-    initialState: { phase: 'loading', troubles: {}, application: null },
+    initialState: {
+        phase: 'loading',
+        application: null,
+        documents: { data: { status: 'loading', damage: [] }, history: { status: 'loading', damage: [] } },
+    },
     reducers: {
-        /** The payload's `data` holds the stored slices by name. */
-        storageLoaded: (state, { payload }) => ({ ...state, troubles: payload.troubles }),
-        troubleDismissed(state, { payload: name }) {
-            delete state.troubles[name];
+        /** The payload's `content` holds the stored slices by name. */
+        documentLoaded(state, { payload: { name, damage } }) {
+            state.documents[name] = { status: 'ready', damage };
+        },
+        documentLocked(state, { payload: { name, status } }) {
+            state.documents[name].status = status;
+        },
+        documentAccepted(state, { payload: name }) {
+            state.documents[name] = { status: 'ready', damage: [] };
         },
         launched: (state, { payload: application }) => ({ ...state, phase: 'ready', application }),
         launchFailed: state => ({ ...state, phase: 'failed' }),
     },
 });
 
-export const { storageLoaded, troubleDismissed, launched, launchFailed } = slice.actions;
+export const { documentLoaded, documentLocked, documentAccepted, launched, launchFailed } = slice.actions;
 export default slice.reducer;
-
-/** The case reducer by which the slice of this name takes its part of what was loaded. */
-export const restore = name => (state, action) => action.payload.data[name] ?? state;

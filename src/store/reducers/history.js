@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { restore, storageLoaded } from './app';
+import { documentLoaded } from './app';
 
 export const HISTORY_LENGTH = 50;
 
@@ -10,10 +10,9 @@ const slice = createSlice({
     initialState: [],
     reducers: {
         runRecorded: (state, { payload: run }) => [run, ...state].slice(0, HISTORY_LENGTH),
-        historyCleared: () => [],
     },
-    extraReducers: builder => builder.addCase(storageLoaded, restore('history')),
+    extraReducers: builder => builder.addCase(documentLoaded, (state, { payload }) => payload.content.history ?? state),
 });
 
-export const { runRecorded, historyCleared } = slice.actions;
+export const { runRecorded } = slice.actions;
 export default slice.reducer;

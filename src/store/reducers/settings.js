@@ -2,7 +2,8 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { DEFAULT_SETTINGS } from '~/dns/schema';
 
-import { storageLoaded } from './app';
+import { REPLACEMENT_SETTINGS } from '../storage/mendSettings';
+import { documentLoaded, documentLocked } from './app';
 
 const slice = createSlice({
     name: 'settings',
@@ -11,10 +12,9 @@ const slice = createSlice({
         settingsChanged: (state, { payload }) => ({ ...state, ...payload }),
     },
     extraReducers: builder =>
-        builder.addCase(storageLoaded, (state, { payload: { data, troubles } }) => {
-            // Whoever has unreadable data is no newcomer, and must reach Home to be told.
-            return { ...state, onboarded: 'data' in troubles, ...data.settings };
-        }),
+        builder
+            .addCase(documentLoaded, (state, { payload }) => payload.content.settings ?? state)
+            .addCase(documentLocked, (state, { payload }) => (payload.name === 'data' ? REPLACEMENT_SETTINGS : state)),
 });
 
 export const { settingsChanged } = slice.actions;

@@ -1,31 +1,29 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { restore, storageLoaded } from './app';
-import { cloudMerged, resolverDeleted, resolverSaved } from './resolvers';
-
-function takeRecord(state, { payload, meta }) {
-    if (meta.record) state.records[payload.id] = meta.record;
-}
+import { documentLoaded } from './app';
+import { resolversChanged } from './resolvers';
 
 /**
- * `records` holds the latest word on every resolver that was ever synced, and `account` is the cloud account that the user
- * agreed to share them with. `trouble` is why the last attempt stopped: 'unavailable', 'full' or 'other_account'.
+ * `records` holds the latest record of every resolver that was ever synced, and `account` is the cloud account that the
+ * user agreed to share them with. `error`, which is not stored, is why the last attempt fell short: 'other_account', 'limit',
+ * 'bug' or a Failure's code.
  */
 const slice = createSlice({
     name: 'sync',
-    initialState: { account: null, records: {}, trouble: null },
+    initialState: { account: null, records: {}, error: null },
     reducers: {
-        syncEnded(state, { payload: trouble }) {
-            state.trouble = trouble;
+        accountAgreed(state, { payload: account }) {
+            state.account = account;
+        },
+        syncEnded(state, { payload: error }) {
+            state.error = error;
         },
     },
     extraReducers: builder =>
         builder
-            .addCase(storageLoaded, restore('sync'))
-            .addCase(resolverSaved, takeRecord)
-            .addCase(resolverDeleted, takeRecord)
-            .addCase(cloudMerged, (state, { payload: { account, records } }) => Object.assign(state, { account, records })),
+            .addCase(documentLoaded, (state, { payload }) => Object.assign(state, payload.content.sync))
+            .addCase(resolversChanged, (state, { payload }) => ({ ...state, records: payload.records })),
 });
 
-export const { syncEnded } = slice.actions;
+export const { accountAgreed, syncEnded } = slice.actions;
 export default slice.reducer;

@@ -67,6 +67,7 @@ test('History keeps the last 50 runs, newest first', async () => {
 test('a result is still given when History cannot be written', async () => {
     const { dispatch, history, phone } = await openToolbox();
     jest.spyOn(phone.services.storage, 'setItem').mockRejectedValue(new Error('disk full'));
-    const { report, saveFailure } = await dispatch(runTool(requestFor('myIp')));
-    expect([report.result.outcome, saveFailure.code, history()]).toEqual(['ok', 'storage', []]);
+    const { report, recorded } = await dispatch(runTool(requestFor('myIp')));
+    await expect(recorded).rejects.toMatchObject({ code: 'storage' });
+    expect([report.result.outcome, history()]).toEqual(['ok', []]);
 });

@@ -1,5 +1,6 @@
 import { blankDraft, protocolOf, readResolver } from '../../input/resolverDraft';
 import { PRESETS } from '../../presets';
+import { applyRecords } from '../apply';
 import { keyOf, profileOf, readRecords, writeRecord } from '../record';
 
 const ID = '0b9f6c1e-3d52-4a7e-9c10-5f2e8a4b7d63';
@@ -33,9 +34,13 @@ test.each([
 
 test('a key fits iCloud’s 64 bytes', () => expect(keyOf(ID).length).toBeLessThan(64));
 
-test('fields that a profile does not have are dropped', () => {
-    const text = withProfile({ isPreset: true, id: PRESETS[0].id, url: 'https://other.example/q' });
-    expect(readRecords({ [keyOf(ID)]: text })).toEqual({ [ID]: { updatedAt: AT, profile: PROFILE } });
+test('unknown fields stay in the record, and never reach the resolver', () => {
+    const unknown = { isPreset: true, id: PRESETS[0].id, url: 'https://other.example/q' };
+    const records = readRecords({ [keyOf(ID)]: withProfile(unknown) });
+    expect(records[ID].profile).toEqual({ ...PROFILE, ...unknown });
+    expect(applyRecords([], records, { activeIds: [] }).resolvers).toEqual([
+        { ...PROFILE, id: ID, isPreset: false, synced: true, updatedAt: AT },
+    ]);
 });
 
 test.each([
