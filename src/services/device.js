@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Share } from 'react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { applicationId, nativeApplicationVersion } from 'expo-application';
 import { getRandomValues, randomUUID } from 'expo-crypto';
@@ -19,6 +19,7 @@ import { transport } from './transport';
  * @property {import('./syncStore').SyncStore} syncStore
  * @property {import('./transport').Transport} transport
  * @property {Pick<typeof AsyncStorage, 'getItem' | 'setItem' | 'getAllKeys' | 'multiRemove'>} storage
+ * @property {{ share(text: string): Promise<unknown> }} shareSheet Resolves whether or not the user sends the text.
  * @property {{ now(): number }} clock The phone's date and time, which the user can set wrong.
  * @property {{ uuid(): string, bytes(count: number): Uint8Array }} random
  * @property {Application} application
@@ -46,6 +47,7 @@ export const deviceServices = {
     syncStore,
     transport,
     storage: AsyncStorage,
+    shareSheet: { share: message => Share.share({ message }) },
     clock: { now: Date.now },
     random: { uuid: randomUUID, bytes: count => getRandomValues(new Uint8Array(count)) },
     application: { id: applicationId, version: nativeApplicationVersion, inBackground, onForeground },

@@ -1,7 +1,8 @@
 import { version } from '../../package.json';
 import { HOSTS } from '../../src/tools/hosts';
+import { addResolver, rowOf } from './customResolvers';
 import { expectFinished } from './finish';
-import { expect, test } from './fixtures';
+import { drive, expect, test } from './fixtures';
 
 const receiverSwitch = app => app.screen.getByRole('switch', { name: /^Allow automation apps/ });
 const liveToken = async app => (await app.memory()).plan.automationToken;
@@ -26,6 +27,48 @@ test('History is cleared only after asking', async ({ app }) => {
     await app.button('Clear').click();
     await expect(app.button(/^Clear History/)).toBeDisabled();
     expect(JSON.stringify((await app.memory()).storage)).not.toContain('Lisbon');
+});
+
+test('a set-up shared from an iPhone is imported on an Android, once confirmed', async ({ app, context }) => {
+    await app.start();
+    await app.visit('Resolvers');
+    await addResolver(app, 'Home lab', 'lab.example.net');
+    await app.page.reload();
+    await openFromSettings(app, 'Share set-up');
+    await expect(app.text('It holds your account IDs')).toBeVisible();
+    await expectFinished(app, 'Share set-up');
+    await app.button('Share').click();
+    const { sharedText } = await app.memory();
+
+    const android = drive(await context.newPage());
+    await android.start({ phone: 'android' });
+    await openFromSettings(android, 'Import set-up');
+    await android.field('Shared set-up').fill(sharedText.slice(0, -40));
+    await expect(android.text('The end of the set-up is cut off')).toBeVisible();
+    await android.page.evaluate(text => navigator.clipboard.writeText(text), sharedText);
+    await android.button('Paste').click();
+    await expect(android.text('lab.example.net')).toBeVisible();
+    await expectFinished(android, 'Import set-up');
+    expect(JSON.stringify((await android.memory()).storage)).not.toContain('Home lab');
+
+    await android.button('Import').click();
+    await android.visit('Resolvers');
+    await expect(rowOf(android, 'Home lab')).toBeVisible();
+});
+
+test('a damaged resolver is reported on Home, and in a log that names neither it nor its address', async ({ app }) => {
+    await app.start();
+    await app.visit('Resolvers');
+    await addResolver(app, 'Home lab', 'lab.example.net');
+    const damaged = (await app.memory()).storage['sotto/data'].replace('lab.example.net', 'lab.example net');
+    await app.page.evaluate(text => window.phone.services.storage.setItem('sotto/data', text), damaged);
+    await app.page.reload();
+    await expect(app.text('The address of “Home lab” is damaged')).toBeVisible();
+
+    await openFromSettings(app, 'Copy log');
+    const copied = () => app.page.evaluate(() => navigator.clipboard.readText());
+    await expect.poll(copied).toContain('The stored data is damaged: resolver');
+    expect(await copied()).not.toMatch(/Home lab|example/);
 });
 
 test('About gives the version, the promise and every host', async ({ app }) => {
@@ -67,6 +110,8 @@ test('Android’s receiver is off until allowed, and knows only the newest token
     await expect(app.text(`token:${await liveToken(app)}`)).toBeVisible();
 
     await receiverSwitch(app).click();
+    await expect(app.text('the token changes')).toBeVisible();
+    await app.button('Stop allowing').click();
     await expect.poll(() => liveToken(app)).toBeNull();
     await expect(app.button('Copy token')).toBeHidden();
 });
@@ -81,6 +126,7 @@ test('a receiver that could not be switched off is not shown as off', async ({ a
         window.phone.services.sharedContainer.writePlan = () => Promise.reject(new Error('No space left'));
     });
     await receiverSwitch(app).click();
+    await app.button('Stop allowing').click();
     await expect(app.text('That could not be saved')).toBeVisible();
     await expect(receiverSwitch(app)).toBeChecked();
 });

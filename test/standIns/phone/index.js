@@ -108,6 +108,7 @@ export function createPhone({
             append: async line => void (memory.log = [...(memory.log ?? []), line].slice(-300)),
             read: async () => (memory.log ?? []).join('\n'),
         },
+        shareSheet: { share: writing(text => void (memory.sharedText = text)) },
         clock: { now: () => Date.now() },
         syncStore: cloud.connect(),
         transport: createTransport({

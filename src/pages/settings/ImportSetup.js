@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { getStringAsync } from 'expo-clipboard';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+
+import Button from '~/components/Button';
+import Dock from '~/components/Dock';
+import Field from '~/components/Field';
+import Screen from '~/components/Screen';
+import { isTooLong, readSetupText } from '~/dns/sharing/setupText';
+import { type } from '~/global/theme';
+
+import ImportPreview from './ImportPreview';
+
+const NOTHING_PASTED = { text: '', error: 'Nothing could be pasted. Copy the message first, or paste it into this field.' };
+
+export default function ImportSetup() {
+    const [{ text, setup, error }, setEntry] = useState({ text: '' });
+
+    function enter(entered) {
+        // A field that holds a megabyte would freeze the screen.
+        setEntry({ text: isTooLong(entered) ? '' : entered, ...(entered !== '' && readSetupText(entered)) });
+    }
+
+    function paste() {
+        getStringAsync().then(
+            pasted => (pasted === '' ? setEntry(NOTHING_PASTED) : enter(pasted)),
+            () => setEntry(NOTHING_PASTED),
+        );
+    }
+
+    if (setup) return <ImportPreview setup={setup} onCancel={() => enter('')} />;
+    return (
+        <>
+            <Screen>
+                <Text style={type.body}>
+                    On the other phone, use Share set-up in Sotto’s Settings. Then copy the whole message, and paste it here.
+                </Text>
+                <Field
+                    label="Shared set-up"
+                    hint="Nothing changes until you have seen what it holds and confirmed."
+                    value={text}
+                    error={error}
+                    onChangeText={enter}
+                    contentStyle={styles.text}
+                    multiline
+                />
+            </Screen>
+            <Dock>
+                <Button icon={ClipboardPaste} onPress={paste}>
+                    Paste
+                </Button>
+            </Dock>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({ text: { height: 120 } });
