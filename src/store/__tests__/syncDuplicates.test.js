@@ -1,7 +1,10 @@
+import fc from 'fast-check';
+
 import { createCloud } from '../../../test/standIns/cloud';
 import { playOut } from '../../../test/support/clock';
 import { add, edit, remove, startDevice } from '../../../test/support/syncedDevice';
-import { protectWith } from '../actions/protection';
+import { chooseResolver, protectWith } from '../actions/protection';
+import { deleteResolver, saveResolver } from '../actions/resolvers';
 import { setSync } from '../actions/settings';
 import { selectActiveResolver } from '../selectors';
 
@@ -92,4 +95,54 @@ test('two resolvers that share only a name both stay', async () => {
         ['kids', 'kids'],
         ['kids', 'kids'],
     ]);
+});
+
+describe('three phones that keep making the same three resolvers', () => {
+    const addressOf = pick => ({ serverName: `site${pick % 3}.example.net` });
+    const change = (device, { id }, fields) => device.act(saveResolver({ id, ...fields }));
+    const STEPS = {
+        add: (device, pick) => add(device, `made${pick}`, { ...addressOf(pick), synced: pick > 0 }),
+        move: (device, pick, resolver) => resolver && change(device, resolver, addressOf(pick)),
+        flip: (device, pick, resolver) => resolver && change(device, resolver, { synced: !resolver.synced }),
+        delete: (device, pick, resolver) => resolver && device.act(deleteResolver(resolver.id)),
+        select: (device, pick, resolver) => resolver && device.act(chooseResolver(resolver.id)),
+        cutOff: device => device.syncStore.cutOff(),
+        reconnect: device => reconnect(device),
+    };
+    const anyStep = fc.tuple(fc.constantFrom(...Object.keys(STEPS), 'add'), fc.nat(2), fc.nat(5));
+
+    const ownOn = device => ({
+        selected: selectActiveResolver(device.state()).id,
+        selectedIsListed: device.resolvers().includes(selectActiveResolver(device.state())),
+        unsynced: device.resolvers().filter(({ synced, elsewhere }) => !synced && !elsewhere),
+    });
+    const addressesOn = (device, keep = () => true) =>
+        device
+            .resolvers()
+            .filter(keep)
+            .map(({ serverName }) => serverName);
+
+    async function playSteps(steps) {
+        const shared = createCloud();
+        const devices = [await startDevice(shared), await startDevice(shared), await startDevice(shared)];
+        for (const [name, actor, pick] of [...steps, ...devices.map((_, index) => ['reconnect', index])]) {
+            const device = devices[actor];
+            const passive = devices.filter(each => each !== device || name === 'reconnect');
+            const before = passive.map(ownOn);
+            jest.advanceTimersByTime(10);
+            await STEPS[name](device, pick, device.resolvers()[pick % device.resolvers().length]);
+            expect(passive.map(ownOn)).toEqual(before);
+        }
+
+        const inCloud = addressesOn(await startDevice(shared));
+        for (const device of devices) {
+            const synced = addressesOn(device, resolver => resolver.synced);
+            expect(synced.sort()).toEqual([...new Set(inCloud)].filter(address => synced.includes(address)).sort());
+        }
+    }
+
+    test('never sync an address twice, and never lose a selection or an unsynced resolver to another phone', async () => {
+        const story = fc.array(anyStep, { maxLength: 30, size: 'max' });
+        await fc.assert(fc.asyncProperty(story, playSteps), { seed: 853, numRuns: 30 });
+    }, 60_000);
 });
