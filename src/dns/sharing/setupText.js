@@ -57,9 +57,9 @@ function findBlock(text) {
         .split(/BEGINSOTTOV(?=\d+SETUP)/i);
     if (starts.length === 0) return { error: /ENDSOTTOSETUP/i.test(before) ? ERRORS.noStart : ERRORS.none };
 
-    const [first, ...others] = starts.map(rest => /^(\d+)SETUP(.*?)ENDSOTTOSETUP/i.exec(rest));
+    const first = /^(\d+)SETUP(.*?)ENDSOTTOSETUP/i.exec(starts[0]);
     if (!first) return { error: ERRORS.noEnd };
-    if (others.some(other => other?.[0] !== first[0])) return { error: ERRORS.several };
+    if (starts.some(start => !start.startsWith(first[0]))) return { error: ERRORS.several };
     return { version: Number(first[1]), base64: first[2] };
 }
 

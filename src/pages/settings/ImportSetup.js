@@ -8,7 +8,7 @@ import Dock from '~/components/Dock';
 import Field from '~/components/Field';
 import Screen from '~/components/Screen';
 import { isTooLong, readSetupText } from '~/dns/sharing/setupText';
-import { type } from '~/global/theme';
+import { space, type } from '~/global/theme';
 
 import ImportPreview from './ImportPreview';
 
@@ -55,4 +55,7 @@ export default function ImportSetup() {
     );
 }
 
-const styles = StyleSheet.create({ text: { height: 120 } });
+const styles = StyleSheet.create({
+    // A margin in place of padding keeps scrolled text clear of the label.
+    text: { height: 96, marginVertical: space.lg, paddingTop: 0, paddingBottom: 0 },
+});
