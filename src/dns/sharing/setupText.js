@@ -8,6 +8,9 @@ import { ExceptedDomains, RuleMode, SharedResolver, validate, WifiNames } from '
 const VERSION = 1;
 const MAX_BYTES = 1_000_000;
 
+const OPENING = /BEGINSOTTOV\d+SETUP/i;
+const BLOCK = /^BEGINSOTTOV(\d+)SETUP(.*?)ENDSOTTOSETUP/i;
+
 const INTRODUCTION =
     'Resolvers and rules from Sotto. To use them, copy this whole message, open Sotto, and go to Settings, then Import set-up. Keep it private: it holds any account ID that is in an address.';
 
@@ -52,15 +55,14 @@ export const isTooLong = text => text.length > MAX_BYTES || new TextEncoder().en
 /** @returns {{ version: number, base64: string } | { error: string }} */
 function findBlock(text) {
     // Without all that Base64 lacks, it does not matter how the lines were wrapped, indented or quoted.
-    const [before, ...starts] = foldWidth(text)
-        .replace(/[^A-Za-z\d+/]+/g, '')
-        .split(/BEGINSOTTOV(?=\d+SETUP)/i);
-    if (starts.length === 0) return { error: /ENDSOTTOSETUP/i.test(before) ? ERRORS.noStart : ERRORS.none };
+    const bare = foldWidth(text).replace(/[^A-Za-z\d+/]+/g, '');
+    const start = bare.search(OPENING);
+    if (start < 0) return { error: /ENDSOTTOSETUP/i.test(bare) ? ERRORS.noStart : ERRORS.none };
 
-    const first = /^(\d+)SETUP(.*?)ENDSOTTOSETUP/i.exec(starts[0]);
-    if (!first) return { error: ERRORS.noEnd };
-    if (starts.some(start => !start.startsWith(first[0]))) return { error: ERRORS.several };
-    return { version: Number(first[1]), base64: first[2] };
+    const [block, version, base64] = BLOCK.exec(bare.slice(start)) ?? [];
+    if (!block || OPENING.test(base64)) return { error: ERRORS.noEnd };
+    if (OPENING.test(bare.replaceAll(block, ''))) return { error: ERRORS.several };
+    return { version: Number(version), base64 };
 }
 
 /** @returns {{ setup: object } | { error: string }} The error is fit to show, and says what to do. */
