@@ -3,6 +3,18 @@
  * @property {string} name
  * @property {string[]} domains Its resolvers are at these names or below them.
  * @property {HostedService[]} hosted
+ * @property {ProviderCheck} [check]
+ * @property {Record<string, string>} [filterTestNames] By the kind of filter: a harmless name that its preset blocks.
+ * @property {{ domain: string, addresses: string[] }} [blockPage] Where it sends a blocked name, and that page's own domain.
+ * @property {boolean} [blocksWithNxdomain] Its presets block with a bare NXDOMAIN, and never with the zero address.
+ *
+ * @typedef {object} ProviderCheck A name by which a provider shows whether a lookup reached it, and over which protocol.
+ * @property {'statements' | 'record' | 'page'} kind With 'statements', names such as `X.is-dot.NAME` resolve only if they
+ *     are true. With 'record', the name's TXT answer is the protocol. With 'page', a web page tells how its host was found.
+ * @property {string} name
+ * @property {string} [separator] What joins a random label to the name, to make the page's host.
+ * @property {string} [path]
+ * @property {(page: object) => { protocol?: string, hasProfile?: boolean }} [read]
  *
  * @typedef {object} HostedService A filter that the provider runs, selected by a profile id in the address.
  * @property {string} name
@@ -38,6 +50,14 @@ export const PROVIDERS = [
     {
         name: 'NextDNS',
         domains: ['nextdns.io'],
+        check: {
+            kind: 'page',
+            name: 'test.nextdns.io',
+            separator: '.',
+            path: '/',
+            // It says 'unconfigured' both of a lookup that came without a profile and of one that never came.
+            read: ({ status, protocol }) => (status === 'unconfigured' ? { hasProfile: false } : { protocol }),
+        },
         hosted: [
             {
                 name: 'NextDNS',
@@ -51,6 +71,13 @@ export const PROVIDERS = [
     {
         name: 'Control D',
         domains: ['controld.com'],
+        check: {
+            kind: 'page',
+            name: 'verify.controld.com',
+            separator: '.',
+            path: '/detect',
+            read: ({ body }) => ({ protocol: body?.protocol }),
+        },
         hosted: [
             {
                 name: 'Control D',
@@ -78,6 +105,16 @@ export const PROVIDERS = [
     {
         name: 'AdGuard',
         domains: ['adguard-dns.com'],
+        check: {
+            kind: 'page',
+            name: 'dnscheck.adguard-dns.com',
+            separator: '-',
+            path: '/dnscheck/test',
+            read: page => ({ protocol: page.protocol, hasProfile: Boolean(page.profile_id) }),
+        },
+        // AdGuard publishes no test name. Both of its presets block this advertising domain.
+        filterTestNames: { ads: 'doubleclick.net', family: 'doubleclick.net' },
+        blockPage: { domain: 'adguard.com', addresses: ['94.140.14.33', '94.140.14.35'] },
         hosted: [
             {
                 name: 'AdGuard DNS',
@@ -91,6 +128,8 @@ export const PROVIDERS = [
     {
         name: 'Cloudflare',
         domains: ['cloudflare-dns.com', 'one.one.one.one', 'cloudflare-gateway.com'],
+        check: { kind: 'statements', name: 'help.every1dns.net' },
+        filterTestNames: { family: 'nudity.testcategory.com' },
         hosted: [
             {
                 name: 'Cloudflare Gateway',
@@ -104,6 +143,18 @@ export const PROVIDERS = [
     {
         name: 'Quad9',
         domains: ['quad9.net'],
+        check: { kind: 'record', name: 'proto.on.quad9.net' },
+        filterTestNames: { malware: 'isitblocked.org' },
+        blocksWithNxdomain: true,
+        hosted: [],
+    },
+    {
+        name: 'OpenDNS',
+        domains: ['opendns.com'],
+        blockPage: {
+            domain: 'opendns.com',
+            addresses: [104, 105, 106, 107, 108, 109, 110].map(last => `146.112.61.${last}`),
+        },
         hosted: [],
     },
 ];

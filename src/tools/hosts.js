@@ -1,3 +1,12 @@
+import { PRESETS } from '~/dns/presets';
+import { PROVIDERS } from '~/dns/providers';
+import { endpointOf, peerOf } from '~/dns/resolver';
+
+const PROVIDER_CHECKS = PROVIDERS.filter(({ check }) => check).map(({ name, check }) => [
+    name,
+    { host: check.name, operator: name, when: `Resolver Test uses it if your resolver is ${name}’s.` },
+]);
+
 /**
  * Everyone that a tool may contact besides the active resolver, and only after Run is pressed. The tools take their
  * addresses from here, and About lists it. Where no one name can be given, `host` says which servers are meant.
@@ -5,31 +14,7 @@
  * @type {Record<string, { host: string, operator: string, when: string }>}
  */
 export const HOSTS = {
-    cloudflareCheck: {
-        host: 'help.every1dns.net',
-        operator: 'Cloudflare',
-        when: 'Resolver Test looks up a name under it if your resolver is Cloudflare’s.',
-    },
-    adGuardCheck: {
-        host: 'dnscheck.adguard-dns.com',
-        operator: 'AdGuard',
-        when: 'Resolver Test asks it if your resolver is AdGuard’s.',
-    },
-    controlDCheck: {
-        host: 'verify.controld.com',
-        operator: 'Control D',
-        when: 'Resolver Test asks it if your resolver is Control D’s.',
-    },
-    quad9Check: {
-        host: 'proto.on.quad9.net',
-        operator: 'Quad9',
-        when: 'Resolver Test looks it up if your resolver is Quad9’s.',
-    },
-    nextDnsCheck: {
-        host: 'test.nextdns.io',
-        operator: 'NextDNS',
-        when: 'Resolver Test asks it if your resolver is NextDNS’s.',
-    },
+    ...Object.fromEntries(PROVIDER_CHECKS),
     portalProbe: {
         host: 'cp.cloudflare.com',
         operator: 'Cloudflare',
@@ -38,17 +23,22 @@ export const HOSTS = {
     networkDns: {
         host: 'The network’s own DNS server',
         operator: 'Whoever runs the network',
-        when: 'Hijack Detector asks it for five test names, unencrypted. That tool and Cert Inspector also ask it for a custom resolver that the phone cannot find.',
+        when: 'It is asked unencrypted: by Hijack Detector for five test names, by DNS Lookup and Reverse DNS for a local name or when you choose it, and by Hijack Detector and Cert Inspector for a custom resolver that the phone cannot find.',
     },
     knownSite: {
         host: 'www.iana.org',
         operator: 'IANA',
         when: 'Hijack Detector reads its certificate, to find TLS inspection.',
     },
+    clockReference: {
+        host: peerOf(endpointOf(PRESETS[0], 'doh')).host,
+        operator: PRESETS[0].name,
+        when: 'If the phone’s clock may be wrong and your resolver is a custom one, the certificate tools and Hijack Detector read the dates on its certificate.',
+    },
     tickedResolvers: {
-        host: 'The resolvers that you tick',
+        host: 'The resolvers that you tick or choose',
         operator: 'Their providers',
-        when: 'Benchmark sends each of them a few test queries.',
+        when: 'Benchmark sends each of them a few test queries. DNS Lookup and Reverse DNS ask the one that you choose.',
     },
     geoIpv4: { host: 'ipv4.geojs.io', operator: 'GeoJS', when: 'My IP asks it for your IPv4 address and its location.' },
     geoIpv6: { host: 'ipv6.geojs.io', operator: 'GeoJS', when: 'My IP asks it for your IPv6 address and its location.' },
@@ -73,3 +63,5 @@ export const HOSTS = {
         when: 'Domain Certificate and HTTP Headers connect to it.',
     },
 };
+
+export const GEO_HOSTS = { IPv4: HOSTS.geoIpv4.host, IPv6: HOSTS.geoIpv6.host };

@@ -4,9 +4,10 @@ import { withDeadline } from '~/dns/deadline';
 import { Failure } from '~/dns/failure';
 import { parseIp } from '~/dns/input/ip';
 
-import { HOSTS } from './hosts';
+import { GEO_HOSTS, HOSTS } from './hosts';
 import { MAX_BODY_BYTES, tooLarge, unusable } from './support/failures';
-import { parseRdapDomain } from './support/rdap';
+import { parseRdapDirectory, parseRdapDomain } from './support/rdap';
+import { redirectTarget } from './support/redirects';
 
 /**
  * @typedef {import('~/services/transport').Limits} Limits
@@ -24,8 +25,6 @@ import { parseRdapDomain } from './support/rdap';
  *     URL itself, in the order sent. It does not wait for the body.
  */
 
-const GEO_HOSTS = { IPv4: HOSTS.geoIpv4.host, IPv6: HOSTS.geoIpv6.host };
-const REDIRECTS = [301, 302, 303, 307, 308];
 const MAX_REDIRECTS = 5;
 const DIRECTORY_LIFE_MS = 24 * 60 * 60 * 1000;
 
@@ -53,12 +52,7 @@ function jsonOf({ status, data }) {
     return data;
 }
 
-/** Where a response redirects to, provided that it stays on https. */
-function redirectOf({ status, headers: { location = '' }, config: { url } }) {
-    if (!REDIRECTS.includes(status)) return null;
-    const target = location.replace(/^\/\//, 'https://').replace(/^\//, () => /^https:\/\/[^/]+/i.exec(url) + '/');
-    return /^https:\/\/[^/]/i.test(target) ? target : null;
-}
+const textOrNothing = value => (typeof value === 'string' ? value : undefined);
 
 /**
  * @param {import('~/services/transport').Transport} transport
@@ -76,16 +70,15 @@ export function createLookupClient(transport) {
 
     async function getRdap(url, limits, redirects = 0) {
         const response = await get(url, 'application/rdap+json', limits);
-        const next = redirects < MAX_REDIRECTS && redirectOf(response);
-        return next ? getRdap(next, limits, redirects + 1) : response;
+        const next = redirectTarget({ status: response.status, headers: response.rawHeaders }, url);
+        const follows = next?.startsWith('https://') && redirects < MAX_REDIRECTS;
+        return follows ? getRdap(next, limits, redirects + 1) : response;
     }
 
-    /** IANA's bootstrap file (RFC 9224), as a map from a domain's ending to its services' base URLs. */
     async function fetchDirectory(limits) {
-        const file = await fetchJson(`https://${HOSTS.rdapDirectory.host}/rdap/dns.json`, limits);
-        if (!Array.isArray(file?.services)) throw unreadable();
-        const bases = new Map(file.services.flatMap(([endings, urls]) => endings.map(ending => [ending, urls])));
-        return { bases, staleAt: Date.now() + DIRECTORY_LIFE_MS };
+        const bases = parseRdapDirectory(await fetchJson(`https://${HOSTS.rdapDirectory.host}/rdap/dns.json`, limits));
+        if (bases.size === 0) throw unusable('Its list of registries could not be read.');
+        return { bases, staleAt: performance.now() + DIRECTORY_LIFE_MS };
     }
 
     return {
@@ -96,11 +89,12 @@ export function createLookupClient(transport) {
             const ip = parseIp(String(geo?.ip));
             if (!ip) throw unreadable();
             if (ip.includes(':') !== (family === 'IPv6')) return null;
-            return { ip, country: geo.country, city: geo.city, operator: geo.organization_name };
+            const [country, city, operator] = [geo.country, geo.city, geo.organization_name].map(textOrNothing);
+            return { ip, country, city, operator };
         },
 
         async findRegistry(name, limits) {
-            if (!directory || directory.staleAt < Date.now()) directory = await fetchDirectory(limits);
+            if (!directory || directory.staleAt < performance.now()) directory = await fetchDirectory(limits);
             const endings = name.split('.').map((_, index, labels) => labels.slice(index).join('.'));
             const urls = endings.map(ending => directory.bases.get(ending)).find(Boolean);
             return urls?.find(url => url.startsWith('https://')) ?? null;

@@ -1,19 +1,25 @@
 /* global require */
 import { HOSTS } from './hosts';
-import { readDomain, readIp, readPeer, readQuestion, readUrl } from './input';
+import { readDomain, readPeer, readQuestion, readReverseQuestion, readUrl } from './input';
 
 /**
  * @typedef {object} Tool
  * @property {string} name
  * @property {string} summary A few words for its card.
- * @property {(resolverName: string) => string} about What it does, and whom it contacts.
- * @property {{ label: string, example: string, types?: string[], read: (text: string, type?: string) => { label: string } }}
- *     [field] What the user types, and the record types to pick from.
+ * @property {(resolverName: string) => string} [about] What it does and whom it contacts, unless the user picks whom.
+ * @property {Field} [field]
+ * @property {boolean} [describesResolver] Its result repeats the selected resolver's address, which the user did not type.
  * @property {() => (context: import('./run').Context, input: object) => Promise<import('./report/result').Result>} load
  *     Each diagnostic is required when it first runs, which keeps certificate and public-suffix code out of the launch.
+ *
+ * @typedef {object} Field What the user types.
+ * @property {string} label
+ * @property {string} example
+ * @property {(text: string, choices: { type?: string, source?: string }) => { label: string }} read
+ * @property {boolean} [takesDomain] It starts with the domain that the last tool ran on.
+ * @property {boolean} [takesType] The user also picks a record type.
+ * @property {boolean} [takesSource] The user can pick whom to ask.
  */
-
-const RECORD_TYPES = ['A', 'AAAA', 'CNAME', 'MX', 'TXT', 'NS', 'SOA', 'SRV', 'CAA', 'PTR', 'HTTPS'];
 
 /**
  * In the order of the grid. History refers to the keys, so those never change.
@@ -44,8 +50,14 @@ export const TOOLS = {
     dnsLookup: {
         name: 'DNS Lookup',
         summary: 'Any name, any record',
-        about: resolver => `Asks ${resolver} directly, encrypted.`,
-        field: { label: 'Domain', example: 'example.com', types: RECORD_TYPES, read: readQuestion },
+        field: {
+            label: 'Domain',
+            example: 'example.com',
+            read: readQuestion,
+            takesDomain: true,
+            takesType: true,
+            takesSource: true,
+        },
         load: () => require('./diagnostics/dnsLookup').dnsLookup,
     },
     myIp: {
@@ -57,8 +69,7 @@ export const TOOLS = {
     reverseDns: {
         name: 'Reverse DNS',
         summary: 'Names for an address',
-        about: resolver => `Asks ${resolver} directly, encrypted.`,
-        field: { label: 'IP address', example: '192.0.2.1', read: readIp },
+        field: { label: 'IP address', example: '192.0.2.1', read: readReverseQuestion, takesSource: true },
         load: () => require('./diagnostics/reverseDns').reverseDns,
     },
     whois: {
@@ -66,14 +77,14 @@ export const TOOLS = {
         summary: 'Who registered it',
         about: () =>
             'Contacts IANA and the domain’s registry. A registry without RDAP is asked over WHOIS, which is unencrypted.',
-        field: { label: 'Domain', example: 'example.com', read: readDomain },
+        field: { label: 'Domain', example: 'example.com', read: readDomain, takesDomain: true },
         load: () => require('./diagnostics/whois').whois,
     },
     domainCertificate: {
         name: 'Domain Certificate',
         summary: 'Issuer and days left',
         about: () => 'Connects to the host and reads its certificate.',
-        field: { label: 'Host', example: 'example.com', read: readPeer },
+        field: { label: 'Host', example: 'example.com', read: readPeer, takesDomain: true },
         load: () => require('./diagnostics/domainCertificate').domainCertificate,
     },
     certInspector: {
@@ -81,13 +92,14 @@ export const TOOLS = {
         summary: 'Your resolver’s chain',
         about: resolver =>
             `Connects to ${resolver} and shows each certificate that it sends. If the phone cannot find a custom resolver, this network’s DNS is asked for it.`,
+        describesResolver: true,
         load: () => require('./diagnostics/certInspector').certInspector,
     },
     httpHeaders: {
         name: 'HTTP Headers',
         summary: 'Status and headers',
-        about: () => 'Sends one request to the URL, with no cookies, and follows no redirect.',
-        field: { label: 'URL', example: 'https://example.com', read: readUrl },
+        about: () => 'Sends one request to the URL, with no cookies.',
+        field: { label: 'URL', example: 'https://example.com', read: readUrl, takesDomain: true },
         load: () => require('./diagnostics/httpHeaders').httpHeaders,
     },
 };

@@ -9,6 +9,8 @@ import { createPhone } from '../standIns/phone';
 import { outcomeOf } from './scriptedTransport';
 import { startApp } from './startApp';
 
+export const presetNamed = name => PRESETS.find(preset => preset.name === name);
+
 async function finished(promise) {
     const { value, error } = await outcomeOf(promise);
     if (error) throw error;
@@ -27,10 +29,13 @@ export async function openToolbox({ using = PRESETS[0].name, on = true, ...optio
     const app = await finished(startApp(phone));
     const dispatch = action => finished(app.dispatch(action));
 
-    const preset = PRESETS.find(({ name }) => name === using);
-    if (!preset)
-        await dispatch(saveResolver({ name: 'Home lab', filtering: 'none', synced: false, ...parseResolverAddress(using) }));
-    await dispatch(chooseResolver((preset ?? selectCustomResolvers(app.getState())[0]).id));
+    /** Saves a custom resolver, and resolves with it. */
+    async function addResolver(name, address) {
+        await dispatch(saveResolver({ name, filtering: 'none', synced: false, ...parseResolverAddress(address) }));
+        return selectCustomResolvers(app.getState()).find(resolver => resolver.name === name);
+    }
+
+    await dispatch(chooseResolver((presetNamed(using) ?? (await addResolver('Home lab', using))).id));
     await dispatch(setProtection(on));
     await finished(app.settled());
     await jest.runAllTimersAsync();
@@ -40,10 +45,11 @@ export async function openToolbox({ using = PRESETS[0].name, on = true, ...optio
         phone,
         traffic,
         dispatch,
+        addResolver,
         transport: phone.services.transport,
         history: () => app.getState().history,
         /** Resolves with the tool's Result. */
-        run: async (tool, text, type) => (await dispatch(runTool({ tool, text, type }))).report.result,
+        run: async (tool, text, type, source) => (await dispatch(runTool({ tool, text, type, source }))).report.result,
     };
 }
 

@@ -8,7 +8,6 @@ import { TOOLS } from '~/tools/table';
 export const TOOL_REQUESTS = Object.entries(TOOLS).map(([tool, { field }]) => ({
     tool,
     text: field?.example,
-    type: field?.types?.[0],
 }));
 
 /**

@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 
 import Badge from '~/components/Badge';
 import Button from '~/components/Button';
-import Card from '~/components/Card';
 import EmptyState from '~/components/EmptyState';
 import Row from '~/components/Row';
 import Screen from '~/components/Screen';
@@ -13,6 +12,7 @@ import { HISTORY_LENGTH } from '~/store/reducers/history';
 import { fromToolRun } from '~/tools/report/toolRun';
 import { TOOLS } from '~/tools/table';
 
+import CardList from './CardList';
 import { formatWhen } from './formatWhen';
 import { TOOL_ICONS } from './icons';
 import { OUTCOMES } from './outcomes';
@@ -48,17 +48,13 @@ export default function History({ navigation }) {
         );
     }
     return (
-        <Screen>
-            <Card>
-                {history.map(run => (
-                    <Entry
-                        key={run.id}
-                        run={run}
-                        onPress={() => navigation.navigate('PastRun', { id: run.id, tool: run.tool })}
-                    />
-                ))}
-            </Card>
-            <Text style={type.note}>{KEPT} You can clear them in Settings.</Text>
-        </Screen>
+        <CardList
+            data={history}
+            renderRow={run => (
+                <Entry run={run} onPress={() => navigation.navigate('PastRun', { id: run.id, tool: run.tool })} />
+            )}
+            footer={<Text style={type.note}>{KEPT} You can clear them in Settings.</Text>}
+            initialNumToRender={6}
+        />
     );
 }

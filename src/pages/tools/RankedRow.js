@@ -2,16 +2,15 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Badge from '~/components/Badge';
-import { FILTERING_NAMES } from '~/dns/resolver';
 import { colors, radius, space, type } from '~/global/theme';
-import { selectActiveResolver } from '~/store/selectors';
-import { answeredMost } from '~/tools/report/result';
-import { describeFailures, formatMs } from '~/tools/report/wording';
+import { selectAppliedResolver } from '~/store/actions/tools';
+import { answeredMost, bestFirst } from '~/tools/report/ranking';
+import { describeFailures, describeRanked, formatMs } from '~/tools/report/wording';
 
 /** One resolver in a benchmark. Bars are scaled to the slowest that answered, so that a dead one does not flatten the rest. */
 export default function RankedRow({ row, index, rows }) {
-    const { resolverId, name, filtering, medianMs } = row;
-    const active = useSelector(state => selectActiveResolver(state).id === resolverId);
+    const { resolverId, name, medianMs } = row;
+    const active = useSelector(state => selectAppliedResolver(state)?.id === resolverId);
     const answered = answeredMost(row);
     const share = answered ? medianMs / (rows.findLast(answeredMost).medianMs || 1) : 1;
     const failures = describeFailures(row);
@@ -22,15 +21,24 @@ export default function RankedRow({ row, index, rows }) {
                 <Text style={styles.place}>{index + 1}</Text>
                 <View style={styles.identity}>
                     <Text style={styles.name}>{name}</Text>
-                    {index === 0 && answered && <Badge tone="good">Fastest</Badge>}
-                    {active && <Badge>Active</Badge>}
-                    <Badge tone={filtering === 'none' ? 'neutral' : 'warning'}>{FILTERING_NAMES[filtering]}</Badge>
+                    {row === bestFirst(rows)[0] && <Badge tone="good">{index === 0 ? 'Fastest' : 'Recommended'}</Badge>}
+                    {active && <Badge tone="good">Active</Badge>}
+                    {describeRanked(row).map(word => (
+                        <Badge key={word}>{word}</Badge>
+                    ))}
                     {failures && <Badge tone="bad">{failures}</Badge>}
                 </View>
                 <Text style={styles.time}>{formatMs(medianMs)}</Text>
             </View>
             <View style={styles.track}>
-                <View style={[styles.bar, !answered && styles.failedBar, { width: `${share * 100}%` }]} />
+                <View
+                    style={[
+                        styles.bar,
+                        active && styles.activeBar,
+                        !answered && styles.failedBar,
+                        { width: `${share * 100}%` },
+                    ]}
+                />
             </View>
         </View>
     );
@@ -44,6 +52,7 @@ const styles = StyleSheet.create({
     name: { ...type.body, maxWidth: '100%', marginRight: space.xs },
     time: { ...type.body, fontVariant: ['tabular-nums'] },
     track: { borderRadius: radius.round, backgroundColor: colors.raised },
-    bar: { height: 6, minWidth: 6, borderRadius: radius.round, backgroundColor: colors.accent },
+    bar: { height: 6, minWidth: 6, borderRadius: radius.round, backgroundColor: colors.outline },
+    activeBar: { backgroundColor: colors.accent },
     failedBar: { backgroundColor: colors.danger },
 });

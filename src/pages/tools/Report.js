@@ -13,8 +13,8 @@ import { formatMs } from '~/tools/report/wording';
 import { OUTCOMES } from './outcomes';
 import Sections from './Sections';
 
-/** A finished run. While it is shown, the header has a Copy button, which copies `concealed`. */
-export default function Report({ report: { result, durationMs }, concealed }) {
+/** A finished run, with its children beneath the summary. While it is shown, the header's Copy button copies `concealed`. */
+export default function Report({ report: { result, durationMs }, concealed, children }) {
     const navigation = useNavigation();
     const { icon: Icon, tone, word } = OUTCOMES[result.outcome];
 
@@ -38,6 +38,7 @@ export default function Report({ report: { result, durationMs }, concealed }) {
                     </Text>
                 </View>
             </View>
+            {children}
             {result.cut && <Banner tone="neutral" title={CUT_NOTICE} message="Run the tool again to see all of it." />}
             <Sections sections={result.sections} />
         </>

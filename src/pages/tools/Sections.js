@@ -7,16 +7,23 @@ import { space, type } from '~/global/theme';
 
 import RankedRow from './RankedRow';
 
-function FieldRow({ label, value, note }) {
+/** Takes one line if it fits on one. A long value moves beneath its label, where it has the whole width. */
+function FieldRow({ label, value, note, labelWidth }) {
     return (
-        <View accessible testID="field-row" style={styles.padded}>
-            <Text style={type.note}>{label}</Text>
-            <Text selectable style={type.body}>
+        <View accessible testID="field-row" style={styles.field}>
+            <Text style={[type.note, styles.part, { minWidth: labelWidth }]}>{label}</Text>
+            <Text selectable style={[type.body, styles.part, styles.value]}>
                 {value}
             </Text>
-            {note ? <Text style={type.note}>{note}</Text> : null}
+            {note ? <Text style={[type.note, styles.part]}>{note}</Text> : null}
         </View>
     );
+}
+
+/** Lines the values up, in a column that starts further left when every label is as short as a record type. */
+function fieldRows(rows) {
+    const labelWidth = rows.every(({ label }) => label.length <= 6) ? 36 : 104;
+    return rows.map((row, index) => <FieldRow key={index} {...row} labelWidth={labelWidth} />);
 }
 
 function StepRow({ index, name, outcome, detail }) {
@@ -28,7 +35,7 @@ function StepRow({ index, name, outcome, detail }) {
 }
 
 const ROWS = {
-    fields: rows => rows.map((row, index) => <FieldRow key={index} {...row} />),
+    fields: fieldRows,
     steps: rows => rows.map(row => <StepRow key={row.index} {...row} />),
     ranking: rows => rows.map((row, index) => <RankedRow key={row.resolverId} row={row} index={index} rows={rows} />),
     lines: rows => (
@@ -47,4 +54,16 @@ export default function Sections({ sections }) {
     ));
 }
 
-const styles = StyleSheet.create({ padded: { paddingHorizontal: space.lg, paddingVertical: space.md } });
+const styles = StyleSheet.create({
+    padded: { paddingHorizontal: space.lg, paddingVertical: space.md },
+    field: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        columnGap: space.sm,
+        paddingHorizontal: space.lg,
+        paddingVertical: 10,
+    },
+    part: { maxWidth: '100%' },
+    value: { flexGrow: 1 },
+});

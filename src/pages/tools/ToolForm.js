@@ -1,47 +1,58 @@
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import Button from '~/components/Button';
-import Choices from '~/components/Choices';
 import Field from '~/components/Field';
+import { space } from '~/global/theme';
+import { selectActiveResolver } from '~/store/selectors';
+import { readRecordType, tryReading } from '~/tools/input';
+import { defaultSource } from '~/tools/sources';
+import { TOOLS } from '~/tools/table';
 
-/** The input of a tool that takes one. An `error` is about the text that was run, and goes when that is edited. */
-export default function ToolForm({ field: { label, example, types }, hint, error, running, onRun }) {
-    const [text, setText] = useState('');
-    const [type, setType] = useState(types?.[0]);
-    const [submitted, setSubmitted] = useState(null);
+import SourcePicker from './SourcePicker';
+import TypePicker from './TypePicker';
 
-    function submit() {
-        Keyboard.dismiss();
-        setSubmitted(text);
-        onRun({ text, type });
-    }
+/** The input of a tool that takes one. While `invalid`, each field shows its own error. */
+export default function ToolForm({ request, invalid, running, onEdit, onRun }) {
+    const { tool, text, type = 'A', source } = request;
+    const { field, about } = TOOLS[tool];
+    const selected = useSelector(selectActiveResolver);
+    const typeRead = tryReading(readRecordType, type);
+    const { value: input, error } = tryReading(field.read, text, { type: typeRead.value });
 
     return (
-        <>
+        <View style={styles.form}>
             <Field
-                label={label}
-                placeholder={example}
-                hint={hint}
-                error={text === submitted && error}
+                label={field.label}
+                placeholder={field.example}
+                hint={about?.(selected.name)}
+                error={invalid && error}
                 value={text}
                 inputMode="url"
                 returnKeyType="go"
-                onChangeText={setText}
-                onSubmitEditing={submit}
+                selectTextOnFocus
+                onChangeText={next => onEdit({ text: next })}
+                onSubmitEditing={onRun}
             />
-            {types && (
-                <Choices
-                    label="Record type"
-                    options={types.map(value => ({ value, label: value }))}
-                    minWidth={80}
+            {field.takesType && (
+                <TypePicker
                     value={type}
-                    onChange={setType}
+                    error={invalid && typeRead.error}
+                    onChange={next => onEdit({ type: next })}
+                    onSubmit={onRun}
                 />
             )}
-            <Button loading={running} onPress={submit}>
+            {field.takesSource && (
+                <SourcePicker
+                    value={source ?? (input ? defaultSource(input, selected) : selected.id)}
+                    onChange={next => onEdit({ source: next })}
+                />
+            )}
+            <Button loading={running} onPress={onRun}>
                 Run
             </Button>
-        </>
+        </View>
     );
 }
+
+const styles = StyleSheet.create({ form: { gap: space.md } });

@@ -1,8 +1,11 @@
+import { useEffect } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useDispatch } from 'react-redux';
 
 import Screen from '~/components/Screen';
 import { colors, radius, space, type } from '~/global/theme';
+import { domainEntered } from '~/store/reducers/tools';
 import { TOOLS } from '~/tools/table';
 
 import { TOOL_ICONS } from './icons';
@@ -31,6 +34,10 @@ function ToolCard({ tool, onPress }) {
 }
 
 export default function Tools({ navigation }) {
+    const dispatch = useDispatch();
+    // A domain carries from one tool to the next only until the user leaves the tools.
+    useEffect(() => () => void dispatch(domainEntered('')), [dispatch]);
+
     return (
         <Screen>
             <View style={styles.grid}>

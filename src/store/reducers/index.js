@@ -6,5 +6,6 @@ import protection from './protection';
 import resolvers from './resolvers';
 import settings from './settings';
 import sync from './sync';
+import tools from './tools';
 
-export default combineReducers({ app, history, protection, resolvers, settings, sync });
+export default combineReducers({ app, history, protection, resolvers, settings, sync, tools });

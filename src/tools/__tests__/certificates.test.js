@@ -3,6 +3,10 @@ import { covers } from '~/dns/certificate';
 import { chainOf } from '../../../test/standIns/internet/certificates';
 import { openToolbox, valuesOf } from '../../../test/support/toolbox';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+/** How long a stand-in issuer lasts from the moment that it is made. */
+const ISSUER_DAYS = 1100.5;
+
 jest.useFakeTimers();
 beforeEach(() => jest.setSystemTime(new Date('2030-03-01T00:00:00Z')));
 
@@ -12,7 +16,7 @@ test('Domain Certificate shows subject, issuer, names, dates and days left', asy
     expect(sections.map(valuesOf)).toEqual([
         {
             Subject: 'CN=example.org',
-            Issuer: 'CN=Example Trust Services CA 1, O=Example Trust Services',
+            Issuer: 'CN=Example Trust Services CA 1,O=Example Trust Services',
             'Names (SANs)': 'example.org\n*.example.org',
             'Valid from': '30 Jan 2030, 12:00 UTC',
             'Valid until': '30 Apr 2030, 12:00 UTC',
@@ -45,6 +49,26 @@ test.each([
     jest.setSystemTime(new Date(now));
     const result = await run('domainCertificate', 'example.org');
     expect([result.headline, result.sections[0].rows.at(-1).note]).toEqual([headline, note]);
+});
+
+test.each([
+    [5.5, 'An issuer has 5 days left'],
+    [-1, 'An issuer has expired'],
+])('a trusted chain whose issuer has %d days left warns, and is shown whole', async (daysLeft, headline) => {
+    const { run, transport } = await openToolbox();
+    const now = Date.now();
+    const identity = { names: ['example.org'], issuer: 'public' };
+    const [leaf] = chainOf(identity);
+    jest.setSystemTime(now - (ISSUER_DAYS - daysLeft) * DAY_MS);
+    const [, issuer] = chainOf(identity);
+    jest.setSystemTime(now);
+
+    jest.spyOn(transport, 'inspect').mockResolvedValue({ chain: [leaf, issuer], trusted: true, userRoot: false });
+    expect(await run('domainCertificate', 'example.org')).toMatchObject({
+        outcome: 'warn',
+        headline,
+        sections: [{ title: 'Server certificate' }, { title: 'Issuer 1' }],
+    });
 });
 
 test.each([[[]], [[Uint8Array.of(1, 2, 3)]]])('the chain %j is reported as unreadable', async chain => {

@@ -33,6 +33,13 @@ describe.each(['iphone', 'android'])('on %s', kind => {
             'warn warn warn pass warn',
             'inconclusive',
         ],
+        [
+            'a private address for the canary while the resolver is blocked',
+            { network: { forgesAnswers: true, silenced: ['Cloudflare'] } },
+            'fail pass pass warn pass',
+            'tampers with DNS',
+        ],
+        ['a slow link', { network: { delayMs: 1200 } }, 'pass pass pass pass pass', 'No tampering'],
         ['a forged answer', { network: { forgesAnswers: true } }, 'fail pass pass pass pass', 'tampers with DNS'],
         ['a rewritten NXDOMAIN', { network: { rewritesNxdomain: true } }, 'pass fail pass pass pass', 'tampers with DNS'],
         ['an installed root', { network: 'inspected' }, `pass pass pass ${overDot ? 'pass' : 'fail'} fail`, 'intercepted'],
@@ -47,12 +54,13 @@ describe.each(['iphone', 'android'])('on %s', kind => {
         { portal: 302 },
         { portal: 200 },
         { portal: 511 },
+        { portal: 302, dnsServers: [] },
         { portal: 302, forgesAnswers: true, rewritesNxdomain: true },
     ])('behind a portal only step 3 fails: %j', async network => {
         const { sections, headline } = await (await openToolbox({ kind, network })).run('hijackDetector');
         const failed = sections[0].rows.filter(({ outcome }) => outcome === 'fail');
         expect(failed).toMatchObject([{ index: 3, detail: expect.stringContaining('captive portal') }]);
-        expect(headline).toContain('sign in');
+        expect(headline).toContain('sign-in');
     });
 });
 
@@ -83,4 +91,35 @@ test('steps are shown as they finish', async () => {
     await dispatch(runTool({ tool: 'hijackDetector' }, { onProgress: partial => shown.push(outcomesOf(partial)) }));
     expect(shown[0]).toBe('pending pending pending pending pending');
     expect(shown).toContain('pending pass pass pending pass');
+});
+
+test('a forged answer counts even with bytes after the message', async () => {
+    const { run, transport } = await openToolbox();
+    jest.spyOn(transport, 'exchange').mockImplementation(async ({ body }) =>
+        Uint8Array.of(...answerWith('192.0.2.66', body), 0, 0, 0, 0),
+    );
+    expect((await run('hijackDetector')).headline).toBe('This network tampers with DNS');
+});
+
+test('a reply that cannot be read gives no comfort', async () => {
+    const { run, transport } = await openToolbox();
+    jest.spyOn(transport, 'exchange').mockResolvedValue(Uint8Array.of(1, 2, 0, 4));
+    expect(await run('hijackDetector')).toMatchObject({ outcome: 'warn', detail: 'Sotto cannot vouch for this network.' });
+});
+
+test('it says so when it cannot ask the Wi-Fi’s own DNS, and asks no other in its place', async () => {
+    const { run, traffic } = await openToolbox({ network: { dnsServers: [] } });
+    const [first, second] = (await run('hijackDetector')).sections[0].rows;
+    expect([first.detail, second.detail]).toEqual(Array(2).fill(expect.stringContaining('cannot tell which DNS server')));
+    expect(traffic.filter(({ port }) => port === 53)).toEqual([]);
+});
+
+test.each([
+    ['portal', 'Cloudflare', 'This Wi-Fi needs a sign-in'],
+    ['dot-blocked', 'Cloudflare', 'This network blocks port 853'],
+    ['dot-blocked', 'ab12cd.dns.nextdns.io', 'This network blocks port 853'],
+])('on %s with %s, it stops waiting for dropped packets and says "%s"', async (network, using, headline) => {
+    const { dispatch } = await openToolbox({ kind: 'android', network, using });
+    const { report } = await dispatch(runTool({ tool: 'hijackDetector' }));
+    expect([report.result.headline, report.durationMs]).toEqual([headline, 3000]);
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { readDomain, readIp, readPeer, readQuestion, readUrl } from '../input';
+import { readDomain, readPeer, readQuestion, readRecordType, readReverseQuestion, readUrl, tryReading } from '../input';
 
 test.each([
     ['  Example.COM. ', 'example.com'],
@@ -11,9 +11,22 @@ test.each([
     ['\u200bｅｘａｍｐｌｅ。ｃｏｍ\n', 'example.com'],
     ['Bücher.example', 'xn--bcher-kva.example'],
     ['_dmarc.example.com', '_dmarc.example.com'],
+    [' . ', '.'],
+    ['*.any.example', '*.any.example'],
+    ['https://mia-.example/post', 'mia-.example'],
+    ['129.128/26.2.0.192.in-addr.arpa.', '129.128/26.2.0.192.in-addr.arpa'],
+    ['example.com/26.2.0.192.in-addr.arpa', 'example.com'],
 ])('%j is the domain %s', (text, name) => {
-    expect(readQuestion(text, 'TXT')).toEqual({ name, type: 'TXT', label: `${name} TXT` });
+    expect(readQuestion(text, { type: 'TXT' })).toMatchObject({ name, type: 'TXT', label: `${name} TXT` });
 });
+
+test.each([
+    [' tlsa ', 'TLSA'],
+    ['52', 'TLSA'],
+    ['type52', 'TLSA'],
+    ['Type 65280', 'TYPE65280'],
+    ['ｍｘ', 'MX'],
+])('%j is the record type %s', (text, type) => expect(readRecordType(text)).toBe(type));
 
 test.each([
     [' 192.0.2.1. ', '192.0.2.1'],
@@ -21,7 +34,9 @@ test.each([
     ['2001:DB8:0::1', '2001:db8::1'],
     ['[2001:db8::1]', '2001:db8::1'],
     ['[2001:db8::1]:853', '2001:db8::1'],
-])('%j is the address %s', (text, ip) => expect(readIp(text).ip).toBe(ip));
+    ['::ffff:192.0.2.1', '192.0.2.1'],
+    ['::FFFF:c000:201', '192.0.2.1'],
+])('%j is the address %s', (text, ip) => expect(readReverseQuestion(text).ip).toBe(ip));
 
 test.each([
     ['Example.com', 'example.com', 443, 'example.com'],
@@ -29,7 +44,7 @@ test.each([
     ['example.com.:8443', 'example.com', 8443, 'example.com:8443'],
     ['tls://dns.example.net', 'dns.example.net', 853, 'dns.example.net:853'],
     ['[2001:db8::1]:853', '2001:db8::1', 853, '[2001:db8::1]:853'],
-])('%j is the peer %s, port %d', (text, host, port, label) => expect(readPeer(text)).toEqual({ host, port, label }));
+])('%j is the peer %s, port %d', (text, host, port, label) => expect(readPeer(text)).toMatchObject({ host, port, label }));
 
 test.each([
     ['Example.com', 'https://example.com/'],
@@ -45,8 +60,14 @@ test.each([
     ['192.0.2.1', 'use Reverse DNS', readDomain],
     ['exa mple.com', 'not a valid domain', readDomain],
     ['a.com\nb.com', 'one at a time', readDomain],
-    ['example.com', 'not an IP address', readIp],
-    ['1.1', 'not an IP address', readIp],
+    ['example.com', 'not an IP address', readReverseQuestion],
+    ['1.1', 'not an IP address', readReverseQuestion],
+    ['*.example.com', 'not a valid host', readPeer],
+    ['sdns://AgcAAAAAAAAA', 'DNS stamp', readQuestion],
+    ['AAA', 'by its name', readRecordType],
+    ['65536', 'up to 65535', readRecordType],
+    ['axfr', 'no zone transfers', readRecordType],
+    ['252', 'no zone transfers', readRecordType],
     ['example.com:0', 'out of range', readPeer],
     ['example.com:65536', 'out of range', readPeer],
     ['file:///etc/hosts', 'Only http and https', readUrl],
@@ -62,16 +83,12 @@ test('text past the limit is refused', () => {
 test('any text is either refused as invalid, or has a label that reads the same again', () => {
     const piece = fc.constantFrom('https://', 'example', '.com', '192.0.2.1', '::1', ':8443', ...'[]/?#@%. é\n\ud800');
     const text = fc.array(piece, { maxLength: 6 }).map(pieces => pieces.join(''));
-    const attempt = (read, typed) => {
-        try {
-            return read(typed);
-        } catch (error) {
-            return error;
-        }
-    };
     const holds = (read, typed) => {
-        const { code, label } = attempt(read, typed);
-        return code === 'invalid' || read(label).label === label;
+        const { value } = tryReading(read, typed);
+        return !value || read(value.label).label === value.label;
     };
-    fc.assert(fc.property(fc.constantFrom(readDomain, readIp, readPeer, readUrl), text, holds), { seed: 1, numRuns: 2000 });
+    fc.assert(fc.property(fc.constantFrom(readDomain, readReverseQuestion, readPeer, readUrl), text, holds), {
+        seed: 1,
+        numRuns: 2000,
+    });
 });

@@ -53,16 +53,32 @@ test('the registry is the one with the longest ending, over https only', async (
     expect(found).toEqual(['https://co.example/', 'https://uk.example/', null, null]);
 });
 
+test.each([{}, { services: 'none' }, { services: [null, 5, [], ['com', 'https://a.example/'], [['com'], [7]]] }])(
+    'the list of registries %j is reported as unreadable',
+    file => expect(clientGetting(json(file)).findRegistry('a.com', LIMITS)).rejects.toThrow('registries could not be read'),
+);
+
+test('one malformed entry in that list costs only itself', async () => {
+    const client = clientGetting(json({ services: [[null], [['com'], [null, REGISTRY]]] }));
+    expect(await client.findRegistry('a.com', LIMITS)).toBe(REGISTRY);
+});
+
 test('a registry’s redirects are followed', async () => {
     const client = clientGetting(
         redirect('https://new.example/a'),
-        redirect('/b'),
+        redirect('/b/c'),
+        redirect('../d'),
         json({ objectClassName: 'domain', status: ['active'] }),
     );
     expect(await client.fetchRegistration(REGISTRY, 'a.test', LIMITS)).toMatchObject({
         registration: { status: ['active'] },
     });
-    expect(client.urls()).toEqual([`${REGISTRY}domain/a.test`, 'https://new.example/a', 'https://new.example/b']);
+    expect(client.urls()).toEqual([
+        `${REGISTRY}domain/a.test`,
+        'https://new.example/a',
+        'https://new.example/b/c',
+        'https://new.example/d',
+    ]);
 });
 
 test.each([

@@ -16,14 +16,40 @@ describe('My IP', () => {
 
     test('takes having no IPv6 as normal', async () => {
         const { outcome, sections } = await (await openToolbox()).run('myIp');
-        expect([outcome, valuesOf(sections[1])]).toEqual(['ok', { Address: 'None on this network' }]);
+        expect([outcome, valuesOf(sections[1])]).toEqual(['ok', { Address: 'None found' }]);
+    });
+
+    test('does not take a refusal by GeoJS for having no IPv4', async () => {
+        const { run, transport } = await openToolbox({ network: 'cellular' });
+        jest.spyOn(transport, 'request').mockRejectedValueOnce(new Failure('refused'));
+        const { outcome, sections } = await run('myIp');
+        expect([outcome, valuesOf(sections[0])]).toEqual(['warn', { Address: 'Sotto could not ask GeoJS' }]);
     });
 
     test('says when the resolver blocks GeoJS', async () => {
-        const { run, transport } = await openToolbox();
+        const { run, transport } = await openToolbox({ using: 'AdGuard DNS' });
         jest.spyOn(transport, 'request').mockRejectedValue(new Failure('refused'));
         jest.spyOn(transport, 'lookup').mockResolvedValue({ answers: [{ type: 'A', text: '0.0.0.0' }] });
-        await expect(run('myIp')).rejects.toThrow('blocked by your resolver');
+        await expect(run('myIp')).rejects.toThrow('blocked by AdGuard DNS');
+    });
+});
+
+describe.each(['httpHeaders', 'domainCertificate'])('%s', tool => {
+    test.each([
+        ['AdGuard DNS', 'ads.example.org'],
+        ['AdGuard Family', 'adult.example.org'],
+        ['Quad9', 'malware.example.org'],
+    ])('names %s as what blocks %s', async (using, host) => {
+        const { run } = await openToolbox({ using });
+        expect(await run(tool, host)).toMatchObject({ outcome: 'warn', headline: `Blocked by ${using}` });
+    });
+
+    test.each([
+        ['nonexistent.example.org', {}, 'found no address'],
+        ['example.org', { network: { silenced: ['Cloudflare'] } }, 'could not look its name up'],
+        ['closed.example.org', {}, 'connection was refused'],
+    ])('for %s with %j, says "%s"', async (host, options, words) => {
+        await expect((await openToolbox(options)).run(tool, host)).rejects.toThrow(words);
     });
 });
 
@@ -39,6 +65,20 @@ describe('HTTP Headers', () => {
         expect(await run('httpHeaders', url)).toMatchObject({ headline });
         expect(request.mock.calls).toMatchObject([[{ method: 'GET', maxBytes: 0 }]]);
         expect(history()).toHaveLength(1);
+    });
+
+    test.each([
+        ['../next?a=1#top', 'https://example.org/next?a=1'],
+        ['//Other.example', 'https://other.example/'],
+        ['http://other.example/a b', 'http://other.example/a%20b'],
+        ['mailto:me@example.org', undefined],
+        ['https://me:pw@other.example/', undefined],
+        ['https://[', undefined],
+    ])('a redirect to %s can be followed to %s', async (location, redirect) => {
+        const { run, transport } = await openToolbox();
+        const response = { status: 302, headers: [['location', location]], body: new Uint8Array() };
+        jest.spyOn(transport, 'request').mockResolvedValue(response);
+        expect((await run('httpHeaders', 'example.org/a/b')).redirect).toBe(redirect);
     });
 
     test.each([

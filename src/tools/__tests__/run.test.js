@@ -2,7 +2,7 @@ import { runTool } from '~/store/actions/tools';
 
 import { openToolbox } from '../../../test/support/toolbox';
 import { formatReport } from '../report/text';
-import { fromToolRun } from '../report/toolRun';
+import { fromToolRun, requestToRepeat } from '../report/toolRun';
 import { TOOL_TIMEOUT_MS } from '../run';
 import { TOOLS } from '../table';
 
@@ -11,7 +11,7 @@ jest.useFakeTimers();
 const requestFor = tool => ({ tool, text: TOOLS[tool].field?.example, type: 'A' });
 
 describe.each(Object.keys(TOOLS))('%s', tool => {
-    test.each(['iphone', 'android'])('passes on a clean network on %s, and History reopens its result', async kind => {
+    test.each(['iphone', 'android'])('passes on a clean network on %s, and History reopens and repeats it', async kind => {
         const { dispatch, history, transport } = await openToolbox({ kind });
         const { concealed } = await dispatch(runTool(requestFor(tool)));
 
@@ -19,12 +19,25 @@ describe.each(Object.keys(TOOLS))('%s', tool => {
         expect(fromToolRun(history()[0])).toEqual(concealed);
         expect(formatReport(concealed)).not.toMatch(/undefined|null|\[object/);
         expect([transport.openSockets(), jest.getTimerCount()]).toEqual([0, 0]);
+
+        const { report } = await dispatch(runTool(requestToRepeat(concealed)));
+        expect([report.input, report.result.headline]).toEqual([concealed.input, concealed.result.headline]);
     });
 
     test('sends and records nothing offline', async () => {
         const { dispatch, history, traffic } = await openToolbox({ network: 'offline' });
         await expect(dispatch(runTool(requestFor(tool)))).rejects.toThrow('No network connection');
         expect([history(), traffic]).toEqual([[], []]);
+    });
+
+    test.each([
+        ['offline', 'No network connection'],
+        ['cellular', 'moved to another network'],
+    ])('blames nobody and records nothing if the phone goes %s midway', async (network, words) => {
+        const { dispatch, history, phone } = await openToolbox();
+        setTimeout(() => phone.setNetwork(network), 5);
+        await expect(dispatch(runTool(requestFor(tool)))).rejects.toThrow(words);
+        expect(history()).toEqual([]);
     });
 
     test('stops when cancelled, and leaves nothing behind', async () => {
@@ -49,6 +62,25 @@ describe.each(Object.keys(TOOLS))('%s', tool => {
         expect(Date.now() - startedAt).toBeLessThan(TOOL_TIMEOUT_MS + 10);
         expect(transport.openSockets()).toBe(0);
     });
+});
+
+test('going offline is noticed even if the OS has not announced it', async () => {
+    const { run, phone } = await openToolbox();
+    jest.spyOn(phone.services.networkMonitor, 'onChange').mockReturnValue(() => {});
+    setTimeout(() => phone.setNetwork('offline'), 5);
+    await expect(run('dnsLookup', 'example.org')).rejects.toThrow('No network connection');
+});
+
+test('a repeated lookup asks the same source, and a run whose input was hidden is not repeated', async () => {
+    const { run, history } = await openToolbox();
+    await run('dnsLookup', 'example.org', '52', 'network');
+    await run('httpHeaders', 'https://dns.nextdns.io/ab12cd');
+    await run('domainCertificate', 'ab12cd.dns.nextdns.io');
+    expect(history().map(fromToolRun).map(requestToRepeat)).toEqual([
+        null,
+        null,
+        { tool: 'dnsLookup', text: 'example.org', type: 'TLSA', source: 'network' },
+    ]);
 });
 
 test('invalid input sends and records nothing', async () => {

@@ -1,6 +1,6 @@
 import { openToolbox, valuesOf } from '../../../test/support/toolbox';
-import { classifyWhoisReply } from '../support/port43';
 import { parseRdapDomain } from '../support/rdap';
+import { classifyWhoisReply } from '../support/whoisReply';
 
 jest.useFakeTimers();
 
@@ -8,7 +8,7 @@ describe('over RDAP', () => {
     test('the registered name is asked for, and IANA’s list is fetched once a day', async () => {
         const { run, transport } = await openToolbox();
         const request = jest.spyOn(transport, 'request');
-        const { headline, sections } = await run('whois', 'https://WWW.shop.example.co.uk/basket');
+        const { headline, sections } = await run('whois', 'https://WWW.example.co.uk/basket');
         await run('whois', 'someone.blogspot.com');
         jest.advanceTimersByTime(25 * 60 * 60 * 1000);
         await run('whois', 'Bücher.com');
@@ -28,6 +28,17 @@ describe('over RDAP', () => {
             'https://data.iana.org/rdap/dns.json',
             'https://rdap.verisign.com/com/v1/domain/xn--bcher-kva.com',
         ]);
+    });
+
+    test.each([
+        ['shop.msk.ru', 'msk.ru'],
+        ['someone.blogspot.com', 'blogspot.com'],
+    ])('the record of the domain above %s does not pass for its own', async (name, domain) => {
+        expect(await (await openToolbox()).run('whois', name)).toMatchObject({
+            outcome: 'warn',
+            headline: `${name} is under ${domain}`,
+            detail: expect.stringContaining('cannot be asked'),
+        });
     });
 
     test('a missing field reads "Not published"', async () => {
@@ -73,17 +84,36 @@ describe('over port 43', () => {
         expect(stream.close).toHaveBeenCalled();
     });
 
-    test.each([
-        ['Domain: a.example\nStatus: free', 'no_record'],
-        ['Status:\tAVAILABLE', 'no_record'],
-        ['% No entries found.', 'no_record'],
-        ['No matching record.', 'no_record'],
-        ['domain "a.example" not found.', 'no_record'],
-        ['% Error: 55 access control limit reached.', 'throttled'],
-        ['% A name that is not found may be reserved. Too many requests lead to a ban.\nStatus: active', 'other'],
-        ['\r\n', 'empty'],
-    ])('%j is %s', (text, kind) => expect(classifyWhoisReply(text)).toBe(kind));
+    test('a reply that holds no registration is shown, and not called OK', async () => {
+        const { run, transport } = await openToolbox();
+        const replies = ['whois: whois.nic.eu', null, 'Try our web form.', null];
+        const read = async () => replies.splice(0, 1).map(text => text && new TextEncoder().encode(text))[0];
+        jest.spyOn(transport, 'connect').mockResolvedValue({ write: async () => {}, read, close() {} });
+        expect(await run('whois', 'example.eu')).toMatchObject({
+            outcome: 'warn',
+            headline: 'Unclear whether example.eu is registered',
+            sections: [{ rows: ['Try our web form.'] }],
+        });
+    });
 });
+
+test.each([
+    ['Domain: a.example\r\nNserver: ns1.a.example\r\n', 'record'],
+    ['Name servers:\n    ns1.a.example', 'record'],
+    ['[Created on]      2001/02/03', 'record'],
+    ['expires......: 3.2.2031', 'record'],
+    ['% A name that is not found may be reserved. Too many requests lead to a ban.\nStatus: active', 'record'],
+    ['Domain: a.example\nStatus: free', 'no_record'],
+    ['Registrar: The registry\nStatus:\tAVAILABLE', 'no_record'],
+    ['% No entries found.', 'no_record'],
+    ['That name has not been registered.', 'no_record'],
+    ['% Error: hourly limit reached.', 'refused'],
+    ['# Too many queries from this address.', 'refused'],
+    ['Domain: a.example\nName Server:\nRegistrar:\nCreated: n/a', 'unclear'],
+    ['>>> Last update of the database: 2030-01-01 <<<', 'unclear'],
+    ['Dieser Name ist frei.', 'unclear'],
+    ['\r\n', 'unclear'],
+])('classifyWhoisReply(%j) is %s', (text, kind) => expect(classifyWhoisReply(text)).toBe(kind));
 
 describe('parseRdapDomain', () => {
     const NOTHING = { registrar: null, createdAt: null, expiresAt: null, status: [], nameservers: [] };
@@ -117,6 +147,10 @@ describe('parseRdapDomain', () => {
             expiresAt: events[2].eventDate,
         });
         expect(parseRdapDomain({ events: [event('Record expires', '2030-01-01T00:00:00Z')] }).expiresAt).toMatch(/^2030/);
+    });
+
+    test.each(['2001-05-20T00:00:00', '2001-05-20 00:00:00'])('takes %s, which names no time zone, as UTC', date => {
+        expect(parseRdapDomain({ events: [event('registration', date)] }).createdAt).toBe('2001-05-20T00:00:00Z');
     });
 
     test('tidies name servers', () => {

@@ -1,5 +1,10 @@
+import { sleep } from '~/dns/deadline';
+import { Failure } from '~/dns/failure';
+import { PROBE_TIMEOUT_MS } from '~/dns/probe';
+
 import { steps } from '../report/result';
-import { onFailure } from '../support/failures';
+import { describeWrongClock } from '../support/clock';
+import { attempt, onFailure } from '../support/failures';
 import {
     askForMissingNames,
     checkKnownCertificate,
@@ -9,69 +14,79 @@ import {
     warn,
 } from '../support/hijackSteps';
 
-const STEPS = {
-    canary: { name: 'Plain DNS answer', run: compareAnswers },
-    missing: { name: 'Nonexistent names', run: askForMissingNames },
-    portal: { name: 'Web access', run: probeForPortal },
-    resolver: { name: 'Resolver certificate', run: checkResolverCertificate },
-    site: { name: 'Website certificate', run: checkKnownCertificate },
-};
-
-/** The first of these with a failed step gives the headline. */
-const FINDINGS = [
-    {
-        keys: ['portal'],
-        headline: 'This network wants you to sign in',
-        detail: 'Sign in, then run the checks again. If the sign-in page does not load, turn protection off until you have.',
-    },
-    {
-        keys: ['site'],
-        headline: 'Secure connections are being intercepted',
-        detail: 'Someone between this phone and the web may be reading them. Avoid anything private on this network.',
-    },
-    {
-        keys: ['canary', 'missing'],
-        headline: 'This network tampers with DNS',
-        detail: 'Its own DNS gives false answers. Use protection here.',
-    },
-    {
-        keys: ['resolver'],
-        headline: 'Your resolver’s certificate is not valid',
-        detail: 'Cert Inspector shows what was sent.',
-    },
+const STEPS = [
+    { name: 'Plain DNS answer', run: compareAnswers },
+    { name: 'Nonexistent names', run: askForMissingNames },
+    { name: 'Web access', run: probeForPortal },
+    { name: 'Resolver certificate', run: checkResolverCertificate },
+    { name: 'Website certificate', run: checkKnownCertificate },
 ];
+const PORTAL_STEP = STEPS.findIndex(({ run }) => run === probeForPortal);
+
+/** The longest step needs about four times the round trips of the shortest. This leaves it some to spare. */
+const SLOWEST_TO_FASTEST = 6;
+
+const summary = (outcome, headline, detail) => () => ({ outcome, headline, detail });
+
+/** The first of these that a step has found gives the headline. */
+const FINDINGS = {
+    portal: summary('fail', 'This Wi-Fi needs a sign-in', 'Once you sign in, run the checks again.'),
+    wrong_clock: describeWrongClock,
+    interception: summary(
+        'fail',
+        'Secure connections are being intercepted',
+        'Someone between this phone and the web may be reading them. Avoid anything private on this network.',
+    ),
+    tampering: summary('fail', 'This network tampers with DNS', 'Its own DNS gives false answers. Use protection here.'),
+    bad_resolver: summary('fail', 'Your resolver’s certificate is not valid', 'Cert Inspector shows what was sent.'),
+    port_blocked: summary('warn', 'This network blocks port 853', 'Your resolver is up, but DoT cannot get through.'),
+};
 
 const BEHIND_PORTAL = warn('This cannot be judged until you have signed in to the network.');
 
-function summarize(found) {
-    const finding = FINDINGS.find(({ keys }) => keys.some(key => found[key].outcome === 'fail'));
-    if (finding) return { outcome: 'fail', headline: finding.headline, detail: finding.detail };
-    return Object.values(found).every(({ outcome }) => outcome === 'pass')
+function summarize(results, context) {
+    const finding = Object.keys(FINDINGS).find(key => results.some(result => result.finding === key));
+    if (finding) return FINDINGS[finding](context);
+    return results.every(({ outcome }) => outcome === 'pass')
         ? { outcome: 'ok', headline: 'No tampering found', detail: 'All five checks passed.' }
-        : { outcome: 'warn', headline: 'Some checks were inconclusive', detail: 'None of them found tampering.' };
+        : { outcome: 'warn', headline: 'Some checks were inconclusive', detail: 'Sotto cannot vouch for this network.' };
+}
+
+/**
+ * Once one step has shown how fast the network answers, the others get time in proportion, and at least 3 seconds. So
+ * dropped packets do not cost the tool's whole 10 seconds, and a slow link still has them.
+ */
+function createStepDeadline({ timeLeft }) {
+    const startedAt = performance.now();
+    let expire;
+    const expired = new Promise(resolve => (expire = resolve));
+    return {
+        inTime: request => Promise.race([request, expired.then(() => Promise.reject(new Failure('timeout')))]),
+        noteAnswer() {
+            const elapsedMs = performance.now() - startedAt;
+            const allowedMs = Math.max(PROBE_TIMEOUT_MS, elapsedMs * SLOWEST_TO_FASTEST);
+            attempt(sleep(allowedMs - elapsedMs, timeLeft().signal).then(expire));
+        },
+    };
 }
 
 export async function hijackDetector(context) {
-    const keys = Object.keys(STEPS);
-    const found = {};
-    const sections = () => [
-        steps(
-            'Checks',
-            keys.map(key => ({ name: STEPS[key].name, outcome: 'pending', ...found[key] })),
-        ),
-    ];
-    const start = key => STEPS[key].run(context).catch(onFailure(({ message }) => warn(message)));
-    const running = Object.fromEntries(keys.map(key => [key, start(key)]));
+    const { inTime, noteAnswer } = createStepDeadline(context);
+    const results = STEPS.map(() => ({ outcome: 'pending' }));
+    const toRow = ({ outcome, detail }, index) => ({ name: STEPS[index].name, outcome, detail });
+    const sections = () => [steps('Checks', results.map(toRow))];
+    const running = STEPS.map(({ run }) => run({ ...context, inTime }).catch(onFailure(({ message }) => warn(message))));
 
-    async function finish(key) {
-        const step = await running[key];
+    async function finish(step, index) {
+        const result = await step;
+        if (result.outcome !== 'warn') noteAnswer();
         // A portal forges answers and certificates to lead to its sign-in page, which is no attack.
-        const excused = step.outcome === 'fail' && key !== 'portal' && (await running.portal).outcome === 'fail';
-        found[key] = excused ? BEHIND_PORTAL : step;
+        const excused = result.finding && index !== PORTAL_STEP && (await running[PORTAL_STEP]).finding;
+        results[index] = excused ? BEHIND_PORTAL : result;
         context.onProgress({ sections: sections() });
     }
 
     context.onProgress({ sections: sections() });
-    await Promise.all(keys.map(finish));
-    return { ...summarize(found), sections: sections() };
+    await Promise.all(running.map(finish));
+    return { ...summarize(results, context), sections: sections() };
 }

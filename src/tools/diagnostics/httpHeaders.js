@@ -1,5 +1,9 @@
+import { readUrl, tryReading } from '../input';
+import { HIDDEN } from '../report/conceal';
 import { fields } from '../report/result';
-import { blame } from '../support/failures';
+import { attempt, couldNotAsk } from '../support/failures';
+import { BlockedHost, describeBlockedHost, withHostLookup } from '../support/hostLookup';
+import { redirectTarget } from '../support/redirects';
 
 const CLASSES = {
     2: { outcome: 'ok', meaning: 'Success' },
@@ -14,16 +18,28 @@ const COOKIE_VALUE = /^([^=;]*=)?[^;]*|(,\s*[^=;,\s]+\s*=)[^;]*/g;
 
 function headerField([label, value]) {
     return /^(set-)?cookie2?$/.test(label)
-        ? { label, value, redacted: value.replace(COOKIE_VALUE, '$1$2[hidden]') }
+        ? { label, value, redacted: value.replace(COOKIE_VALUE, `$1$2${HIDDEN}`) }
         : { label, value };
 }
 
-export async function httpHeaders({ lookupClient, timeLeft }, { url }) {
-    const { status, headers } = await lookupClient.fetchHeaders(url, timeLeft()).catch(blame('that server'));
+/** Where a response redirects to, if this tool can be run on that. */
+function followableRedirect(response, url) {
+    const target = redirectTarget(response, url);
+    return /^https?:/.test(target) ? tryReading(readUrl, target).value?.url : undefined;
+}
+
+export async function httpHeaders(context, { url, host }) {
+    const request = context.lookupClient.fetchHeaders(url, context.timeLeft());
+    const { value: response, failure } = await attempt(withHostLookup(context, host, request));
+    if (failure instanceof BlockedHost) return describeBlockedHost(host, failure);
+    if (failure) return couldNotAsk('that server')(failure);
+
+    const { status, headers } = response;
     const { outcome, meaning } = CLASSES[Math.floor(status / 100)] ?? UNUSUAL;
     return {
         outcome,
         headline: `HTTP ${status} · ${meaning}`,
+        redirect: followableRedirect(response, url),
         sections: headers.length > 0 ? [fields('Headers', headers.map(headerField))] : [],
     };
 }

@@ -1,46 +1,42 @@
-import { Failure } from '~/dns/failure';
-
-import { HOSTS } from '../hosts';
+import { GEO_HOSTS } from '../hosts';
 import { fields, labelled } from '../report/result';
-import { addressesIn, leadsNowhere } from '../support/dns';
-import { blame, onFailure } from '../support/failures';
+import { attempt, couldNotAsk, unusable } from '../support/failures';
+import { BlockedHost, withHostLookup } from '../support/hostLookup';
 
-const FAMILIES = ['IPv4', 'IPv6'];
+const PRIVACY_NOTE = 'Encrypted DNS does not hide this address. The location is GeoJS’s estimate.';
 
-function describe({ family, place, failure }) {
-    if (place) {
-        const { ip, country, city, operator } = place;
-        return fields(
-            family,
-            labelled({ Address: ip, Country: country, City: city, 'Network operator': operator }, 'Unknown'),
-        );
-    }
-    // With no route for a family, the connection fails at once. Any other failure leaves the question open.
-    const absent = !failure || failure.code === 'refused';
-    return fields(family, labelled({ Address: absent ? 'None on this network' : 'Could not be checked' }));
-}
+/** A network without IPv6 refuses the connection at once, which cannot be told from GeoJS refusing it. */
+const looksLikeNoIpv6 = ({ family, failure }) =>
+    family === 'IPv6' && failure.code === 'refused' && !(failure instanceof BlockedHost);
 
-/** Some filter lists block GeoJS, which to a request looks like any other refusal. */
-async function explain(failure, { transport, timeLeft }) {
-    if (failure.code !== 'refused') throw failure;
-    const answer = await transport.lookup({ name: HOSTS.geoIpv4.host, type: 'A', ...timeLeft() });
-    throw addressesIn(answer).some(leadsNowhere) ? new Failure('refused', 'It is blocked by your resolver.') : failure;
+function describe(finding) {
+    const { family, value: place, failure } = finding;
+    const noAddress = (value, note) => fields(family, [{ label: 'Address', value, note }]);
+    if (failure && looksLikeNoIpv6(finding)) return noAddress('None found', 'Many networks have no IPv6.');
+    if (failure) return noAddress('Sotto could not ask GeoJS', failure.message);
+    if (!place) return noAddress('None found', `The request did not arrive over ${family}.`);
+
+    const { ip, country, city, operator } = place;
+    return fields(family, labelled({ Address: ip, Country: country, City: city, 'Network operator': operator }, 'Unknown'));
 }
 
 export async function myIp(context) {
     const { lookupClient, timeLeft } = context;
-    const locate = family =>
-        lookupClient.locate(family, timeLeft()).then(
-            place => ({ family, place }),
-            onFailure(failure => ({ family, failure })),
-        );
-    const findings = await Promise.all(FAMILIES.map(locate));
-    const found = findings.find(({ place }) => place);
-    if (!found) return explain(findings[0].failure ?? new Failure('refused'), context).catch(blame('GeoJS'));
+    const locate = async ([family, host]) => ({
+        family,
+        ...(await attempt(withHostLookup(context, host, lookupClient.locate(family, timeLeft())))),
+    });
+    const findings = await Promise.all(Object.entries(GEO_HOSTS).map(locate));
+    const found = findings.find(({ value }) => value);
+    if (!found) {
+        const failure = findings.find(each => each.failure)?.failure ?? unusable('Its reply could not be read.');
+        return couldNotAsk('GeoJS')(failure);
+    }
+    const incomplete = findings.some(finding => finding.failure && !looksLikeNoIpv6(finding));
     return {
-        outcome: 'ok',
-        headline: found.place.ip,
-        detail: 'Encrypted DNS does not hide this address. The location is GeoJS’s estimate.',
+        outcome: incomplete ? 'warn' : 'ok',
+        headline: found.value.ip,
+        detail: PRIVACY_NOTE,
         sections: findings.map(describe),
     };
 }

@@ -4,13 +4,13 @@ import { PROTOCOL_NAMES } from '~/dns/resolver';
 import { describeFacts } from '~/dns/status/facts';
 
 import { fields, labelled, steps } from '../report/result';
-import { resolverDown } from '../support/failures';
+import { didNotAnswer } from '../support/failures';
 import { askProvider } from '../support/providerChecks';
 
 const SIGHTINGS = {
     encrypted: 'A test lookup arrived encrypted',
     plain: 'A test lookup arrived unencrypted',
-    elsewhere: 'A test lookup did not arrive',
+    none: 'A test lookup did not arrive',
     unknown: 'None available',
 };
 
@@ -67,8 +67,9 @@ function describe(sighting, verdict, { resolver, endpoint }) {
 export async function resolverTest(context) {
     const { resolver, checkProtection, timeLeft } = context;
     const [sighting, verdict] = await Promise.allSettled([askProvider(context), withDeadline(timeLeft(), checkProtection)]);
-    if (sighting.reason) return resolverDown(resolver)(sighting.reason);
+    if (sighting.reason) return didNotAnswer(resolver.name)(sighting.reason);
     if (verdict.reason) throw verdict.reason;
     if (verdict.value.cause === 'os_silent') throw new Failure('unconfirmed');
-    return describe(sighting.value, verdict.value, context);
+    const { arrival, hasProfile } = sighting.value;
+    return describe(arrival === 'unknown' && hasProfile === false ? 'none' : arrival, verdict.value, context);
 }

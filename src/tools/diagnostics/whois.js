@@ -2,21 +2,28 @@ import { getDomain } from 'tldts-icann';
 
 import { invalid } from '../input';
 import { fields, labelled } from '../report/result';
-import { counted, formatUtc } from '../report/wording';
-import { blame, unusable } from '../support/failures';
-import { askWhoisServer, classifyWhoisReply, findWhoisServer, tldOf } from '../support/port43';
+import { counted, formatUtc, joinSentences } from '../report/wording';
+import { couldNotAsk, unusable } from '../support/failures';
+import { askWhoisServer, findWhoisServer, tldOf } from '../support/port43';
+import { classifyWhoisReply } from '../support/whoisReply';
 
-const noRecord = name => ({ outcome: 'warn', headline: `No record of ${name}` });
+/**
+ * @typedef {object} Finding What a registry said of a domain.
+ * @property {'record' | 'no_record' | 'unclear'} kind
+ * @property {string} [detail]
+ * @property {import('../report/result').Section[]} sections
+ */
 
 function throttled(seconds) {
     const wait = seconds ? `in ${counted(Math.ceil(seconds / 60), 'minute')}` : 'later';
     return unusable(`The registry is getting too many requests. Try again ${wait}.`);
 }
 
-async function overRdap({ lookupClient, timeLeft }, registry, name) {
-    const reply = await lookupClient.fetchRegistration(registry, name, timeLeft()).catch(blame('the registry'));
+/** @returns {Promise<Finding>} */
+async function overRdap({ lookupClient, timeLeft }, registry, domain) {
+    const reply = await lookupClient.fetchRegistration(registry, domain, timeLeft()).catch(couldNotAsk('the registry'));
     if (reply.throttled) throw throttled(reply.retryAfterSeconds);
-    if (!reply.registration) return { ...noRecord(name), detail: 'It is probably not registered.', sections: [] };
+    if (!reply.registration) return { kind: 'no_record', detail: 'It is probably not registered.', sections: [] };
 
     const { registrar, createdAt, expiresAt, status, nameservers } = reply.registration;
     const values = {
@@ -26,33 +33,46 @@ async function overRdap({ lookupClient, timeLeft }, registry, name) {
         Status: status,
         Nameservers: nameservers,
     };
-    return {
-        outcome: 'ok',
-        headline: `${name} is registered`,
-        sections: [fields('Registration', labelled(values, 'Not published'))],
-    };
+    return { kind: 'record', sections: [fields(`Registration of ${domain}`, labelled(values, 'Not published'))] };
 }
 
-async function overPort43(context, name) {
-    const server = await findWhoisServer(context, name).catch(blame('IANA'));
-    if (!server) throw unusable(`IANA lists no public lookup for .${tldOf(name)} domains.`);
+/** @returns {Promise<Finding>} */
+async function overPort43(context, domain) {
+    const server = await findWhoisServer(context, domain).catch(couldNotAsk('IANA'));
+    if (!server) throw unusable(`IANA lists no public lookup for .${tldOf(domain)} domains.`);
 
-    const text = await askWhoisServer(context, server, name).catch(blame('the registry'));
+    const text = (await askWhoisServer(context, server, domain).catch(couldNotAsk('the registry'))).trim();
+    if (text === '') throw unusable('The registry closed the connection without answering.');
     const kind = classifyWhoisReply(text);
-    if (kind === 'empty') throw unusable('The registry closed the connection without answering.');
-    if (kind === 'throttled') throw throttled();
+    if (kind === 'refused') throw unusable('The registry turned the request down. Try again later.');
     return {
-        ...(kind === 'no_record' ? noRecord(name) : { outcome: 'ok', headline: `WHOIS reply for ${name}` }),
-        detail: `IANA lists no secure RDAP service for .${tldOf(name)}, so ${server} was asked over WHOIS, which is unencrypted.`,
-        sections: [{ kind: 'lines', title: 'Reply', rows: text.trim().split(/\r?\n/) }],
+        kind,
+        detail: `IANA lists no secure RDAP service for .${tldOf(domain)}, so ${server} was asked over WHOIS, which is unencrypted.`,
+        sections: [{ kind: 'lines', title: `Reply for ${domain}`, rows: text.split(/\r?\n/) }],
     };
 }
 
-export async function whois(context, input) {
-    // Registries know only the registered name, not the hosts under it.
-    const name = getDomain(input.name, { extractHostname: false });
-    if (!name) throw invalid('That is only the ending of a domain. Enter a whole one, such as example.co.uk.');
+function summarize(kind, name, domain) {
+    if (kind === 'no_record') return { outcome: 'warn', headline: `No record of ${domain}` };
+    if (kind === 'unclear') {
+        const detail = 'Sotto found no registration in the reply, which is below.';
+        return { outcome: 'warn', headline: `Unclear whether ${domain} is registered`, detail };
+    }
+    if (name === domain || name === `www.${domain}`) return { outcome: 'ok', headline: `${domain} is registered` };
+    // Some holders hand out the names under theirs, as those of msk.ru and github.io do.
+    return {
+        outcome: 'warn',
+        headline: `${name} is under ${domain}`,
+        detail: `The registry cannot be asked about it, only about ${domain}, whose holder may be someone else.`,
+    };
+}
 
-    const registry = await context.lookupClient.findRegistry(name, context.timeLeft()).catch(blame('IANA'));
-    return registry ? overRdap(context, registry, name) : overPort43(context, name);
+export async function whois(context, { name }) {
+    const domain = getDomain(name, { extractHostname: false });
+    if (!domain) throw invalid('That is only the ending of a domain. Enter a whole one, such as example.co.uk.');
+
+    const registry = await context.lookupClient.findRegistry(domain, context.timeLeft()).catch(couldNotAsk('IANA'));
+    const { kind, detail, sections } = await (registry ? overRdap(context, registry, domain) : overPort43(context, domain));
+    const summary = summarize(kind, name, domain);
+    return { ...summary, detail: joinSentences(summary.detail, detail), sections };
 }

@@ -5,6 +5,8 @@
  * @property {string} headline
  * @property {string} [detail]
  * @property {Section[]} sections
+ * @property {import('../sources').Source} [source] Whom a lookup asked, if the user chose.
+ * @property {string} [redirect] The URL that HTTP Headers can follow.
  * @property {true} [cut] History had no room for all of it.
  *
  * @typedef {{ kind: 'fields', title: string, rows: Field[] }
@@ -28,10 +30,12 @@
  * @property {string} resolverId
  * @property {string} name
  * @property {import('~/dns/resolver').Resolver['filtering']} filtering
+ * @property {true} [ownFilter] It is a hosted profile whose kind of filter the user has not given.
  * @property {number[]} samplesMs
  * @property {number} medianMs
  * @property {number} failures
  * @property {number} timeouts How many of the failures were timeouts.
+ * @property {'dot'} [protocol] Present if it was timed over another protocol than the phone would use.
  *
  * @typedef {object} Report A finished run.
  * @property {string} tool A key of TOOLS.
@@ -48,9 +52,3 @@ export const steps = (title, rows) => ({ kind: 'steps', title, rows: rows.map((r
 /** One field for each entry of `values`. One that is missing, or an empty list, reads as `missing`. */
 export const labelled = (values, missing) =>
     Object.entries(values).map(([label, value]) => ({ label, value: [value].flat().join('\n') || missing }));
-
-/** What a benchmark query counts as however it fails, so that an instant refusal cannot win. */
-export const FAILED_QUERY_MS = 2000;
-
-/** Whether a ranked resolver's median is a time that was really measured. */
-export const answeredMost = ({ medianMs }) => medianMs < FAILED_QUERY_MS;

@@ -1,7 +1,5 @@
-import { FILTERING_NAMES } from '~/dns/resolver';
-
 import { TOOLS } from '../table';
-import { describeFailures, formatMs, formatUtc } from './wording';
+import { describeFailures, describeRanked, formatMs, formatUtc } from './wording';
 
 export const CUT_NOTICE = 'This result was too long for History, so part of it was cut.';
 
@@ -11,7 +9,7 @@ const ROW_TEXT = {
     fields: ({ label, value, note }) => join(' ', `${label}:`, value.replace(/\n/g, ', '), note && `(${note})`),
     steps: ({ index, name, outcome, detail }) => join(' ', `${index}. ${name}: ${outcome}.`, detail),
     ranking: (row, at) =>
-        `${at + 1}. ${row.name}: ${formatMs(row.medianMs)} (${join(', ', FILTERING_NAMES[row.filtering], describeFailures(row))})`,
+        `${at + 1}. ${row.name}: ${formatMs(row.medianMs)} (${join(', ', ...describeRanked(row), describeFailures(row))})`,
     lines: line => line,
 };
 

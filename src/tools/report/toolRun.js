@@ -1,3 +1,6 @@
+import { tryReading } from '../input';
+import { TOOLS } from '../table';
+
 /**
  * @typedef {object} ToolRun A History entry, as stored.
  * @property {string} id
@@ -43,4 +46,18 @@ export function toToolRun({ tool, input, result, durationMs, at }, id) {
 /** @returns {import('./result').Report} */
 export function fromToolRun({ tool, input, resultJson, durationMs, at }) {
     return { tool, input, result: JSON.parse(resultJson), durationMs, at };
+}
+
+/**
+ * The request that would repeat a run, or null if History holds its input only in part.
+ *
+ * @param {import('./result').Report} report
+ * @returns {import('../run').Request | null}
+ */
+export function requestToRepeat({ tool, input, result: { source } }) {
+    const { field } = TOOLS[tool];
+    if (!field) return { tool };
+    const [text, type] = field.takesType ? input.split(' ') : [input];
+    const whole = tryReading(field.read, text, { type }).value?.label === input;
+    return whole ? { tool, text, type, source } : null;
 }

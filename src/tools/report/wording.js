@@ -1,4 +1,11 @@
+import { FILTERING_NAMES, PROTOCOL_NAMES } from '~/dns/resolver';
+
 export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const capitalized = text => text[0].toUpperCase() + text.slice(1);
+
+/** Joins those that are there. Gives undefined if none is. */
+export const joinSentences = (...sentences) => sentences.filter(Boolean).join(' ') || undefined;
 
 export const formatMs = ms => `${ms.toLocaleString('en-US')} ms`;
 
@@ -10,3 +17,9 @@ export function describeFailures({ failures, timeouts }) {
     if (failures === 0) return null;
     return failures === timeouts ? counted(timeouts, 'timeout') : `${failures} failed`;
 }
+
+/** A benchmark row's filter, and its protocol if that is not the one that the phone would use. */
+export const describeRanked = ({ filtering, ownFilter, protocol }) => [
+    ownFilter ? 'Your own filter' : FILTERING_NAMES[filtering],
+    ...(protocol ? [`Over ${PROTOCOL_NAMES[protocol]}`] : []),
+];

@@ -6,19 +6,33 @@ export const onFailure = handle => error => {
     return handle(error);
 };
 
+/**
+ * Resolves with `{ value }` or `{ failure }`, and rejects on cancellation or a bug. The caller may leave it unawaited, as
+ * with a request that is started early in case its answer is needed.
+ */
+export function attempt(request) {
+    const outcome = request.then(
+        value => ({ value }),
+        onFailure(failure => ({ failure })),
+    );
+    // Marks the rejection as handled. Whoever awaits `outcome` still gets it.
+    outcome.catch(() => {});
+    return outcome;
+}
+
 /** A `catch` handler that says who it was that could not be asked. */
-export const blame = who =>
-    onFailure(({ code, message }) => {
-        throw new Failure(code, `Sotto could not ask ${who}. ${message}`);
+export const couldNotAsk = who =>
+    onFailure(cause => {
+        throw new Failure(cause.code, `Sotto could not ask ${who}. ${cause.message}`, { cause });
     });
 
-/** A `catch` handler for the active resolver. That it does not answer is a finding, so this gives a Result. */
-export const resolverDown = ({ name }) =>
+/** A `catch` handler for a DNS server that is the subject of a run. That it does not answer is a finding, so this gives a Result. */
+export const didNotAnswer = name =>
     onFailure(({ message }) => ({ outcome: 'fail', headline: `${name} did not answer`, detail: message, sections: [] }));
 
 export const MAX_BODY_BYTES = 2 ** 20;
 
-/** A lookup service was reached, and what it sent is of no use. */
-export const unusable = message => new Failure('unusable', message);
+/** A server was reached, and what it sent is of no use. */
+export const unusable = (message, cause) => new Failure('unusable', message, { cause });
 
 export const tooLarge = () => unusable('Its reply was larger than 1 MB.');

@@ -4,23 +4,17 @@ import { realAddressesIn } from './dns';
 import { onFailure } from './failures';
 
 /** Half of a tool's time, so that a silent DNS server leaves the rest for the request that was waiting on it. */
-const PLAIN_TIMEOUT_MS = 5000;
+const LOCATE_TIMEOUT_MS = 5000;
 
-/** Asks the network's own DNS for an address, unencrypted. */
-export function askNetwork({ transport, network, random, timeLeft }, name) {
+/** Asks the network's own DNS, unencrypted. */
+export function askNetwork({ transport, network, random, timeLeft }, name, type, atMostMs) {
     const [high, low] = random.bytes(2);
-    return queryPlain(
-        transport,
-        { addresses: network.dnsServers, id: (high << 8) | low },
-        name,
-        'A',
-        timeLeft(PLAIN_TIMEOUT_MS),
-    );
+    return queryPlain(transport, { addresses: network.dnsServers, id: (high << 8) | low }, name, type, timeLeft(atMostMs));
 }
 
 /** Finds a host while the phone's encrypted DNS is dead, as it is behind a portal. Gives no addresses if that fails too. */
 export const locate = (context, host) =>
-    askNetwork(context, host).then(
+    askNetwork(context, host, 'A', LOCATE_TIMEOUT_MS).then(
         realAddressesIn,
         onFailure(() => []),
     );

@@ -1,111 +1,88 @@
 import { queryOnce } from '~/dns/client';
+import { providerOf } from '~/dns/providers';
 import { peerOf } from '~/dns/resolver';
 
-import { HOSTS } from '../hosts';
 import { randomLabel, realAddressesIn } from './dns';
-import { onFailure } from './failures';
+import { attempt } from './failures';
 
 /**
- * @typedef {'encrypted' | 'plain' | 'elsewhere' | 'unknown'} Sighting How a provider saw the system's lookup arrive.
- *     'elsewhere' means that it did not arrive. Nothing else is taken from a reply, since the rest can name the account.
+ * @typedef {object} ProviderReport What a provider saw of a lookup. Nothing else is taken from its reply, since the rest can
+ *     name the account.
+ * @property {'encrypted' | 'plain' | 'none' | 'unknown'} arrival 'none' means that the lookup did not arrive.
+ * @property {boolean} [hasProfile] Whether it came with a hosted profile, if the provider says.
  *
- * @typedef {object} Check
- * @property {RegExp} address Matches the provider's resolvers, written as host, slash and first path segment.
- * @property {(context: object) => Promise<boolean>} control Whether the check name works when the resolver is asked directly.
- * @property {(context: object) => Promise<Sighting>} sight
+ * @typedef {object} Route One way of looking names up.
+ * @property {(name: string, type: string) => Promise<{ answers: object[] }>} lookUp
+ * @property {(url: string, host: string) => Promise<object | null>} fetchJson Finds the URL's host in the same way.
  */
 
 const resolves = reply => realAddressesIn(reply).length > 0;
 
-const askDirectly = ({ transport, endpoint, timeLeft }, name, type) =>
-    queryOnce(transport, endpoint, name, type, timeLeft());
-const askSystem = ({ transport, timeLeft }, name, type) => transport.lookup({ name, type, ...timeLeft() });
-
-function sightingOf(protocol) {
+function arrivalOver(protocol) {
     if (/^(doh|dot|doq|dnscrypt)/i.test(protocol)) return 'encrypted';
     return /^(do53|dns$|udp|tcp|legacy)/i.test(protocol) ? 'plain' : 'unknown';
 }
 
-/** Each of Cloudflare's names makes a statement, and resolves only if it is true. */
-const statement = ({ random }, claim) => `${randomLabel(random)}.is-${claim}.${HOSTS.cloudflareCheck.host}`;
+const statement = ({ name }, claim, random) => `${randomLabel(random)}.is-${claim}.${name}`;
+const freshHost = ({ name, separator }, random) => randomLabel(random) + separator + name;
 
-const cloudflare = {
-    address: /(^|\.)(cloudflare-dns\.com|one\.one\.one\.one)\//,
-    control: context => askDirectly(context, statement(context, context.endpoint.protocol), 'A').then(resolves),
-    async sight(context) {
-        const holds = claim => askSystem(context, statement(context, claim), 'A').then(resolves);
-        const [arrived, doh, dot] = await Promise.all(['cf', 'doh', 'dot'].map(holds));
-        // Only a network that invents addresses would affirm both protocols.
-        if (!arrived || (doh && dot)) return 'elsewhere';
-        return doh || dot ? 'encrypted' : 'plain';
+/** The protocol's name comes as a text or as an alias. */
+const readRecord = ({ answers }) => (answers.length > 0 ? arrivalOver(answers[0].text.replace(/"/g, '')) : 'none');
+
+/** By the kind of check. `control` asks the resolver directly whether the check name works, and `run` makes the check. */
+const CHECKS = {
+    statements: {
+        control: (check, lookUp, random, protocol) => lookUp(statement(check, protocol, random), 'A').then(resolves),
+        async run(check, { lookUp }, random) {
+            const holds = claim => lookUp(statement(check, claim, random), 'A').then(resolves);
+            const [arrived, doh, dot] = await Promise.all(['cf', 'doh', 'dot'].map(holds));
+            // Only a network that invents addresses would affirm both protocols.
+            if (!arrived || (doh && dot)) return { arrival: 'none' };
+            return { arrival: doh || dot ? 'encrypted' : 'plain' };
+        },
+    },
+    record: {
+        control: async (check, lookUp) => readRecord(await lookUp(check.name, 'TXT')) === 'encrypted',
+        run: async (check, { lookUp }) => ({ arrival: readRecord(await lookUp(check.name, 'TXT')) }),
+    },
+    page: {
+        control: (check, lookUp, random) => lookUp(freshHost(check, random), 'A').then(resolves),
+        async run(check, { lookUp, fetchJson }, random) {
+            const host = freshHost(check, random);
+            const { value: page } = await attempt(fetchJson(`https://${host}${check.path}`, host));
+            // A page that is down or has moved proves nothing. A name that does not resolve does.
+            if (!page) return { arrival: resolves(await lookUp(host, 'A')) ? 'unknown' : 'none' };
+            const { protocol, hasProfile } = check.read(page);
+            return { arrival: arrivalOver(protocol), hasProfile };
+        },
     },
 };
 
-/** Quad9 answers with the protocol's name, as a text or as an alias. */
-const readQuad9 = ({ answers }) => (answers.length > 0 ? sightingOf(answers[0].text.replace(/"/g, '')) : 'elsewhere');
-
-const quad9 = {
-    address: /\.quad9\.net\//,
-    control: async context => readQuad9(await askDirectly(context, HOSTS.quad9Check.host, 'TXT')) === 'encrypted',
-    sight: context => askSystem(context, HOSTS.quad9Check.host, 'TXT').then(readQuad9),
-};
-
-/** A check whose web page, at a fresh name, tells how that name was looked up. */
-function pageCheck({ address, suffix, path, read }) {
-    const freshHost = ({ random }) => randomLabel(random) + suffix;
-    return {
-        address,
-        control: context => askDirectly(context, freshHost(context), 'A').then(resolves),
-        async sight(context) {
-            const { lookupClient, timeLeft } = context;
-            const host = freshHost(context);
-            const page = await lookupClient.fetchJson(`https://${host}${path}`, timeLeft()).catch(onFailure(() => null));
-            if (page) return read(page);
-            // A page that is down or has moved proves nothing. A name that does not resolve does.
-            return resolves(await askSystem(context, host, 'A')) ? 'unknown' : 'elsewhere';
-        },
-    };
-}
-
-/** @type {Check[]} */
-const CHECKS = [
-    cloudflare,
-    quad9,
-    pageCheck({
-        address: /\.adguard-dns\.com\//,
-        suffix: `-${HOSTS.adGuardCheck.host}`,
-        path: '/dnscheck/test',
-        read: ({ protocol }) => sightingOf(protocol),
-    }),
-    pageCheck({
-        address: /\.controld\.com\//,
-        suffix: `.${HOSTS.controlDCheck.host}`,
-        path: '/detect',
-        read: ({ body }) => sightingOf(body?.protocol),
-    }),
-    pageCheck({
-        // NextDNS tells its own lookups from others only when the address names a profile.
-        address: /\.dns\.nextdns\.io\/|^dns\.nextdns\.io\/(?!dns-query$)./,
-        suffix: `.${HOSTS.nextDnsCheck.host}`,
-        path: '/',
-        read: ({ status, protocol }) => (status === 'unconfigured' ? 'elsewhere' : sightingOf(protocol)),
-    }),
-];
+/**
+ * @param {import('~/dns/providers').ProviderCheck} check
+ * @param {Route} route
+ * @returns {Promise<ProviderReport>}
+ */
+export const runProviderCheck = (check, route, random) => CHECKS[check.kind].run(check, route, random);
 
 /**
- * Asks the active resolver's provider whether this phone's lookups reach it. The answer counts only if the control works,
- * so that a check name which has been retired raises no false alarm.
+ * Asks the selected resolver's provider whether this phone's lookups reach it. The answer counts only if the check name
+ * works when the resolver is asked directly, so that one which has been retired raises no false alarm.
  *
- * @returns {Promise<Sighting>}
- * @throws {import('~/dns/failure').Failure} If the resolver itself does not answer.
+ * @returns {Promise<ProviderReport>}
  */
-export async function askProvider(context) {
-    const { endpoint } = context;
-    const firstSegment = endpoint.url?.split('/')[3] ?? '';
-    const check = CHECKS.find(({ address }) => address.test(`${peerOf(endpoint).host}/${firstSegment}`));
-    if (!check) return 'unknown';
+export async function askProvider({ transport, lookupClient, endpoint, random, timeLeft }) {
+    const check = providerOf(peerOf(endpoint).host)?.check;
+    if (!check) return { arrival: 'unknown' };
 
-    const [control, sighting] = await Promise.allSettled([check.control(context), check.sight(context)]);
-    if (control.reason) throw control.reason;
-    return (control.value && sighting.value) || 'unknown';
+    const askDirectly = (name, type) => queryOnce(transport, endpoint, name, type, timeLeft());
+    const throughSystem = {
+        lookUp: (name, type) => transport.lookup({ name, type, ...timeLeft() }),
+        fetchJson: url => lookupClient.fetchJson(url, timeLeft()),
+    };
+    const [control, report] = await Promise.all([
+        attempt(CHECKS[check.kind].control(check, askDirectly, random, endpoint.protocol)),
+        attempt(runProviderCheck(check, throughSystem, random)),
+    ]);
+    return control.value && report.value ? report.value : { arrival: 'unknown' };
 }

@@ -1,7 +1,7 @@
 /**
  * @typedef {object} Registration A value that the registry does not publish is null, or an empty list.
  * @property {string | null} registrar
- * @property {string | null} createdAt ISO 8601, as the registry wrote it.
+ * @property {string | null} createdAt ISO 8601, with a time zone if it has a time.
  * @property {string | null} expiresAt
  * @property {string[]} status
  * @property {string[]} nameservers In lower case, without the final dot.
@@ -26,11 +26,15 @@ function nameOf({ vcardArray, handle } = {}) {
     return textsIn([property('fn'), property('org'), handle].flat())[0] ?? null;
 }
 
+/** Registries keep UTC. A time that names no zone would otherwise be read in the phone's. */
+const withTimeZone = date => date.replace(/^(\d{4}-\d\d-\d\d)[T ]([\d:.]+)$/i, '$1T$2Z');
+
 function dateOf(events, actions) {
     const matching = actions.flatMap(action =>
         events.filter(({ eventAction }) => String(eventAction).toLowerCase() === action),
     );
-    return textsIn(matching.map(({ eventDate }) => eventDate)).find(date => !Number.isNaN(Date.parse(date))) ?? null;
+    const dates = textsIn(matching.map(({ eventDate }) => eventDate)).map(withTimeZone);
+    return dates.find(date => !Number.isNaN(Date.parse(date))) ?? null;
 }
 
 /**
@@ -47,4 +51,15 @@ export function parseRdapDomain({ entities, events, status, nameservers }) {
         status: textsIn(listOf(status)),
         nameservers: hosts.map(host => host.toLowerCase().replace(/\.$/, '')),
     };
+}
+
+/**
+ * Reads IANA's bootstrap file (RFC 9224), and leaves out any entry that is malformed.
+ *
+ * @returns {Map<string, string[]>} From a domain's ending to the base URLs of its RDAP services.
+ */
+export function parseRdapDirectory(file) {
+    const services = listOf(file?.services).map(service => listOf(service).map(list => textsIn(listOf(list))));
+    const usable = services.filter(([, urls]) => urls?.length > 0);
+    return new Map(usable.flatMap(([endings, urls]) => endings.map(ending => [ending, urls])));
 }

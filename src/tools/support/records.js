@@ -1,76 +1,73 @@
-import { queryOnce } from '~/dns/client';
-import { isAnswer } from '~/dns/client/reply';
-import { PROTOCOL_NAMES } from '~/dns/resolver';
+import { fields, labelled } from '../report/result';
 
-import { fields } from '../report/result';
-import { addressesIn, leadsNowhere } from './dns';
-import { resolverDown } from './failures';
+/** Extended DNS Errors (RFC 8914) by code. A server's own text is never shown, since it can name the account. */
+const EXTENDED_ERRORS = {
+    3: 'Stale answer',
+    4: 'Forged answer',
+    6: 'DNSSEC bogus',
+    7: 'Signature expired',
+    8: 'Signature not yet valid',
+    9: 'DNSKEY missing',
+    10: 'RRSIGs missing',
+    15: 'Blocked',
+    16: 'Censored',
+    17: 'Filtered',
+    18: 'Prohibited',
+    22: 'No reachable authority',
+    23: 'Network error',
+};
 
-// Extended DNS Errors (RFC 8914). Only their codes are read, since their text can name the account.
-const BLOCKING_CODES = [15, 16, 17];
-const DNSSEC_CODES = [6, 7, 8, 9, 10, 11, 12];
-
-const ADGUARD_BLOCK_PAGES = ['94.140.14.33', '94.140.14.35'];
-
-/** The numbers that come before the host in a record's data. */
-const LEADING_NUMBERS = { MX: ['Priority'], SRV: ['Priority', 'Weight', 'Port'] };
-
-const hasCode = (reply, codes) => reply.ede.some(({ code }) => codes.includes(code));
-
-function isBlocked(reply) {
-    // Quad9's way: unlike a true NXDOMAIN, it cites no zone and does not offer recursion.
-    const bareDenial = reply.rcode === 'NXDOMAIN' && reply.authority.length === 0 && !reply.flags.includes('ra');
-    const diverted = addressesIn(reply).some(address => leadsNowhere(address) || ADGUARD_BLOCK_PAGES.includes(address));
-    return bareDenial || diverted || hasCode(reply, BLOCKING_CODES);
-}
-
-/** The summary of a reply that tells more of the resolver than of the name, or null for any other. */
-function describeObstacle(reply, { name }) {
-    if (isBlocked(reply)) {
-        return {
-            outcome: 'warn',
-            headline: `Blocked by ${name}`,
-            detail: 'The resolver’s filter withheld the real answer.',
-        };
-    }
-    if (isAnswer(reply)) return null;
-    if (reply.rcode === 'REFUSED') {
-        return { outcome: 'fail', headline: `${name} refused the query`, detail: 'It was reached, and answered REFUSED.' };
-    }
-    const cause = hasCode(reply, DNSSEC_CODES) ? 'could not validate the domain’s DNSSEC' : 'could not look the name up';
-    return { outcome: 'fail', headline: 'Server failure', detail: `${name} ${cause} (${reply.rcode}).` };
-}
+/** How the numbers in a record's data are labelled, by position. `#` stands for the number, and null for a name. */
+const NUMBER_LABELS = {
+    MX: ['Priority #', null],
+    SRV: ['Priority #', 'Weight #', 'Port #', null],
+    SOA: [null, null, 'Serial #', 'Refresh # s', 'Retry # s', 'Expire # s', 'Negative TTL # s'],
+};
 
 const withoutFinalDot = name => name.replace(/^(\S+)\.$/, '$1');
 
-function recordField({ name, ttl, type, text }) {
-    const words = text.split(' ');
-    const numbers = (LEADING_NUMBERS[type] ?? []).map(label => `${label} ${words.shift()}`);
+/** A record's owner is shown only if it is not the name that was asked for. */
+function recordField({ name, ttl, type, text }, askedName) {
+    const labels = NUMBER_LABELS[type] ?? [null];
+    const words = type in NUMBER_LABELS ? text.split(' ') : [text];
+    const names = words.filter((_, index) => !labels[index]).map(withoutFinalDot);
+    const numbers = words.flatMap((word, index) => labels[index]?.replace('#', word) ?? []);
+    const owner = withoutFinalDot(name);
     return {
-        label: `${type} · ${withoutFinalDot(name)}`,
-        value: withoutFinalDot(words.join(' ')),
+        label: owner.toLowerCase() === askedName ? type : `${type} · ${owner}`,
+        value: names.join(' '),
         note: [...numbers, `TTL ${ttl} s`].join(' · '),
     };
 }
 
+/** Parts the answer section into the aliases on the way and the records at the end. */
+export function splitAnswers({ answers }, askedType) {
+    const isAlias = ({ type }) => type !== askedType && askedType !== 'ANY' && (type === 'CNAME' || type === 'DNAME');
+    return { aliases: answers.filter(isAlias), records: answers.filter(record => !isAlias(record)) };
+}
+
+function headerFields({ rcode, flags, ede }, { name, type }) {
+    const values = {
+        Question: `${name} ${type}`,
+        Status: rcode,
+        Flags: flags?.join(' '),
+        'Extended error': ede?.map(({ code }) => `${EXTENDED_ERRORS[code] ?? 'Other'} (${code})`),
+    };
+    return labelled(values).filter(({ value }) => value);
+}
+
 /**
- * Asks the active resolver one question, and lists the aliases on the way and the records at the end.
- *
- * @param {(found: { count: number, exists: boolean, aliased: boolean }) => { headline: string, detail?: string }} describe
- *     Words an answer that was neither blocked nor a failure.
- * @returns {Promise<import('../report/result').Result>}
+ * @param {import('~/dns/codec/decode').Message | import('~/services/transport').SystemAnswer} reply
+ * @returns {import('../report/result').Section[]}
  */
-export function listRecords({ transport, resolver, endpoint, timeLeft }, { name, type }, describe) {
-    function toResult(reply) {
-        const records = reply.answers.filter(record => record.type === type);
-        const aliases = reply.answers.filter(record => record.type !== type && /^[CD]NAME$/.test(record.type));
-        const summary = describeObstacle(reply, resolver) ?? {
-            outcome: records.length > 0 ? 'ok' : 'warn',
-            detail: `Answered by ${resolver.name} over ${PROTOCOL_NAMES[endpoint.protocol]}.`,
-            ...describe({ count: records.length, exists: reply.rcode === 'NOERROR', aliased: aliases.length > 0 }),
-        };
-        const sections = [fields('Aliases', aliases.map(recordField)), fields('Answers', records.map(recordField))];
-        return { ...summary, sections: sections.filter(({ rows }) => rows.length > 0) };
-    }
-    return queryOnce(transport, endpoint, name, type, timeLeft()).then(toResult, resolverDown(resolver));
+export function replySections(reply, question) {
+    const { aliases, records } = splitAnswers(reply, question.type);
+    const toField = record => recordField(record, question.name);
+    const sections = [
+        fields('Aliases', aliases.map(toField)),
+        fields('Answers', records.map(toField)),
+        fields('Authority', reply.authority?.map(toField) ?? []),
+        fields('Details', headerFields(reply, question)),
+    ];
+    return sections.filter(({ rows }) => rows.length > 0);
 }

@@ -36,10 +36,15 @@ async function certify(parent, { subject, extensions, issuer, daysLeft, chain = 
     await writeFile(join(folder, 'config'), configWith(extensions));
     await writeFile(join(folder, 'index'), '');
 
-    await openssl('req -new -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -keyout key -out request -subj', subject);
+    await openssl(
+        'req -new -utf8 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -keyout key -out request -subj',
+        subject,
+    );
     const signer = issuer ? ['-cert', issuer.certFile, '-keyfile', issuer.keyFile] : ['-selfsign', '-keyfile', keyFile];
     const dates = ['-startdate', inDays(Math.min(daysLeft, 0) - 30), '-enddate', inDays(daysLeft)];
-    const cert = (await openssl('ca -batch -notext -rand_serial -config config -in request', ...signer, ...dates)) + chain;
+    const cert =
+        (await openssl('ca -batch -notext -preserveDN -rand_serial -config config -in request', ...signer, ...dates)) +
+        chain;
 
     await writeFile(certFile, cert);
     return { key: await readFile(keyFile, 'utf8'), cert, keyFile, certFile };
@@ -55,15 +60,18 @@ export async function createAuthority(folder, name) {
         root,
         /**
          * @param {string[]} hosts Names and IP addresses. The first is the subject.
-         * @param {{ daysLeft?: number, selfSigned?: boolean }} [options] With `daysLeft` below zero, it has expired.
+         * @param {{ daysLeft?: number, selfSigned?: boolean, issuer?: { subject: string, daysLeft: number } }} [options]
+         *     With `daysLeft` below zero, it has expired. With `issuer`, it gets an intermediate of its own.
          * @returns {Promise<Identity>} Unless self-signed, `cert` is the leaf followed by the intermediate.
          */
-        issue: (hosts, { daysLeft = 90, selfSigned = false } = {}) =>
-            certify(folder, {
+        async issue(hosts, { daysLeft = 90, selfSigned = false, issuer } = {}) {
+            const signer = issuer ? await certify(folder, { ...asCa, ...issuer, issuer: root }) : intermediate;
+            return certify(folder, {
                 subject: `/CN=${hosts[0]}`,
                 extensions: [`subjectAltName = ${hosts.map(host => `${isIP(host) ? 'IP' : 'DNS'}:${host}`)}`],
                 daysLeft,
-                ...(!selfSigned && { issuer: intermediate, chain: intermediate.cert }),
-            }),
+                ...(!selfSigned && { issuer: signer, chain: signer.cert }),
+            });
+        },
     };
 }

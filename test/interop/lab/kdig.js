@@ -3,14 +3,20 @@ import { peerOf } from '~/dns/resolver';
 import { LOOPBACK } from './loopback';
 import { run } from './programs';
 
-/** @typedef {{ rcode: string, answers: import('~/dns/codec/decode').DnsRecord[], ms: number }} KdigReply */
+/** @typedef {{ rcode: string, flags: string, answers: import('~/dns/codec/decode').DnsRecord[], ms: number }} KdigReply */
 
 function parseReply(printed) {
     const section = /;; ANSWER SECTION:\n(.*?)\n\n/s.exec(printed)?.[1] ?? '';
     const rows = [...section.matchAll(/^(\S+)\s+(\d+)\s+IN\s+(\S+)\s+(.*)$/gm)];
     return {
         rcode: /status: (\w+)/.exec(printed)[1],
-        answers: rows.map(([, name, ttl, type, text]) => ({ name, ttl: Number(ttl), type, text: text.trim() })),
+        flags: /;; Flags: ([a-z ]*);/.exec(printed)[1],
+        answers: rows.map(([, name, ttl, type, text]) => ({
+            name,
+            ttl: Number(ttl),
+            type,
+            text: text.trim(),
+        })),
         ms: Number(/ in ([\d.]+) ms/.exec(printed)[1]),
     };
 }

@@ -6,7 +6,7 @@ import { startDaemon } from './programs';
 import { ZONES } from './zones';
 
 // Its iterator reads the zones from files and may query no address, so it resolves like any other and stays on loopback.
-const serverConfig = ({ folder, ports, identity, path }) => `
+const serverConfig = ({ folder, ports, identity, path, zones }) => `
 server:
     directory: "${folder}"
     username: ""
@@ -28,7 +28,7 @@ server:
     outgoing-interface: ${LOOPBACK}
     do-not-query-address: 0.0.0.0/0
     rrset-roundrobin: no
-    local-zone: "." refuse
+    ${zones['.'] ? '' : 'local-zone: "." refuse'}
 `;
 
 const zoneConfig = name => `
@@ -49,7 +49,7 @@ export async function startUnbound(parent, { identity, path = '/dns-query', zone
     const configFile = join(folder, 'unbound.conf');
     await writeFile(
         configFile,
-        serverConfig({ folder, ports, identity, path }) + Object.keys(zones).map(zoneConfig).join(''),
+        serverConfig({ folder, ports, identity, path, zones }) + Object.keys(zones).map(zoneConfig).join(''),
     );
     for (const [name, records] of Object.entries(zones)) await writeFile(join(folder, `${name}.zone`), records);
 

@@ -3,6 +3,9 @@ export const APEX = `
 @ 60 SOA ns1.lab.test. hostmaster.lab.test. 1 7200 900 1209600 60
 @ 300 NS ns1.lab.test.`;
 
+const DIGEST = '0a1b2c3d'.repeat(8);
+const KEY = Buffer.from(DIGEST).toString('base64');
+
 /** All that the lab's unbound knows. Any other name in these zones is NXDOMAIN, and any name outside them REFUSED. */
 export const ZONES = {
     'lab.test': `${APEX}
@@ -22,6 +25,25 @@ alias 300 CNAME www
 hop1 60 CNAME hop2
 hop2 120 CNAME alias
 *.any 300 A 192.0.2.2
+mia- 300 A 192.0.2.4
+xn--collegi-xma 300 A 192.0.2.5
+xn--i-7iq 300 A 192.0.2.6
+my\\032printer\\.2 300 A 192.0.2.7
+zero 300 A 0.0.0.0
+child 300 DS 2371 13 2 ${DIGEST}
+keys 300 DNSKEY 257 3 13 ${KEY}
+keys 300 CDS 2371 13 2 ${DIGEST}
+keys 300 CDNSKEY 257 3 13 ${KEY}
+keys 300 SSHFP 4 2 ${DIGEST}
+keys 300 SMIMEA 3 1 1 ${DIGEST}
+keys 300 OPENPGPKEY ${KEY}
+_443._tcp 300 TLSA 3 1 1 ${DIGEST}
+sip 300 NAPTR 100 10 "S" "SIP+D2T" "" _sip._tcp.lab.test.
+sip 300 NAPTR 200 10 "U" "E2U+sip" "!^(.*)$!sip:\\\\1@lab.test!" .
+sip 300 URI 10 1 "sip:desk@lab.test"
+sip 300 HINFO "a phone" "its system"
+sip 300 RP admin.lab.test. www.lab.test.
+sip 300 TYPE65280 \\# 3 0a0bff
 large 300 TXT ${`"${'x'.repeat(250)}" `.repeat(8)}
 `,
     '2.0.192.in-addr.arpa': `${APEX}

@@ -24,11 +24,17 @@ export function encryptedResolver(checkNames, { host, provider = {} }, protocol)
     return resolverOf(checkNames, provider, protocol);
 }
 
+/** The one device that only the network's own resolver knows. */
+function localDevice(name, type) {
+    if (name === 'nas.lan' && type === 'A') return found(record(name, type, '192.168.1.20', 60));
+    return name === '20.1.168.192.in-addr.arpa' && type === 'PTR' ? found(record(name, type, 'nas.lan', 60)) : undefined;
+}
+
 /** The network's own resolver, with whatever tampering the network goes in for. */
 export function plainResolver(checkNames, { forgesAnswers, rewritesNxdomain }) {
     const honest = resolverOf(checkNames, {}, 'udp');
     return (name, type) => {
-        const answer = honest(name, type);
+        const answer = localDevice(name, type) ?? honest(name, type);
         const tampers = type === 'A' && (answer.rcode === 'NXDOMAIN' ? rewritesNxdomain : forgesAnswers);
         return tampers ? found(record(name, 'A', RELAY_ADDRESS, 30)) : answer;
     };

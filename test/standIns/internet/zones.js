@@ -18,6 +18,12 @@ const FIXED_ADDRESSES = {
     'dns.msftncsi.com': '131.107.255.255',
 };
 
+/** What a domain's owner has published: the zero address, and that of OpenDNS's block page. */
+const ADDRESSES_BY_LABEL = new Map([
+    ['zero', '0.0.0.0'],
+    ['block-page', '146.112.61.106'],
+]);
+
 const FIXED_POINTERS = {
     '1.1.1.1': 'one.one.one.one',
     '2606:4700:4700::1111': 'one.one.one.one',
@@ -48,9 +54,14 @@ export const noSuchName = name => denial('NXDOMAIN', exists(domainOf(name)) ? do
 
 export const noSuchRecord = name => denial('NOERROR', domainOf(name));
 
+/** Stands in for a key or a digest. */
+const filler = (name, length) => Buffer.from(Array.from({ length }, (_, index) => hashOf(`${index}${name}`) % 251));
+
 /** The data of each type at a name, given the domain that the name is in. */
 const DATA = {
-    A: name => [FIXED_ADDRESSES[name] ?? `198.51.100.${(hashOf(name) % 250) + 1}`],
+    A: name => [
+        FIXED_ADDRESSES[name] ?? ADDRESSES_BY_LABEL.get(firstLabel(name)) ?? `198.51.100.${(hashOf(name) % 250) + 1}`,
+    ],
     AAAA: name => [`2001:db8::${((hashOf(name) % 0xfffe) + 1).toString(16)}`],
     MX: (name, domain) => [10, 20].map((preference, index) => ({ preference, exchange: `mail${index + 1}.${domain}` })),
     TXT: name => [firstLabel(name) === '_dmarc' ? 'v=DMARC1; p=reject' : 'v=spf1 mx -all'],
@@ -59,6 +70,11 @@ const DATA = {
     SRV: (name, domain) => (name.startsWith('_') ? [{ priority: 10, weight: 5, port: 5061, target: `sip.${domain}` }] : []),
     CAA: (name, domain) => (name === domain ? [{ flags: 0, tag: 'issue', value: 'ca.example' }] : []),
     HTTPS: () => [SERVICE_BINDING],
+    DS: (name, domain) =>
+        name === domain ? [{ keyTag: 2371, algorithm: 13, digestType: 2, digest: filler(name, 32) }] : [],
+    DNSKEY: (name, domain) => (name === domain ? [{ flags: 257, algorithm: 13, key: filler(name, 64) }] : []),
+    TLSA: name => (name.startsWith('_') ? [{ usage: 3, selector: 1, matchingType: 1, certificate: filler(name, 32) }] : []),
+    SSHFP: name => [{ algorithm: 4, hash: 2, fingerprint: filler(name, 32).toString('hex') }],
 };
 
 const TTLS = { MX: 3600, NS: 86400, SOA: 1800, CAA: 3600 };
@@ -87,6 +103,9 @@ function lookUpPointer(name) {
  */
 export function lookUp(name, type) {
     const domain = domainOf(name);
+    if (name === '.' && type === 'NS')
+        return found(...[...'abc'].map(each => record(name, type, `${each}.root-servers.net`)));
+    if (isUnder(name, 'lan')) return denial('NXDOMAIN', 'lan');
     if (isUnder(name, 'arpa')) return type === 'PTR' ? lookUpPointer(name) : noSuchRecord(name);
     if (firstLabel(name) === 'servfail' || domain === 'brokendnssec.net') return { rcode: 'SERVFAIL', answers: [], ede: 6 };
     if (domain === 'root-servers.net' && !/^([a-m]\.)?root-servers/.test(name)) return noSuchName(name);

@@ -3,15 +3,13 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useDispatch, useSelector } from 'react-redux';
 
-import Card from '~/components/Card';
 import Row from '~/components/Row';
-import Section from '~/components/Section';
 import { colors } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import { selectTickedResolvers, tickResolver } from '~/store/actions/tools';
-import { selectResolvers } from '~/store/selectors';
 
-function Tick({ resolver }) {
+/** Whether Benchmark times a resolver. Redrawing these rows during a run would add to the times, hence the memo. */
+export default memo(function TickRow({ resolver }) {
     const dispatch = useDispatch();
     const ticked = useSelector(state => selectTickedResolvers(state).includes(resolver));
     return (
@@ -24,19 +22,5 @@ function Tick({ resolver }) {
             trailing={null}
             onPress={() => dispatch(tickResolver(resolver.id, !ticked)).catch(toastFailure)}
         />
-    );
-}
-
-/** Which resolvers Benchmark times. Redrawing a long list during a run would add to the times, hence the memo. */
-export default memo(function Contenders() {
-    const resolvers = useSelector(selectResolvers);
-    return (
-        <Section title="Resolvers to time">
-            <Card>
-                {resolvers.map(resolver => (
-                    <Tick key={resolver.id} resolver={resolver} />
-                ))}
-            </Card>
-        </Section>
     );
 });
