@@ -13,12 +13,14 @@ import ErrorBoundary from '~/components/ErrorBoundary';
 import IconButton from '~/components/IconButton';
 import ToastHost from '~/components/ToastHost';
 import { colors, navigationTheme, paperTheme, space, type } from '~/global/theme';
+import { toastDone, toastFailure } from '~/global/toast';
 import { routes as home } from '~/pages/home/routes';
 import { routes as resolvers } from '~/pages/resolvers/routes';
 import { routes as rules } from '~/pages/rules/routes';
 import { routes as settings } from '~/pages/settings/routes';
 import { routes as tools } from '~/pages/tools/routes';
-import { followPhone, launch } from '~/store/actions/launch';
+import { launch, logError, observePhone } from '~/store/actions/launch';
+import { setProtection } from '~/store/actions/protection';
 import { createStore } from '~/store/store';
 
 preventAutoHideAsync();
@@ -36,7 +38,7 @@ const screenOptions = {
     headerLeft: ({ canGoBack, onPress }) => canGoBack && <IconButton icon={ArrowLeft} label="Back" onPress={onPress} />,
 };
 
-function Navigator({ linking }) {
+function Navigator({ linking, onTurnOff }) {
     const dispatch = useDispatch();
     const phase = useSelector(state => state.app.phase);
     const onboarded = useSelector(state => state.settings.onboarded);
@@ -46,7 +48,7 @@ function Navigator({ linking }) {
     }, [phase]);
 
     if (phase === 'loading') return null;
-    if (phase === 'failed') return <Breakdown onRetry={() => dispatch(launch())} />;
+    if (phase === 'failed') return <Breakdown onRetry={() => dispatch(launch())} onTurnOff={onTurnOff} />;
     return (
         <NavigationContainer theme={navigationTheme} linking={linking}>
             <Stack.Navigator initialRouteName={onboarded ? 'Home' : 'Onboarding'} screenOptions={screenOptions}>
@@ -64,16 +66,18 @@ export default function App({ services, linking }) {
 
     useEffect(() => {
         store.dispatch(launch());
-        return store.dispatch(followPhone());
+        return store.dispatch(observePhone());
     }, [store]);
+
+    const turnOff = () => store.dispatch(setProtection(false)).then(() => toastDone('Protection is off'), toastFailure);
 
     return (
         <GestureHandlerRootView style={styles.root}>
             <StatusBar barStyle="light-content" />
             <Provider store={store}>
                 <PaperProvider theme={paperTheme}>
-                    <ErrorBoundary>
-                        <Navigator linking={linking} />
+                    <ErrorBoundary onError={error => store.dispatch(logError('A screen failed', error))} onTurnOff={turnOff}>
+                        <Navigator linking={linking} onTurnOff={turnOff} />
                     </ErrorBoundary>
                     <ToastHost />
                 </PaperProvider>

@@ -67,6 +67,8 @@ module.exports = {
     icon: './assets/icon.png',
     userInterfaceStyle: 'dark',
     backgroundColor: GROUND,
+    // The start of the day, so that the config does not change from one run to the next.
+    extra: { builtAt: new Date().setUTCHours(0, 0, 0, 0) },
     ios,
     android,
     plugins: [

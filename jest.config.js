@@ -26,6 +26,8 @@ const shared = {
 const inNode = (displayName, ...testMatch) => ({ ...shared, displayName, testMatch, transform: expo.transform });
 
 module.exports = {
+    // No test measures time, so this only has to outlast a busy machine.
+    testTimeout: 60_000,
     projects: [
         inNode('logic', '<rootDir>/src/{dns,tools,store}/**/*.test.js', '<rootDir>/test/standIns/**/*.test.js'),
         inNode('interop', '<rootDir>/test/interop/**/*.test.js'),

@@ -31,7 +31,7 @@ function Select({ label, options, value, onChange }) {
 }
 
 function PrivateDns({ phone }) {
-    const { host } = phone.memory.dns;
+    const host = phone.resolverInUse()?.serverName;
     return (
         <form key={host} action={form => phone.setPrivateDns(form.get('host').trim().toLowerCase() || null)}>
             <label>
@@ -92,7 +92,7 @@ export default function Panel({ phone }) {
                 </section>
                 <Eavesdropper phone={phone} />
                 <Actions phone={phone} />
-                <Widget snapshot={memory.snapshot} />
+                <Widget snapshot={phone.widget()} />
                 <footer>
                     <a href={withQuery('device', 'b')} target="_blank" rel="noreferrer">
                         Open a second phone

@@ -9,7 +9,15 @@ export default class ErrorBoundary extends Component {
         return { broken: true };
     }
 
+    componentDidCatch(error) {
+        this.props.onError(error);
+    }
+
     render() {
-        return this.state.broken ? <Breakdown onRetry={() => this.setState({ broken: false })} /> : this.props.children;
+        return this.state.broken ? (
+            <Breakdown onTurnOff={this.props.onTurnOff} onRetry={() => this.setState({ broken: false })} />
+        ) : (
+            this.props.children
+        );
     }
 }

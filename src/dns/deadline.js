@@ -25,18 +25,16 @@ export async function withDeadline({ timeoutMs, signal }, work) {
     }
 }
 
-/** Waits, or throws a `cancelled` Failure as soon as the signal aborts. */
+/** Waits this long, or until the signal aborts. */
 export function sleep(ms, signal) {
-    return new Promise((resolve, reject) => {
-        const timer = setTimeout(() => {
-            signal?.removeEventListener('abort', cancel);
-            resolve();
-        }, ms);
-        function cancel() {
+    return new Promise(resolve => {
+        const timer = setTimeout(wake, ms);
+        function wake() {
             clearTimeout(timer);
-            reject(new Failure('cancelled'));
+            signal?.removeEventListener('abort', wake);
+            resolve();
         }
-        if (signal?.aborted) cancel();
-        else signal?.addEventListener('abort', cancel, { once: true });
+        if (signal?.aborted) wake();
+        else signal?.addEventListener('abort', wake);
     });
 }

@@ -1,10 +1,15 @@
-const MESSAGES = {
+export const MESSAGES = {
     timeout: 'There was no answer in time.',
     tls: 'The secure connection could not be verified.',
     refused: 'The connection was refused, or the server could not be found.',
     disabled_by_os: 'The phone did not accept the DNS configuration.',
     unconfirmed: 'The phone did not report its DNS setting.',
     storage: 'That could not be saved. Free some space on the phone, then try again.',
+    not_set_up: 'Sotto could not read its settings, so it has nothing to turn on.',
+    watcher_unavailable: 'Not paused: Android would not let Sotto stay running to end the pause.',
+    local_network_denied: 'Sotto is not allowed to reach your local network. Allow that in Settings › Sotto.',
+    no_settings_page: 'That page could not be opened. Open Settings yourself.',
+    no_browser: 'No browser could be opened. Open any web page yourself to reach the sign-in.',
     cancelled: 'Cancelled.',
 };
 

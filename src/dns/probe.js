@@ -1,80 +1,65 @@
 import { queryOnce } from './client';
-import { countDown } from './client/countDown';
 import { connectTls } from './client/handshake';
 import { BadReply, isAnswer, isBadReply } from './client/reply';
-import { Failure } from './failure';
+import { isBug } from './failure';
+
+/**
+ * @typedef {object} ProbeResult
+ * @property {boolean} ok
+ * @property {number} [ms] How long it took, if it worked.
+ * @property {'timeout' | 'tls' | 'refused' | 'local_network_denied' | 'cancelled'} [code]
+ * @property {string} [message]
+ * @property {boolean} [reached] The resolver itself replied, with something that is no answer.
+ */
 
 export const PROBE_TIMEOUT_MS = 3000;
 
-// Reserved for good, in every resolver's cache, on no filter's list, and no clue to which app is asking.
-const PROBE_NAME = 'example.com';
-// Long enough that a working request is rarely joined by a handshake, short enough to leave the handshake time.
-const HEAD_START_MS = 1000;
+/** Reserved for good, in every resolver's cache, on no filter's list, and no clue to which app is asking. */
+export const PROBE_NAME = 'example.com';
 
-/** Whether a query needs the phone's own DNS to find the resolver, where a bare handshake would not. */
-const leansOnPhoneDns = (transport, { protocol, bootstrapIps }) =>
-    protocol === 'doh' && !transport.dialsHttps && bootstrapIps.length > 0;
+/** Whether a query to this endpoint can be sent without looking its host up first. */
+export const dialsByAddress = (transport, { protocol, bootstrapIps }) =>
+    bootstrapIps.length > 0 && (protocol === 'dot' || transport.dialsHttps);
 
-async function ask(transport, endpoint, limits) {
+async function query(transport, endpoint, limits) {
     const reply = await queryOnce(transport, endpoint, PROBE_NAME, 'A', limits);
     if (isAnswer(reply)) return;
-    const deed = reply.rcode === 'REFUSED' ? 'refuses to answer this phone' : 'could not look a name up';
-    throw new BadReply(`The resolver was reached, but ${deed} (${reply.rcode}).`);
+    const reason = reply.rcode === 'REFUSED' ? 'refuses to answer this phone' : 'could not look a name up';
+    throw new BadReply(`The resolver was reached, but ${reason} (${reply.rcode}).`);
 }
 
-async function shakeHands(transport, endpoint, limits) {
+async function handshake(transport, endpoint, limits) {
     (await connectTls(transport, endpoint, limits)).close();
 }
 
-/**
- * When the resolver in use is down, so is the phone's DNS, and a request fails at looking the host up whatever the real
- * fault is. So a request that fails or stalls is joined by a handshake to the bootstrap IPs, whose failure is the cause.
- */
-async function askOrFindCause(transport, endpoint, limits) {
-    const ended = new AbortController();
-    const end = () => ended.abort();
-    const timeLeft = countDown({ ...limits, signal: ended.signal });
-    let cause;
-    const findCause = () => (cause ??= shakeHands(transport, endpoint, timeLeft()).catch(error => error));
-
-    const timer = setTimeout(findCause, HEAD_START_MS);
-    limits.signal?.addEventListener('abort', end);
-    try {
-        await ask(transport, endpoint, limits);
-    } catch (error) {
-        const unexplained = (error.code === 'refused' || error.code === 'timeout') && !isBadReply(error);
-        throw (unexplained && (await findCause())) || error;
-    } finally {
-        clearTimeout(timer);
-        limits.signal?.removeEventListener('abort', end);
-        end();
-    }
-}
-
-async function attempt(step, transport, endpoint, signal) {
+async function measure(step) {
     const startedAt = performance.now();
     try {
-        await step(transport, endpoint, { timeoutMs: PROBE_TIMEOUT_MS, signal });
+        await step();
         return { ok: true, ms: Math.round(performance.now() - startedAt) };
     } catch (error) {
-        if (!(error instanceof Failure) || error.code === 'cancelled') throw error;
-        return { ok: false, code: error.code, message: error.message };
+        if (isBug(error)) throw error;
+        return { ok: false, code: error.code, message: error.message, reached: isBadReply(error) };
     }
 }
 
 /**
- * Sends one A query straight to the resolver. Rejects only when cancelled.
+ * Sends one A query straight to the resolver.
  *
  * @param {import('~/services/transport').Transport} transport
  * @param {import('./resolver').Endpoint} endpoint
- * @param {AbortSignal} [signal]
- * @returns {Promise<{ ok: true, ms: number } | { ok: false, code: 'timeout' | 'tls' | 'refused', message: string }>}
+ * @returns {Promise<ProbeResult>}
  */
-export const probe = (transport, endpoint, signal) =>
-    attempt(leansOnPhoneDns(transport, endpoint) ? askOrFindCause : ask, transport, endpoint, signal);
+export const probe = (transport, endpoint, signal, timeoutMs = PROBE_TIMEOUT_MS) =>
+    measure(() => query(transport, endpoint, { timeoutMs, signal }));
 
-/** Whether switching to this endpoint is worth a try. It can tell even while the phone's DNS is dead. */
-export async function isReachable(transport, endpoint, signal) {
-    const { ok } = await attempt(leansOnPhoneDns(transport, endpoint) ? shakeHands : ask, transport, endpoint, signal);
-    return ok;
+/**
+ * A probe that works while the phone's DNS is dead, given the resolver's addresses. Where a query would have to look the
+ * host up all the same, as DoH on iOS does, it makes only the TLS handshake.
+ *
+ * @returns {Promise<ProbeResult>}
+ */
+export function probeByAddress(transport, endpoint, limits) {
+    const step = endpoint.bootstrapIps.length > 0 && !dialsByAddress(transport, endpoint) ? handshake : query;
+    return measure(() => step(transport, endpoint, limits));
 }

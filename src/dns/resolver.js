@@ -84,9 +84,9 @@ export function unsupportedReason(resolver, protocols) {
 
 /** An endpoint as the OS takes it. */
 export function serverOf(endpoint) {
-    const { port, ...config } = endpoint;
+    const { port, ...server } = endpoint;
     // iOS keeps to a URL's own port only when it is given no addresses.
-    return peerOf(endpoint).port === DEFAULT_PORTS[endpoint.protocol] ? config : { ...config, bootstrapIps: [] };
+    return peerOf(endpoint).port === DEFAULT_PORTS[endpoint.protocol] ? server : { ...server, bootstrapIps: [] };
 }
 
 /** Whether two configurations name the same server. Bootstrap IPs do not count, since Android holds none. */

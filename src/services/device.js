@@ -1,11 +1,13 @@
-import { AppState, Share } from 'react-native';
+import { AppState, Linking, Share } from 'react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { applicationId, nativeApplicationVersion } from 'expo-application';
+import Constants from 'expo-constants';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 
 import { dnsApplier } from './dnsApplier';
 import { logFile } from './logFile';
 import { networkMonitor } from './networkMonitor';
+import { permissions } from './permissions';
 import { sharedContainer } from './sharedContainer';
 import { syncStore } from './syncStore';
 import { transport } from './transport';
@@ -15,6 +17,7 @@ import { transport } from './transport';
  * @property {import('./dnsApplier').DnsApplier} dnsApplier
  * @property {import('./logFile').LogFile} logFile
  * @property {import('./networkMonitor').NetworkMonitor} networkMonitor
+ * @property {import('./permissions').Permissions} permissions
  * @property {import('./sharedContainer').SharedContainer} sharedContainer
  * @property {import('./syncStore').SyncStore} syncStore
  * @property {import('./transport').Transport} transport
@@ -27,6 +30,8 @@ import { transport } from './transport';
  * @typedef {object} Application
  * @property {string} id
  * @property {string} version
+ * @property {number} builtAt When this app was built. A phone whose date is earlier has a wrong clock.
+ * @property {(url: string) => Promise<void>} openUrl
  * @property {() => boolean} inBackground
  * @property {(listener: () => void) => () => void} onForeground
  */
@@ -43,6 +48,7 @@ export const deviceServices = {
     dnsApplier,
     logFile,
     networkMonitor,
+    permissions,
     sharedContainer,
     syncStore,
     transport,
@@ -50,5 +56,12 @@ export const deviceServices = {
     shareSheet: { share: message => Share.share({ message }) },
     clock: { now: Date.now },
     random: { uuid: randomUUID, bytes: count => getRandomValues(new Uint8Array(count)) },
-    application: { id: applicationId, version: nativeApplicationVersion, inBackground, onForeground },
+    application: {
+        id: applicationId,
+        version: nativeApplicationVersion,
+        builtAt: Constants.expoConfig.extra.builtAt,
+        openUrl: url => Linking.openURL(url),
+        inBackground,
+        onForeground,
+    },
 };

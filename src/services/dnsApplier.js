@@ -1,40 +1,80 @@
 import { listen, native } from './native';
 
 /**
- * @typedef {object} Config A resolver as the OS takes it. DoT is always on port 853.
+ * @typedef {import('~/dns/rules').Rule} Rule
+ *
+ * @typedef {object} Server A resolver's address as the OS takes it. DoT is always on port 853.
  * @property {'doh' | 'dot'} protocol
  * @property {string} [url] Present for DoH only.
  * @property {string} [serverName] Present for DoT only.
  * @property {string[]} bootstrapIps
  *
- * @typedef {object} DnsStatus What this phone can do, and what its OS holds at this moment.
- * @property {('doh' | 'dot')[]} protocols What the OS can apply, the preferred one first.
- * @property {'select' | 'grant'} setup The one-time step: select Sotto in Settings (iOS) or grant it over adb (Android).
- * @property {boolean} canWrite Whether `apply` can work. False only on Android without the grant.
- * @property {Config | null} config On iOS, the saved configuration. On Android, the strict Private DNS host, whoever set it:
- *     the link's while there is a link, otherwise the setting's. It is in lower case, with no bootstrap IPs.
- * @property {boolean} selected Whether the OS has `config` selected. On Android, true whenever there is one.
- * @property {import('~/dns/rules').Rule[] | null} rules The rules that the OS itself holds. Null on Android.
- * @property {{ config: Config, rules: import('~/dns/rules').Rule[] } | null} lastApplied What the last successful `apply`
- *     was given, by the app, the tile or an action. Null before the first and after `remove`.
- * @property {boolean} overridden Android's setting is no longer what Sotto last left there. Always false on iOS.
- * @property {boolean} settled False while Android's link has yet to catch up with its setting. Always true on iOS.
- * @property {'unneeded' | 'running' | 'stopped'} watcher Android's rule watcher. Always 'unneeded' on iOS.
+ * @typedef {{ id: string, name: string, server: Server }} NativeResolver
  *
- * @typedef {object} DnsApplier
- * @property {(resolver: Config, rules: import('~/dns/rules').Rule[]) => Promise<void>} apply The one native routine that
- *     changes the OS; the tile, the watcher and the actions go through it too. Rejects with `disabled_by_os`.
- * @property {() => Promise<void>} remove Leaves the phone as it was before Sotto's first write.
- * @property {() => Promise<DnsStatus>} status
- * @property {() => Promise<void>} openSettings Opens system Settings, as near to the DNS row as the OS allows.
- * @property {(listener: () => void) => () => void} onChange Fires when `status()` or the wish may have changed.
+ * @typedef {object} Pause
+ * @property {'network' | 'timed'} kind It lasts until the phone leaves this Wi-Fi (12 hours at most), or for 15 minutes.
+ * @property {boolean} forSignIn The app ends it as soon as the resolver answers.
+ * @property {number} startedAt Milliseconds since 1970.
+ * @property {number} until
+ * @property {string | null} wifi For the kind 'network': the Wi-Fi's name on iOS, and the connection's id on Android.
+ * @property {number | null} bootId Android's count of restarts.
+ *
+ * @typedef {object} DesiredState What the user asked for. Native code stores it, and one native routine changes it.
+ * @property {2} version
+ * @property {number} revision Goes up with each change.
+ * @property {boolean} enabled
+ * @property {NativeResolver | null} resolver
+ * @property {Rule[] | null} rules The rules that apply while `enabled` is true.
+ * @property {Pause | null} pause
+ * @property {boolean} wasSelected iOS has had Sotto selected since the configuration was last removed.
+ * @property {('state_rebuilt' | 'left_unprotected')[]} notices What happened unseen, until the user dismisses it.
+ *
+ * @typedef {object} Capabilities What this kind of phone can do. Screens branch on these, and never on the platform.
+ * @property {('doh' | 'dot')[]} protocols What the OS can apply, the preferred one first.
+ * @property {boolean} followsRules The OS follows network rules itself. Otherwise Sotto's watcher does.
+ * @property {boolean} takesExceptions
+ * @property {boolean} endsTimedPause A pause can end at its deadline while the app is closed.
+ * @property {boolean} trustsInstalledRoots The OS accepts a resolver's certificate from a root that someone installed.
+ * @property {boolean} usesBootstrapIps Otherwise the OS asks the network's DNS for the resolver's address.
+ * @property {boolean} flagsPortals The OS says when a network needs a sign-in.
+ * @property {boolean} needsGrant Set-up is a permission from outside the app. Otherwise it is selecting Sotto in Settings.
+ * @property {boolean} hasShortcutsApp Actions are in the Shortcuts app. Otherwise they are broadcasts.
+ * @property {boolean} syncsLive The cloud store syncs between devices. Otherwise it is a backup.
+ *
+ * @typedef {object} DnsStatus The desired state beside what the OS has at this moment.
+ * @property {Capabilities} capabilities
+ * @property {DesiredState} desired
+ * @property {import('~/dns/status/wording').NativeCause} cause As much of the status as is known without any traffic.
+ * @property {boolean} setupDone iOS has Sotto selected, or Android has given the grant.
+ * @property {{ id: string | null, name: string, host: string | null } | null} inUse The encrypted resolver that the OS is
+ *     set to use, whoever set it. `host` is Android's. For one that Sotto does not know, `id` is null and `name` is the host.
+ * @property {boolean} settled False while Android's link has yet to take up the setting.
+ * @property {'unneeded' | 'running' | 'stopped'} watcher Always 'unneeded' where the OS follows rules.
+ * @property {string} basis An opaque value that changes with the desired state, the cause, `inUse` and the link.
+ *
+ * @typedef {object} ApplyOptions Whatever is left out stays as it is.
+ * @property {boolean} [enabled] Either value ends a pause. Only true replaces a setting that is not Sotto's.
+ * @property {'network' | 'timed' | 'signIn' | 'end'} [pause] Where no Wi-Fi can be identified, every pause is timed.
+ * @property {boolean} [install] Adds Sotto to iOS Settings even while it is off.
+ * @property {boolean} [dismissNotices]
+ * @property {import('~/dns/nativeConfig').NativeConfig} [config] Also renews the selected resolver's name and server.
+ *
+ * @typedef {object} DnsApplier Its calls run one at a time, in the order they were made.
+ * @property {(resolver: NativeResolver | null, rules: Rule[] | null, options?: ApplyOptions) => Promise<DnsStatus>} apply
+ *     Records the change, makes the OS match, reads the OS back and redraws the widgets. Null leaves the resolver or the
+ *     rules as they are, so a call with no change finishes one that was cut short. It rejects with `disabled_by_os` if
+ *     the OS refuses a change, which stays recorded; and with `storage`, `not_set_up` or `watcher_unavailable` if the
+ *     change was not made.
+ * @property {() => Promise<DnsStatus>} remove Turns off, and takes Sotto's configuration out of the OS.
+ * @property {() => Promise<DnsStatus>} status Changes nothing.
+ * @property {(listener: () => void) => () => void} onChange Fires when `status()` may have changed.
  */
 
 /** @type {DnsApplier} */
 export const dnsApplier = {
-    apply: (resolver, rules) => native.apply(JSON.stringify({ config: resolver, rules })),
-    remove: () => native.remove(),
+    apply: async (resolver, rules, options) =>
+        JSON.parse(await native.apply(JSON.stringify({ resolver, rules, ...options }))),
+    remove: async () => JSON.parse(await native.remove()),
     status: async () => JSON.parse(await native.status()),
-    openSettings: () => native.openSettings(),
     onChange: listener => listen('onDnsChange', listener),
 };

@@ -2,7 +2,8 @@ import { listen, native } from './native';
 
 /**
  * @typedef {object} Cloud
- * @property {string} account An opaque value that changes when the phone is signed in to another cloud account.
+ * @property {string} account How many changes of account the OS has announced, then a colon and the account's identity if
+ *     the OS gives one.
  * @property {Record<string, string>} entries
  *
  * @typedef {object} SyncStore The platform's key-value store: iCloud's on iOS, and on Android the one file that is backed

@@ -2,14 +2,15 @@ import { Platform } from 'react-native';
 import { fromByteArray, toByteArray } from 'base64-js';
 
 import { isAnswer } from '~/dns/client/reply';
-import { decodeMessage } from '~/dns/codec';
+import { decodeMessage, typeCode } from '~/dns/codec';
 import { Failure, failureFrom } from '~/dns/failure';
 
 import { native } from './native';
 
 /**
  * @typedef {object} Limits What every call takes. It settles once, frees its socket, and rejects with the code `timeout`,
- *     `tls`, `refused` (which includes a name that does not resolve) or `cancelled`. Error messages name no host or URL.
+ *     `tls`, `refused` (which includes a name that does not resolve), `local_network_denied` or `cancelled`.
+ *     Error messages name no host or URL.
  * @property {number} timeoutMs For the whole call.
  * @property {AbortSignal} [signal]
  *
@@ -46,8 +47,9 @@ import { native } from './native';
  *
  * @typedef {object} SystemAnswer
  * @property {{ type: string, text: string }[]} answers Written as the codec writes them, and empty when the name or the
- *     record does not exist. CNAMEs are always among the answers to a TXT lookup, and may be among the others.
- * @property {'encrypted' | 'plain' | 'unknown'} transport What the OS says it used. A cached answer is 'unknown'.
+ *     record does not exist, which is also what iOS says when its resolver fails.
+ * @property {'encrypted' | 'plain' | 'unknown' | 'cached'} transport What the OS says it used. Android never answers from its
+ *     cache, and iOS names a transport only for an A lookup that finds an address.
  *
  * @typedef {object} Transport
  * @property {boolean} dialsHttps Whether an https request can dial a given address. iOS always looks the host up itself.
@@ -56,7 +58,7 @@ import { native } from './native';
  * @property {(options: { address: string, port: number, body: Uint8Array } & Limits) => Promise<Uint8Array>} exchange
  *     Sends one UDP datagram, over Wi-Fi if it is attached, and returns the first that comes back from that address.
  * @property {(options: Peer & Limits) => Promise<PeerChain>} inspect
- * @property {(options: { name: string, type: 'A' | 'TXT' } & Limits) => Promise<SystemAnswer>} lookup Asks the system
+ * @property {(options: { name: string, type: string } & Limits) => Promise<SystemAnswer>} lookup Asks the system
  *     resolver, as any other app would, and sends nothing to the host that it finds.
  */
 
@@ -119,8 +121,8 @@ export const transport = {
         return { ...peer, chain: peer.chain.map(toByteArray) };
     },
 
-    async lookup(options) {
-        const { reply, ...answer } = await open(options, (id, json) => native.lookup(id, json));
+    async lookup({ type, ...options }) {
+        const { reply, ...answer } = await open({ ...options, type: typeCode(type) }, (id, json) => native.lookup(id, json));
         const message = decodeMessage(toByteArray(reply));
         if (!isAnswer(message)) throw new Failure('refused');
         return { ...answer, answers: message.answers };

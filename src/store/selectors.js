@@ -1,35 +1,41 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { dequal } from 'dequal';
 
-import { buildPlan } from '~/dns/plan';
+import { buildNativeConfig } from '~/dns/nativeConfig';
 import { PRESETS } from '~/dns/presets';
-import { endpointFor } from '~/dns/resolver';
+import { DEFAULT_PORTS, endpointFor, serverOf } from '~/dns/resolver';
+import { compileRules } from '~/dns/rules';
+import { describeStatus } from '~/dns/status/describe';
 
 import { isUsable } from './storage/damage';
 
 export const selectApplication = state => state.app.application;
 export const selectSettings = state => state.settings;
 export const selectCustomResolvers = state => state.resolvers;
-export const selectDesired = state => state.protection.wish;
-export const selectCheck = state => state.protection.verdict;
+
+/** @returns {import('~/dns/status/judge').CheckResult} */
+export const selectCheck = state => state.protection.check;
 
 /** @returns {import('~/services/dnsApplier').DnsStatus} */
 export const selectOs = state => state.protection.os;
 
 /** @returns {import('~/services/dnsApplier').Capabilities} */
-export const selectCapabilities = createSelector(
-    [state => selectOs(state).protocols, state => selectOs(state).setup],
-    (protocols, setup) => {
-        const ios = setup === 'select';
-        return {
-            protocols,
-            followsRules: ios,
-            takesExceptions: ios,
-            trustsInstalledRoots: ios,
-            usesBootstrapIps: ios,
-            syncsLive: ios,
-        };
-    },
+export const selectCapabilities = state => selectOs(state).capabilities;
+
+/** Where the switch stands and which resolver is selected, counting a change that native code has yet to answer. */
+export const selectDesired = createSelector(
+    [state => selectOs(state).desired, state => state.protection.requested],
+    (desired, requested) => ({
+        enabled: requested.enabled ?? desired.enabled,
+        resolverId: requested.resolverId ?? desired.resolver?.id ?? null,
+    }),
 );
+
+/** Whether the last change has to be finished by the user, in system Settings. */
+export function selectWaitsOnUser(state) {
+    const { cause, setupDone } = selectOs(state);
+    return !setupDone && ['needs_setup', 'finish_in_settings', 'changed_outside'].includes(cause);
+}
 
 /** False while the store holds defaults in place of settings that could not be read. Those must never reach the OS. */
 export const selectSettingsReadable = state => isUsable(state.app.documents.data);
@@ -41,37 +47,65 @@ export const selectResolvers = createSelector([selectCustomResolvers], custom =>
 
 export const selectResolver = (state, id) => selectResolvers(state).find(resolver => resolver.id === id);
 
-export const selectActiveResolver = state => selectResolver(state, selectDesired(state).resolverId) ?? PRESETS[0];
+/** The desired state's own copy of its resolver, on which the phone stays even when the stored list has lost it. */
+const selectRecordedResolver = createSelector(
+    [state => selectOs(state).desired.resolver],
+    recorded =>
+        recorded && {
+            ...recorded.server,
+            id: recorded.id,
+            name: recorded.name,
+            port: DEFAULT_PORTS.dot,
+            filtering: 'none',
+            isPreset: false,
+            synced: false,
+        },
+);
+
+export const selectActiveResolver = state =>
+    selectResolver(state, selectDesired(state).resolverId) ?? selectRecordedResolver(state) ?? PRESETS[0];
 
 /** The protocol that presets really use: the user's choice, if this phone has it. */
 export function selectPresetProtocol(state) {
-    const { protocols } = selectOs(state);
+    const { protocols } = selectCapabilities(state);
     return protocols.find(protocol => protocol === state.settings.presetProtocol) ?? protocols[0];
 }
 
 export const selectActiveEndpoint = createSelector(
-    [selectActiveResolver, selectSettings, state => selectOs(state).protocols],
-    endpointFor,
+    [selectActiveResolver, selectRecordedResolver, selectSettingsReadable, selectSettings, selectCapabilities],
+    (active, recorded, readable, settings, { protocols }) =>
+        endpointFor(!readable && recorded?.id === active.id ? recorded : active, settings, protocols),
 );
 
-export const selectPlan = createSelector(
+export const selectRules = createSelector(
     [
-        selectResolvers,
         selectSettings,
-        state => selectOs(state).protocols,
         state => selectNetwork(state).location === 'denied',
+        state => selectCapabilities(state).takesExceptions,
     ],
-    (resolvers, settings, protocols, locationDenied) => buildPlan({ resolvers, settings, protocols, locationDenied }),
+    (settings, locationDenied, takesExceptions) => compileRules(settings, { locationDenied, takesExceptions }),
 );
 
-/** @returns {import('~/dns/status/verdict').Situation} */
+export const selectNativeConfig = createSelector(
+    [selectResolvers, selectSettings, selectCapabilities, selectRules],
+    (resolvers, settings, { protocols }, rules) => buildNativeConfig({ resolvers, settings, protocols, rules }),
+);
+
+/** @returns {import('~/dns/status/judge').StatusInputs} */
 export const selectStatusInputs = createSelector(
-    [selectDesired, selectPlan, selectOs, selectNetwork],
-    (wish, plan, os, network) => ({ wish, plan, os, network }),
+    [selectOs, selectNetwork, selectSettingsReadable, selectRules, selectActiveEndpoint],
+    (os, network, readable, rules, endpoint) => ({
+        os,
+        network,
+        upToDate: !readable || dequal([os.desired.rules, os.desired.resolver?.server], [rules, serverOf(endpoint)]),
+    }),
 );
 
-/** The resolver that was active before this one since launch, if it is still there. */
+/** The one status that every screen, widget and action draws on. */
+export const selectStatus = createSelector([selectCheck, selectStatusInputs, selectActiveResolver], describeStatus);
+
+/** Another resolver that was Connected on this network, and has not failed here since. */
 export function selectPreviousResolver(state) {
-    const previous = selectResolver(state, state.protection.previousResolverId);
-    return previous === selectActiveResolver(state) ? undefined : previous;
+    const previous = selectResolver(state, state.protection.lastConnectedId);
+    return previous?.id === selectActiveResolver(state).id ? undefined : previous;
 }

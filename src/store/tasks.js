@@ -1,10 +1,9 @@
-import { lookupNames } from '~/dns/status/check';
-
+import { createLookupEvidence } from './lookupEvidence';
 import { createQueue } from './queue';
 import { createDocumentFile } from './storage/documentFile';
 
 /** Returns a function that aborts the controller it last gave out, and gives out a new one. */
-function createRelay() {
+function createLatestOnly() {
     let current;
     return () => {
         current?.abort();
@@ -14,7 +13,7 @@ function createRelay() {
 }
 
 /** What one store's thunks share besides its state: the work under way. */
-export function createTasks({ log, random, storage }) {
+export function createTasks({ storage, log }) {
     return {
         documentFiles: {
             data: createDocumentFile('sotto/data', { storage, log }),
@@ -22,13 +21,13 @@ export function createTasks({ log, random, storage }) {
         },
         syncQueue: createQueue(),
         syncRequests: 0,
-        wishTurn: createQueue(),
-        switchTurn: createQueue(),
-        nextChange: createRelay(),
-        nextCheck: createRelay(),
-        lookupNames: lookupNames(random.bytes(1)[0]),
+        latestCheck: createLatestOnly(),
         checking: null,
-        publishedPlan: null,
+        changeCount: 0,
+        sentConfig: null,
+        checkedBasis: null,
+        loggedCause: null,
+        lookupEvidence: createLookupEvidence(storage, log),
         lookupClient: null,
     };
 }

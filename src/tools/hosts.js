@@ -65,3 +65,4 @@ export const HOSTS = {
 };
 
 export const GEO_HOSTS = { IPv4: HOSTS.geoIpv4.host, IPv6: HOSTS.geoIpv6.host };
+export const PORTAL_PROBE_URL = `http://${HOSTS.portalProbe.host}/generate_204`;

@@ -2,12 +2,13 @@ import { createSecureServer } from 'node:http2';
 
 import { parseResolverAddress } from '~/dns/input/address';
 import { PRESETS } from '~/dns/presets';
-import { isReachable, probe } from '~/dns/probe';
+import { probe, probeByAddress } from '~/dns/probe';
 import { endpointOf, peerOf } from '~/dns/resolver';
 
 import { FAULTS, silentServer } from './faults';
 import { CLOSED, hostsOf, startLab } from './lab';
 
+const LIMITS = { timeoutMs: 3000 };
 const PASSED = { ok: true, ms: expect.any(Number) };
 
 let lab;
@@ -45,7 +46,7 @@ describe('Test, for a custom resolver', () => {
 
     test('fails for a path in the wrong case, without quoting the address', async () => {
         const result = await tryOut(`https://${HOST}:8443${PATH.toLowerCase()}`, [ADDRESS]);
-        expect(result).toEqual({ ok: false, code: 'refused', message: expect.stringContaining('HTTP 404') });
+        expect(result).toEqual({ ok: false, code: 'refused', reached: true, message: expect.stringContaining('HTTP 404') });
         expect(result.message).not.toMatch(/a1b2|lab\.test|192/i);
     });
 });
@@ -90,6 +91,7 @@ describe('DoH', () => {
         expect(await probe(lab.transport, endpoint)).toEqual({
             ok: false,
             code: 'refused',
+            reached: true,
             message: expect.stringContaining(words),
         });
     });
@@ -102,11 +104,11 @@ describe('DoH', () => {
 
         test.each(FAULTS)('still gives $code for $fault', async ({ inflict, code }) => {
             await inflict(lab, endpoint);
-            expect(await probe(loseHost(), endpoint)).toMatchObject({ ok: false, code });
+            expect(await probeByAddress(loseHost(), endpoint, LIMITS)).toMatchObject({ ok: false, code });
         });
 
         test('is still found reachable, though the probe cannot pass', async () => {
-            expect(await isReachable(loseHost(), endpoint)).toBe(true);
+            expect(await probeByAddress(loseHost(), endpoint, LIMITS)).toEqual(PASSED);
             expect(await probe(loseHost(), endpoint)).toMatchObject({ ok: false, code: 'refused' });
         });
     });

@@ -19,3 +19,11 @@ export function play(ms) {
     setTimeout(() => (over = true), ms);
     return runTimersWhile(() => !over);
 }
+
+/** Plays fake time until the promise has settled, and gives its outcome. */
+export async function playUntil(promise) {
+    let settled = false;
+    Promise.allSettled([promise]).then(() => (settled = true));
+    await runTimersWhile(() => !settled);
+    return promise;
+}

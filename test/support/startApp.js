@@ -1,21 +1,21 @@
-import { followPhone, launch } from '~/store/actions/launch';
-import { selectCheck } from '~/store/selectors';
+import { launch, observePhone } from '~/store/actions/launch';
+import { selectStatus } from '~/store/selectors';
 import { createStore } from '~/store/store';
 
-/** Launches the real store on a phone's services, as App does. `settled` resolves with the verdict once there is one. */
+/** Launches the real store on a phone's services, as App does. `settled` resolves with the status once there is one. */
 export async function startApp({ services }) {
     const store = createStore(services);
-    const stop = store.dispatch(followPhone());
+    const stop = store.dispatch(observePhone());
     await store.dispatch(launch());
 
     const settled = () =>
         new Promise(resolve => {
             const unsubscribe = store.subscribe(look);
             function look() {
-                const verdict = selectCheck(store.getState());
-                if (verdict.state === 'checking') return;
+                const status = selectStatus(store.getState());
+                if (status.state === 'checking') return;
                 unsubscribe();
-                resolve(verdict);
+                resolve(status);
             }
             look();
         });

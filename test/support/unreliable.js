@@ -14,7 +14,7 @@ export function unreliable(phone, faults = new Map()) {
         async (...args) => {
             const fault = alive && faults.get(name);
             if (fault) faults.delete(name);
-            if (fault === 'fail') throw new Error(`${name} failed`);
+            if (fault === 'fail') throw Object.assign(new Error(`${name} failed`), { code: 'ERR_NATIVE' });
             if (fault === 'kill') alive = false;
             if (fault > 0) await new Promise(resolve => setTimeout(resolve, fault));
             const result = await (alive ? call(...args) : forever());

@@ -10,12 +10,16 @@ test('a screen that throws gives way to a message, and can be tried again', () =
         if (broken) throw new Error('Broken');
         return <Text>Mended</Text>;
     }
+    const [onError, onTurnOff] = [jest.fn(), jest.fn()];
     render(
-        <ErrorBoundary>
+        <ErrorBoundary onError={onError} onTurnOff={onTurnOff}>
             <Fragile />
         </ErrorBoundary>,
     );
     expect(screen.getByText('Sotto ran into a problem')).toBeOnTheScreen();
+    expect(onError).toHaveBeenCalledWith(new Error('Broken'));
+    fireEvent.press(screen.getByText('Turn protection off'));
+    expect(onTurnOff).toHaveBeenCalled();
 
     broken = false;
     fireEvent.press(screen.getByText('Try again'));

@@ -1,9 +1,9 @@
-import { compileRules, hangsOnUnreadName, matchRule } from '.';
-import { osRunsRules } from './needs';
+import { compileRules, dependsOnUnreadName, matchRule } from '.';
+import { needsNames } from './needs';
 
 export const NAME_UNAVAILABLE = 'Network name unavailable';
 
-const LINK_LABELS = { wifi: NAME_UNAVAILABLE, cellular: 'Cellular', other: 'Other network', none: 'No network' };
+const LINK_LABELS = { wifi: 'Wi-Fi', cellular: 'Cellular', other: 'Other network', none: 'No network' };
 const LINK_PLACES = { wifi: 'this Wi-Fi', cellular: 'cellular', other: 'this network' };
 
 /** Each mode's `title` in the picker, its `label` after "Rule:", and its `reason` for the outcome on a network. */
@@ -30,11 +30,14 @@ function decide(settings, network) {
         ...(settings.ruleMode === 'ssids' && locationDenied ? FALLBACK_WORDS : MODE_WORDS[settings.ruleMode]),
         applies,
         trusted: !applies && ssids !== undefined,
-        guessed: applies && hangsOnUnreadName(rules, network),
+        guessed: applies && dependsOnUnreadName(rules, network),
     };
 }
 
-export const networkLabel = ({ type, ssid }) => (type === 'wifi' && ssid !== null ? ssid : LINK_LABELS[type]);
+/** A Wi-Fi whose name cannot be read is just "Wi-Fi", until a rule needs the name. */
+export function networkLabel({ type, ssid }, settings) {
+    return ssid ?? (type === 'wifi' && needsNames(settings) ? NAME_UNAVAILABLE : LINK_LABELS[type]);
+}
 
 /** The rule that decides on this network, in a few words. */
 export function ruleLabel(settings, network) {
@@ -46,19 +49,29 @@ export function ruleLabel(settings, network) {
 /**
  * What the rules mean here and now, in one sentence.
  *
- * @param {import('../status/verdict').Situation} situation
+ * @param {import('../status/judge').StatusInputs} inputs
  */
-export function ruleSentence(settings, { wish, os, network }) {
+export function ruleSentence(settings, { os, network }) {
     if (network.type === 'none') return 'There is no network now, so these rules start with the next one.';
 
     // Android's watcher carries the rules out, and it cannot read a name that is allowed only while the app is in use.
     const seen = network.location === 'foreground' ? { ...network, ssid: null } : network;
     const { reason, applies, trusted, guessed } = decide(settings, seen);
-    if (guessed && osRunsRules(os))
+    if (guessed && os.capabilities.followsRules)
         return 'Sotto cannot read the name of this Wi-Fi, but the phone still follows your lists.';
 
-    const [yes, no] = wish.enabled && os.canWrite ? ['applies', 'does not apply'] : ['would apply', 'would not apply'];
+    const [yes, no] =
+        os.desired.enabled && os.setupDone ? ['applies', 'does not apply'] : ['would apply', 'would not apply'];
     const place = network.ssid === null ? LINK_PLACES[network.type] : `“${network.ssid}”`;
     const why = (trusted && 'because you trust it') || (guessed && 'because the rules cannot read its name') || reason;
     return `Protection ${applies ? yes : no} on ${place}, ${why}.`;
+}
+
+/** The rules as a widget's headline, which stays true whichever network the phone is on. */
+export function ruleHeadline(rules) {
+    const connect = rules.find(({ action }) => action === 'connect');
+    if (connect.interface === 'cellular') return 'On, for cellular only';
+    if (connect.ssids) return 'On, for chosen Wi-Fi only';
+    if (connect.interface === 'any') return 'On, except on trusted Wi-Fi';
+    return rules[0] === connect ? 'On, for Wi-Fi only' : 'On, for untrusted Wi-Fi only';
 }

@@ -1,65 +1,129 @@
+import { countDown } from '../client/countDown';
 import { sleep } from '../deadline';
-import { probe, PROBE_TIMEOUT_MS } from '../probe';
-import { isInspected } from './presetChecks';
-import { isSettling, judgeSituation, judgeTraffic } from './verdict';
+import { dialsByAddress, probe, PROBE_TIMEOUT_MS } from '../probe';
+import { isPublicResolver, serverOf } from '../resolver';
+import { diagnose, readCertificate } from './diagnose';
+import { judgeTraffic, judgeWithoutTraffic, otherResolverMayBeDown } from './judge';
+import { isProtected, lookUpFresh, lookUpThroughSystem } from './systemLookup';
 
-/** How long each kind of OS may take to act on a change that it has accepted. */
-const PATIENCE_MS = { select: 1500, grant: 10_000 };
-const LOOK_UP_EVERY_MS = 1000;
+/**
+ * @typedef {object} Subject What a check looks at, and what it may use.
+ * @property {import('./judge').StatusInputs} inputs
+ * @property {import('../resolver').Resolver} resolver
+ * @property {import('../resolver').Endpoint} endpoint From `asOsReachesIt`.
+ * @property {boolean} justChanged The OS or the network has changed since the last check, or that check was cut short.
+ * @property {DirectChecks} [started] Those that were started while the OS was being changed.
+ * @property {import('./systemLookup').Evidence} evidence
+ * @property {import('~/services/transport').Transport} transport
+ * @property {import('~/services/device').Services['random']} random
+ * @property {import('~/services/device').Services['clock']} clock
+ * @property {number} builtAt When this app was built.
+ * @property {AbortSignal} signal
+ *
+ * @typedef {{ probe: Promise<object> | null, certificate: Promise<object | null> | null }} DirectChecks
+ */
 
-/** Names that exist everywhere, that no filter blocks and that no app asks for, taken in turn so as to miss the cache. */
-export function* lookupNames(start) {
-    const letters = 'abcdefghijklm';
-    for (let turn = start; ; turn++) yield `${letters[turn % letters.length]}.root-servers.net`;
-}
+/** A check that is going well has nearly always ended by then, and so sends nothing more. */
+const HEAD_START_MS = 1000;
 
-async function lookUp({ transport, names, signal }) {
-    try {
-        const result = await transport.lookup({ name: names.next().value, type: 'A', timeoutMs: PROBE_TIMEOUT_MS, signal });
-        // These names always have an address, and iOS reports a resolver that it cannot use as "no such record".
-        return result.answers.length > 0 ? result.transport : 'failed';
-    } catch {
-        return 'failed';
-    }
+const NO_TIME_LEFT = { ok: false, code: 'timeout' };
+
+/** Leaves out bootstrap IPs that the OS does not use. A preset's are known to be right, and save a lookup. */
+export function asOsReachesIt(endpoint, { isPreset }, { usesBootstrapIps }) {
+    return { ...endpoint, bootstrapIps: usesBootstrapIps || isPreset ? serverOf(endpoint).bootstrapIps : [] };
 }
 
 /**
- * Finds out whether the phone's DNS is what the user wished for. Rejects with `cancelled` once the signal aborts.
+ * Starts the checks that need no lookup, and so need not wait for the OS to switch.
  *
- * @param {object} options
- * @param {import('./verdict').Situation} options.situation As read after the last change.
- * @param {() => Promise<import('./verdict').Situation>} options.nextSituation Waits a moment, then reads it afresh.
- * @param {import('../resolver').Resolver} options.resolver
- * @param {import('../resolver').Endpoint} options.endpoint
- * @param {Promise<object> | null} options.earlyProbe A probe that was started while the OS was being told.
- * @param {import('~/services/transport').Transport} options.transport
- * @param {Iterator<string>} options.names From `lookupNames`.
- * @param {AbortSignal} options.signal
- * @returns {Promise<import('./verdict').Verdict>}
+ * @returns {DirectChecks}
  */
-export async function checkProtection(options) {
-    const { nextSituation, endpoint, earlyProbe, transport, signal } = options;
-    let { situation } = options;
-    const giveUpAt = performance.now() + PATIENCE_MS[situation.os.setup];
-    const patient = () => performance.now() < giveUpAt;
+export function startDirectChecks(subject) {
+    const { transport, resolver, endpoint, inputs, signal } = subject;
+    const readsCertificate = mayBeInspected(inputs, resolver) && endpoint.bootstrapIps.length > 0;
+    return {
+        probe: dialsByAddress(transport, endpoint) ? probe(transport, endpoint, signal) : null,
+        certificate: readsCertificate ? readCertificate(subject, endpoint, { timeoutMs: PROBE_TIMEOUT_MS, signal }) : null,
+    };
+}
 
-    while (isSettling(situation) && patient()) situation = await nextSituation();
-    const verdict = judgeSituation(situation);
-    if (verdict) return verdict;
+/** A resolver of the user's own may well have a certificate from their own root. */
+const mayBeInspected = ({ os }, resolver) => os.capabilities.trustsInstalledRoots && isPublicResolver(resolver);
 
-    const firstLookup = lookUp(options);
-    const inspected = isInspected(options);
-    let probed = await (earlyProbe ?? probe(transport, endpoint, signal));
-    // An early probe may have had to find the resolver's host through the resolver before it, which can be dead.
-    if (!probed.ok && earlyProbe && (await firstLookup) !== 'failed') probed = await probe(transport, endpoint, signal);
-    if (!probed.ok) return judgeTraffic(situation, { probe: probed });
-
-    let lookup = await firstLookup;
-    while ((lookup === 'failed' || lookup === 'plain') && patient()) {
-        await sleep(LOOK_UP_EVERY_MS, signal);
-        const again = await lookUp(options);
-        // An answer from the cache says nothing new, so it cannot clear what a real lookup showed.
-        if (again !== 'unknown') lookup = again;
+/** Resolves with undefined if there is no way to find the resolver's host. */
+async function probeByName({ transport, endpoint, signal }, systemLookup, timeLeft) {
+    // The OS never looks this host up, so the app does so only once its lookups are known not to be plain.
+    if (endpoint.bootstrapIps.length > 0) {
+        const { lookup } = await systemLookup;
+        if (lookup === 'plain' || lookup === 'failed') return undefined;
+        if (lookup === 'pending') return NO_TIME_LEFT;
     }
-    return { ...judgeTraffic(situation, { probe: probed, lookup }), inspected: await inspected };
+    return probe(transport, endpoint, signal, timeLeft().timeoutMs);
+}
+
+async function gatherFacts(subject, systemLookup, timeLeft) {
+    const { inputs, resolver, endpoint, started = startDirectChecks(subject) } = subject;
+    const [lookupFact, probed, certificate] = await Promise.all([
+        systemLookup,
+        started.probe ?? probeByName(subject, systemLookup, timeLeft),
+        started.certificate ?? (mayBeInspected(inputs, resolver) ? readCertificate(subject, endpoint, timeLeft()) : null),
+    ]);
+    return { ...lookupFact, probe: probed, certificate };
+}
+
+const needsDiagnosis = ({ lookup, probe: probed, certificate }) =>
+    lookup !== 'plain' && (lookup === 'failed' || lookup === 'pending' || !probed.ok || Boolean(certificate?.userRoot));
+
+/** While the phone's lookups fail, the first probe may have failed for that reason alone. The later one is by address. */
+function withDiagnosis(facts, diagnosis) {
+    const firstProbeStands = facts.probe && (isProtected(facts.lookup) || facts.probe.reached);
+    return {
+        ...facts,
+        ...diagnosis,
+        probe: firstProbeStands ? facts.probe : (diagnosis.probe ?? facts.probe),
+        certificate: facts.certificate ?? diagnosis.certificate,
+    };
+}
+
+async function checkWithTraffic(subject, report) {
+    const { inputs, resolver, clock, builtAt, signal } = subject;
+    const timeLeft = countDown({ timeoutMs: PROBE_TIMEOUT_MS, signal });
+    const within = (ms, promise, otherwise) => Promise.race([promise, sleep(ms, signal).then(() => otherwise)]);
+    const context = {
+        ...inputs,
+        isPreset: resolver.isPreset,
+        isPublic: isPublicResolver(resolver),
+        beforeBuild: clock.now() < builtAt,
+    };
+
+    const systemLookup = lookUpThroughSystem(subject);
+    const gathering = gatherFacts(subject, within(PROBE_TIMEOUT_MS, systemLookup, { lookup: 'pending' }), timeLeft);
+    const quickFacts = await within(HEAD_START_MS, gathering, null);
+    if (quickFacts && !needsDiagnosis(quickFacts)) return report(judgeTraffic(context, quickFacts));
+
+    const soFar = await within(0, systemLookup, { lookup: 'pending' });
+    const diagnosing = diagnose(subject, { lookupWorks: !['failed', 'pending'].includes(soFar.lookup), timeLeft });
+    const facts = await gathering;
+    if (!needsDiagnosis(facts)) return report(judgeTraffic(context, facts));
+
+    const diagnosis = await diagnosing;
+    if (facts.lookup === 'pending') report({ ...judgeTraffic(context, withDiagnosis(facts, diagnosis)), provisional: true });
+    report(judgeTraffic(context, withDiagnosis({ ...facts, ...(await systemLookup) }, diagnosis)));
+}
+
+/**
+ * Finds out what the phone's DNS is doing, and reports it within 3 seconds. If a system lookup is still under way by then,
+ * it reports again when that ends. What it reports after the signal has aborted means nothing.
+ *
+ * @param {Subject} subject
+ * @param {(result: import('./judge').CheckResult) => void} report
+ */
+export async function checkProtection(subject, report) {
+    const result = judgeWithoutTraffic(subject.inputs);
+    if (!result) return checkWithTraffic(subject, report);
+    if (!otherResolverMayBeDown(subject.inputs)) return report(result);
+
+    report({ ...result, provisional: true });
+    const lookup = await lookUpFresh(subject);
+    report(lookup === 'failed' ? { ...result, facts: { ...result.facts, lookup } } : result);
 }

@@ -2,23 +2,25 @@ import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import PauseIcon from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useSelector, useStore } from 'react-redux';
 
 import Button from '~/components/Button';
-import { waitsOnUser } from '~/dns/status/verdict';
 import { colors, size, space, tones, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
+import { resumeProtection } from '~/store/actions/pause';
 import { setProtection } from '~/store/actions/protection';
-import { selectDesired, selectStatusInputs } from '~/store/selectors';
+import { selectDesired, selectOs, selectWaitsOnUser } from '~/store/selectors';
 
 import ProtectionSwitch from './ProtectionSwitch';
 import useCheckedAgo from './useCheckedAgo';
 
 const HAPTICS = { connected: NotificationFeedbackType.Success, error: NotificationFeedbackType.Error };
 
-/** Returns a function to call on a tap. The verdict that follows it, and no later one, is then felt and spoken. */
-function useVerdictFeedback({ state, headline }) {
+/** Returns a function to call on a tap. The status that follows it, and no later one, is then felt and spoken. */
+function useStatusFeedback({ state, headline }) {
     const awaited = useRef(false);
     useEffect(() => {
         if (!awaited.current || state === 'checking') return;
@@ -32,19 +34,27 @@ function useVerdictFeedback({ state, headline }) {
     };
 }
 
+const CAN_PAUSE = ['connected', 'slow'];
+
 /** The switch and the status beneath it. */
 export default function Hero({ status }) {
     const { dispatch, getState } = useStore();
     const { navigate } = useNavigation();
     const { enabled } = useSelector(selectDesired);
+    const { desired, setupDone } = useSelector(selectOs);
     const { height } = useWindowDimensions();
     const checkedAgo = useCheckedAgo();
-    const onTap = useVerdictFeedback(status);
+    const onTap = useStatusFeedback(status);
 
     async function toggle() {
         onTap();
         await dispatch(setProtection(!enabled)).catch(toastFailure);
-        if (waitsOnUser(selectStatusInputs(getState()))) navigate('Setup');
+        if (selectWaitsOnUser(getState())) navigate('Setup');
+    }
+
+    function resume() {
+        onTap();
+        dispatch(resumeProtection()).catch(toastFailure);
     }
 
     return (
@@ -59,16 +69,30 @@ export default function Hero({ status }) {
                 <Text style={[styles.headline, status.tone !== 'neutral' && { color: tones[status.tone].ink }]}>
                     {status.headline}
                 </Text>
-                <Text style={[styles.summary, !status.notice && styles.twoLines]}>{status.summary}</Text>
+                <Text style={[styles.summary, !status.notice && styles.twoLines]}>
+                    {status.cause === 'off' ? 'Tap to encrypt this phone’s DNS.' : status.summary}
+                </Text>
             </View>
-            <View style={!status.notice && styles.link}>
-                {enabled && status.state !== 'checking' && (
-                    <Button
-                        kind="text"
-                        icon={status.tone === 'good' ? ShieldCheck : undefined}
-                        onPress={() => navigate('HowWeKnow')}
-                    >
-                        {checkedAgo} · How we know
+            <View style={[styles.buttons, !status.notice && styles.twoButtons]}>
+                {enabled && desired.pause ? (
+                    <Button icon={Play} style={styles.resume} onPress={resume}>
+                        Resume
+                    </Button>
+                ) : (
+                    enabled &&
+                    status.state !== 'checking' && (
+                        <Button
+                            kind="text"
+                            icon={status.tone === 'good' ? ShieldCheck : undefined}
+                            onPress={() => navigate('HowWeKnow')}
+                        >
+                            {checkedAgo} · How we know
+                        </Button>
+                    )
+                )}
+                {setupDone && CAN_PAUSE.includes(status.cause) && (
+                    <Button kind="tonal" icon={PauseIcon} onPress={() => navigate('Pause')}>
+                        Pause
                     </Button>
                 )}
             </View>
@@ -81,7 +105,9 @@ const styles = StyleSheet.create({
     words: { gap: space.xs, marginTop: space.md, maxWidth: 288 },
     headline: { ...type.display, textAlign: 'center' },
     summary: { ...type.body, color: colors.muted, textAlign: 'center' },
+    buttons: { alignItems: 'center' },
+    resume: { marginTop: space.md, minWidth: 160 },
     // These two keep their room when empty, so that the switch stays under the thumb from off to connected.
     twoLines: { minHeight: type.body.lineHeight * 2 },
-    link: { minHeight: size.touch },
+    twoButtons: { minHeight: size.touch * 2 },
 });

@@ -1,10 +1,12 @@
+import { useCallback } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
 import EthernetPort from 'lucide-react-native/icons/ethernet-port';
 import Server from 'lucide-react-native/icons/server';
 import Signal from 'lucide-react-native/icons/signal';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import Badge from '~/components/Badge';
 import Banner from '~/components/Banner';
@@ -15,16 +17,24 @@ import { PROTOCOL_NAMES } from '~/dns/resolver';
 import { needsWatcher } from '~/dns/rules/needs';
 import { networkLabel, ruleLabel } from '~/dns/rules/wording';
 import KeptResolverNotice from '~/pages/settings/KeptResolverNotice';
-import { selectActiveEndpoint, selectActiveResolver, selectSettings, selectStatusInputs } from '~/store/selectors';
+import { keepChecking } from '~/store/actions/recheck';
+import {
+    selectActiveEndpoint,
+    selectActiveResolver,
+    selectSettings,
+    selectStatus,
+    selectStatusInputs,
+} from '~/store/selectors';
 
 import Hero from './Hero';
-import { selectStatus } from './selectStatus';
+import PhoneNotices from './PhoneNotices';
 import StorageNotices from './StorageNotices';
 import useRemedies from './useRemedies';
 
 const NETWORK_ICONS = { wifi: Wifi, cellular: Signal, other: EthernetPort, none: WifiOff };
 
 export default function Home({ navigation: { navigate } }) {
+    const dispatch = useDispatch();
     const status = useSelector(selectStatus);
     const resolver = useSelector(selectActiveResolver);
     const { protocol } = useSelector(selectActiveEndpoint);
@@ -32,11 +42,14 @@ export default function Home({ navigation: { navigate } }) {
     const settings = useSelector(selectSettings);
     const remedies = useRemedies(status);
     const { notice } = status;
-    const rulesInert = !os.canWrite && needsWatcher(settings, os);
+    const rulesInert = !os.setupDone && needsWatcher(settings, os);
+
+    useFocusEffect(useCallback(() => dispatch(keepChecking()), [dispatch]));
 
     return (
         <Screen>
             <StorageNotices />
+            <PhoneNotices />
             <KeptResolverNotice />
             <Hero status={status} />
             {notice && (
@@ -54,7 +67,7 @@ export default function Home({ navigation: { navigate } }) {
                 />
                 <Row
                     icon={NETWORK_ICONS[network.type]}
-                    title={networkLabel(network)}
+                    title={networkLabel(network, settings)}
                     subtitle={rulesInert ? 'Rules need the one-time permission' : ruleLabel(settings, network)}
                     accessibilityHint="Opens Rules"
                     testID="network-row"

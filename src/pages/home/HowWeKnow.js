@@ -14,10 +14,10 @@ import StatusLine from './StatusLine';
 
 export default function HowWeKnow() {
     const dispatch = useDispatch();
-    const verdict = useSelector(selectCheck);
+    const check = useSelector(selectCheck);
     const resolver = useSelector(selectActiveResolver);
     const endpoint = useSelector(selectActiveEndpoint);
-    const checking = verdict.state === 'checking';
+    const checking = check.state === 'checking';
 
     return (
         <Screen>
@@ -26,7 +26,7 @@ export default function HowWeKnow() {
                 A resolver can be up while the phone ignores it. So Sotto checks four things before it says “Connected”.
             </Text>
             <Card>
-                {describeFacts(verdict, { resolver, endpoint }).map(({ label, outcome, detail }) => (
+                {describeFacts(check, { resolver, endpoint }).map(({ label, outcome, detail }) => (
                     <OutcomeRow key={label} title={label} outcome={checking ? 'pending' : outcome} detail={detail} />
                 ))}
             </Card>

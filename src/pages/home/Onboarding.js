@@ -10,7 +10,6 @@ import Card from '~/components/Card';
 import Dock from '~/components/Dock';
 import Row from '~/components/Row';
 import Screen from '~/components/Screen';
-import { needsSetup } from '~/dns/status/verdict';
 import { colors, space, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import { installConfiguration } from '~/store/actions/protection';
@@ -27,7 +26,7 @@ const PERMISSIONS = {
 
 export default function Onboarding({ navigation }) {
     const { dispatch, getState } = useStore();
-    const { setup } = useSelector(selectOs);
+    const setup = useSelector(selectOs).capabilities.needsGrant ? 'grant' : 'select';
     const [installing, setInstalling] = useState(false);
 
     async function leaveFor(...names) {
@@ -38,7 +37,7 @@ export default function Onboarding({ navigation }) {
     async function install() {
         setInstalling(true);
         await dispatch(installConfiguration()).catch(toastFailure);
-        await (needsSetup(selectOs(getState())) ? leaveFor('Home', 'Setup') : leaveFor('Home'));
+        await (!selectOs(getState()).setupDone ? leaveFor('Home', 'Setup') : leaveFor('Home'));
     }
 
     return (

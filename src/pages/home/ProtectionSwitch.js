@@ -39,7 +39,7 @@ function Spinner() {
     return <Animated.View style={[styles.disc, styles.arc, animated]} />;
 }
 
-/** The one tap. Its position is the wish and its look is the verdict: it fills only once protection is proven. */
+/** The one tap. Its position is the desired state and its look is the status: it fills only once protection is proven. */
 export default function ProtectionSwitch({ enabled, status: { state, tone }, diameter, onPress }) {
     const proven = tone === 'good';
     const { ink } = tones[state === 'checking' ? 'good' : tone];

@@ -6,11 +6,11 @@ import Button from '~/components/Button';
 import Choices from '~/components/Choices';
 import Screen from '~/components/Screen';
 import Steps from '~/components/Steps';
-import { holdsWish, needsSetup, waitsOnUser } from '~/dns/status/verdict';
 import { colors, space, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
-import { installConfiguration, openDnsSettings, reconcile, setProtection } from '~/store/actions/protection';
-import { selectActiveResolver, selectApplication, selectOs, selectStatusInputs } from '~/store/selectors';
+import { openSettings } from '~/store/actions/permissions';
+import { installConfiguration, reconcile, setProtection } from '~/store/actions/protection';
+import { selectActiveResolver, selectApplication, selectOs, selectWaitsOnUser } from '~/store/selectors';
 
 import { grantOverAdb, selectInSettings, turnOffByHand, turnOnByHand } from './setupGuides';
 
@@ -19,38 +19,38 @@ const ANDROID_ROUTES = [
     { value: 'grant', label: 'One tap' },
 ];
 
-function firstRoute(situation) {
-    if (situation.os.setup === 'select') return 'select';
-    return situation.wish.enabled && holdsWish(situation) ? 'grant' : 'hand';
+function firstRoute({ capabilities, cause }) {
+    if (!capabilities.needsGrant) return 'select';
+    return cause === 'on' ? 'grant' : 'hand';
 }
 
 /** The steps that only the user can take. The screen closes by itself once the OS shows that they were taken. */
 export default function Setup({ navigation, route: { params } }) {
     const { dispatch, getState } = useStore();
-    const situation = useSelector(selectStatusInputs);
+    const os = useSelector(selectOs);
+    const waitsOnUser = useSelector(selectWaitsOnUser);
     const { name, serverName } = useSelector(selectActiveResolver);
     const application = useSelector(selectApplication);
-    const { os, wish } = situation;
-    const [route, setRoute] = useState(() => params?.route ?? firstRoute(situation));
-    const [turningOff] = useState(!wish.enabled && waitsOnUser(situation));
+    const [route, setRoute] = useState(() => params?.route ?? firstRoute(os));
+    const [turningOff] = useState(!os.desired.enabled && waitsOnUser);
 
-    const setByHand = turningOff ? !waitsOnUser(situation) : holdsWish(situation);
+    const setByHand = turningOff ? !waitsOnUser : os.cause === 'on';
     const [alreadySet] = useState(setByHand);
-    const done = !needsSetup(os) || (setByHand && !alreadySet);
+    const done = os.setupDone || (setByHand && !alreadySet);
     useEffect(() => {
         if (done) navigation.goBack();
     }, [done, navigation]);
 
-    async function openSettings() {
+    async function openDnsSettings() {
         if (route === 'hand' && !turningOff) await dispatch(setProtection(true));
         if (route === 'select' && !os.config) await dispatch(installConfiguration());
-        await dispatch(openDnsSettings());
+        await dispatch(openSettings('dns'));
     }
 
     // The grant arrives while the app stays in front, and Android announces nothing.
     async function checkGrant() {
         await dispatch(reconcile());
-        if (!selectOs(getState()).canWrite) toastFailure({ message: 'Sotto does not have the permission yet.' });
+        if (!selectOs(getState()).setupDone) toastFailure({ message: 'Sotto does not have the permission yet.' });
     }
 
     const { title, lead, steps } = {
@@ -58,7 +58,7 @@ export default function Setup({ navigation, route: { params } }) {
         hand: turningOff ? turnOffByHand : turnOnByHand(name, serverName),
         grant: grantOverAdb(application.id),
     }[route];
-    const [label, act] = route === 'grant' ? ['I have run the command', checkGrant] : ['Open Settings', openSettings];
+    const [label, act] = route === 'grant' ? ['I have run the command', checkGrant] : ['Open Settings', openDnsSettings];
 
     return (
         <Screen>

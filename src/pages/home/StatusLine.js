@@ -7,17 +7,18 @@ import { useSelector } from 'react-redux';
 
 import Button from '~/components/Button';
 import { colors, radius, size, space, tones, type } from '~/global/theme';
-import { selectActiveResolver } from '~/store/selectors';
+import { selectActiveResolver, selectStatus } from '~/store/selectors';
 
-import { selectStatus } from './selectStatus';
 import useRemedies from './useRemedies';
 
 const ICONS = { checking: CircleDashed, connected: ShieldCheck, error: ShieldAlert, off: ShieldOff };
 
-function lineFor({ cause, headline, summary, inspected }, name) {
+const NEXT_STEPS = { off: ['turnOn'], off_other_dns: ['turnOn'] };
+
+function lineFor({ cause, headline, summary }, name) {
     const brief = {
         checking: `Checking ${name}…`,
-        connected: inspected ? summary : `Connected to ${name}`,
+        connected: `Connected to ${name}`,
         off: 'Protection is off',
     };
     return brief[cause] ?? `${headline}. ${summary}`;
@@ -27,7 +28,7 @@ function lineFor({ cause, headline, summary, inspected }, name) {
 export default function StatusLine() {
     const status = useSelector(selectStatus);
     const { name } = useSelector(selectActiveResolver);
-    const [remedy] = useRemedies(status);
+    const [remedy] = useRemedies(status, NEXT_STEPS[status.cause]);
     const Icon = ICONS[status.state];
     const { ink, wash } = tones[status.tone];
 
@@ -39,7 +40,7 @@ export default function StatusLine() {
                 </View>
                 <Text style={styles.text}>{lineFor(status, name)}</Text>
             </View>
-            {remedy && status.state === 'error' && (
+            {remedy && (
                 <Button kind="tonal" onPress={remedy.onPress}>
                     {remedy.label}
                 </Button>

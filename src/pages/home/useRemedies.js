@@ -1,25 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector, useStore } from 'react-redux';
 
-import { PROTOCOL_NAMES } from '~/dns/resolver';
-import { needsSetup } from '~/dns/status/verdict';
+import { hasFilter, PROTOCOL_NAMES } from '~/dns/resolver';
 import { toastFailure } from '~/global/toast';
+import { keepResolverInUse } from '~/store/actions/keepInUse';
+import { pauseAndSignIn } from '~/store/actions/pause';
+import { openSettings, requestLocation } from '~/store/actions/permissions';
 import {
+    applySavedSettings,
     chooseResolver,
     installConfiguration,
-    openDnsSettings,
-    protectWith,
-    reapply,
     reconcile,
-    setPresetProtocol,
+    setActiveProtocol,
     setProtection,
 } from '~/store/actions/protection';
-import { selectOs, selectPreviousResolver } from '~/store/selectors';
+import { selectActiveResolver, selectNetwork, selectOs, selectPreviousResolver, selectWaitsOnUser } from '~/store/selectors';
 
-/** Turns the names of a status's ways out into a banner's actions. */
-export default function useRemedies({ notice, alternative, resolverInUse }) {
+/** Going back may drop a filter or change its kind, and then the button says so. */
+function goBackLabel(previous, active) {
+    const keepsFilter = !hasFilter(active) || (previous.filtering !== 'none' && previous.filtering === active.filtering);
+    if (keepsFilter) return `Go back to ${previous.name}`;
+    return `Go back to ${previous.name} (${hasFilter(previous) ? 'a different filter' : 'no filter'})`;
+}
+
+/**
+ * Turns the names of a status's remedies into a banner's actions.
+ *
+ * @param {import('~/dns/status/describe').Status} status
+ * @param {string[]} [names] In place of the notice's own.
+ */
+export default function useRemedies({ notice, facts: { alternative } }, names = notice?.remedies ?? []) {
     const { dispatch, getState } = useStore();
     const { navigate } = useNavigation();
+    const { setupDone, inUse, cause } = useSelector(selectOs);
+    const { location } = useSelector(selectNetwork);
+    const active = useSelector(selectActiveResolver);
     const previous = useSelector(selectPreviousResolver);
 
     const run = (label, thunk) => ({ label, onPress: () => dispatch(thunk).catch(toastFailure) });
@@ -27,21 +42,36 @@ export default function useRemedies({ notice, alternative, resolverInUse }) {
 
     async function setUp() {
         await dispatch(installConfiguration());
-        if (needsSetup(selectOs(getState()))) navigate('Setup');
+        if (!selectOs(getState()).setupDone) navigate('Setup');
     }
 
+    const thenShowSteps = thunk => async () => {
+        await dispatch(thunk);
+        if (selectWaitsOnUser(getState())) navigate('Setup');
+    };
+
+    // Without Android's grant, the only way to pause is by hand.
+    const openDnsSettings = run('Open Settings', openSettings('dns'));
     const remedies = {
+        turnOn: run(`Turn on with ${active.name}`, thenShowSteps(setProtection(true))),
         setUp: run('Show me how', setUp),
-        applyAgain: run('Apply again', reapply()),
+        applyAgain: run('Try again', applySavedSettings()),
+        switchBack: run(`Switch back to ${active.name}`, setProtection(true)),
         checkAgain: run('Check again', reconcile()),
-        turnOff: run('Turn off', setProtection(false)),
-        keepInUse: resolverInUse && run(`Keep ${resolverInUse.name}`, protectWith(resolverInUse.id)),
-        otherProtocol: alternative && run(`Use ${PROTOCOL_NAMES[alternative]}`, setPresetProtocol(alternative)),
-        previousResolver: previous && run(`Go back to ${previous.name}`, chooseResolver(previous.id)),
-        openSettings: run('Open Settings', openDnsSettings()),
-        openResolvers: open('Open Resolvers', 'Resolvers'),
-        openRules: open('Open Rules', 'Rules'),
+        keepInUse: inUse && run(cause === 'off_other_dns' ? 'Keep it' : `Keep ${inUse.name}`, keepResolverInUse()),
+        otherProtocol:
+            alternative?.usable &&
+            run(`Use ${PROTOCOL_NAMES[alternative.protocol]}`, setActiveProtocol(alternative.protocol)),
+        previousResolver: previous && run(goBackLabel(previous, active), thenShowSteps(chooseResolver(previous.id))),
+        pause: setupDone ? open('Pause', 'Pause') : openDnsSettings,
+        signIn: run('Pause and sign in', pauseAndSignIn()),
+        allowLocation: ['undetermined', 'foreground'].includes(location)
+            ? run('Continue', requestLocation())
+            : run('Open Settings', openSettings('app')),
+        openDnsSettings,
+        openDateSettings: run('Open Settings', openSettings('date')),
+        openAppSettings: run('Open Settings', openSettings('app')),
         checkNetwork: open('Check this network', 'Tool', { tool: 'hijackDetector' }),
     };
-    return (notice?.remedies ?? []).map(name => remedies[name]).filter(Boolean);
+    return names.map(name => remedies[name]).filter(Boolean);
 }

@@ -3,16 +3,16 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import Banner from '~/components/Banner';
 import { toastFailure } from '~/global/toast';
-import { reapply } from '~/store/actions/protection';
+import { setProtection } from '~/store/actions/protection';
 import { selectOs } from '~/store/selectors';
 
 /** Says so when nothing on this phone is carrying the rules out. */
 export default function InertNotice() {
     const dispatch = useDispatch();
     const { navigate } = useNavigation();
-    const { canWrite, watcher, overridden } = useSelector(selectOs);
+    const { setupDone, watcher, cause } = useSelector(selectOs);
 
-    if (!canWrite) {
+    if (!setupDone) {
         return (
             <Banner
                 title="Rules do nothing on this phone yet"
@@ -23,12 +23,15 @@ export default function InertNotice() {
     }
     if (watcher !== 'stopped') return null;
 
-    const cause = overridden ? 'Private DNS was changed in Settings' : 'Android stopped Sotto in the background';
+    const reason =
+        cause === 'changed_outside' ? 'Private DNS was changed in Settings' : 'Android stopped Sotto in the background';
     return (
         <Banner
             title="Rules are not being followed"
-            message={`${cause}, so nothing switches when the network changes.`}
-            actions={[{ label: 'Apply again', kind: 'tonal', onPress: () => dispatch(reapply()).catch(toastFailure) }]}
+            message={`${reason}, so nothing switches when the network changes.`}
+            actions={[
+                { label: 'Apply again', kind: 'tonal', onPress: () => dispatch(setProtection(true)).catch(toastFailure) },
+            ]}
         />
     );
 }

@@ -1,14 +1,14 @@
 import { useDispatch, useSelector } from 'react-redux';
 
 import Banner from '~/components/Banner';
-import { locationNeed, osRunsRules } from '~/dns/rules/needs';
+import { locationNeed } from '~/dns/rules/needs';
 import { NAME_UNAVAILABLE } from '~/dns/rules/wording';
 import { toastFailure } from '~/global/toast';
-import { openPermissions, requestLocation } from '~/store/actions/rules';
+import { openSettings, requestLocation } from '~/store/actions/permissions';
 import { selectNetwork, selectOs } from '~/store/selectors';
 
 const ALLOW = { label: 'Allow location', thunk: requestLocation };
-const OPEN = { label: 'Open Settings', thunk: openPermissions };
+const OPEN = { label: 'Open Settings', thunk: () => openSettings('app') };
 const WHY = 'Reading a Wi-Fi name needs the location permission. Sotto never reads where you are.';
 
 const NOTICES = {
@@ -23,7 +23,7 @@ const NOTICES = {
 };
 
 function meanwhile({ ruleMode }, os, need) {
-    if (!osRunsRules(os)) return 'Until then, protection applies on every Wi-Fi whose name it cannot read.';
+    if (!os.capabilities.followsRules) return 'Until then, protection applies on every Wi-Fi whose name it cannot read.';
     if (need === 'denied' && ruleMode === 'ssids')
         return 'Without it, protection applies on every Wi-Fi that you do not trust.';
     return 'The phone follows your lists either way.';

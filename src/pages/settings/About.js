@@ -11,7 +11,7 @@ import Section from '~/components/Section';
 import { PRESETS } from '~/dns/presets';
 import { endpointOf, peerOf } from '~/dns/resolver';
 import { space, type } from '~/global/theme';
-import { selectApplication, selectOs } from '~/store/selectors';
+import { selectApplication, selectCapabilities } from '~/store/selectors';
 import { HOSTS } from '~/tools/hosts';
 
 const PROMISES = [
@@ -32,7 +32,7 @@ const hostsOf = (preset, protocols) => [...new Set(protocols.map(protocol => pee
 
 export default function About() {
     const { version } = useSelector(selectApplication);
-    const { protocols } = useSelector(selectOs);
+    const { protocols } = useSelector(selectCapabilities);
 
     return (
         <Screen>

@@ -2,7 +2,6 @@ import { useSelector } from 'react-redux';
 
 import Banner from '~/components/Banner';
 import Screen from '~/components/Screen';
-import { needsSetup } from '~/dns/status/verdict';
 import { selectOs } from '~/store/selectors';
 
 import BroadcastHelp from './BroadcastHelp';
@@ -12,14 +11,20 @@ export default function Automation({ navigation }) {
     const os = useSelector(selectOs);
     return (
         <Screen>
-            {needsSetup(os) && (
+            {!os.setupDone && (
                 <Banner
                     title="Actions need the one-time set-up"
                     message="Until it is done, they cannot change this phone’s DNS."
-                    actions={[{ label: 'Show the steps', onPress: () => navigation.navigate('Setup') }]}
+                    actions={[
+                        {
+                            label: 'Show the steps',
+                            onPress: () =>
+                                navigation.navigate('Setup', os.capabilities.needsGrant ? { route: 'grant' } : undefined),
+                        },
+                    ]}
                 />
             )}
-            {os.setup === 'select' ? <ShortcutsHelp /> : <BroadcastHelp />}
+            {os.capabilities.hasShortcutsApp ? <ShortcutsHelp /> : <BroadcastHelp />}
         </Screen>
     );
 }

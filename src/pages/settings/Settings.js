@@ -20,8 +20,8 @@ import ClearHistoryRow from './ClearHistoryRow';
 import ConfirmRow from './ConfirmRow';
 import SyncSection from './SyncSection';
 
-function removalWording({ setup, canWrite }) {
-    if (setup === 'select') {
+function removalWording({ capabilities, setupDone }) {
+    if (!capabilities.needsGrant) {
         return {
             subtitle: 'Take Sotto out of iOS Settings',
             message: 'Protection turns off. To turn it on again, you will have to select Sotto in iOS Settings once more.',
@@ -29,7 +29,7 @@ function removalWording({ setup, canWrite }) {
     }
     return {
         subtitle: 'Do this before uninstalling, or Android keeps the resolver',
-        message: canWrite
+        message: setupDone
             ? 'Protection turns off, and Private DNS goes back to what it was before Sotto.'
             : 'Sotto cannot change Private DNS on this phone. If one of its resolvers is still set, Home shows you how to clear it.',
     };
@@ -42,7 +42,7 @@ export default function Settings({ navigation }) {
 
     async function remove() {
         await dispatch(removeConfiguration());
-        if (os.canWrite) toastDone('DNS configuration removed');
+        if (os.setupDone || !os.capabilities.needsGrant) toastDone('DNS configuration removed');
         navigation.popTo('Home');
     }
 

@@ -53,7 +53,7 @@ test.each([
     [{ location: 'undetermined', network: 'cellular' }, 0, null],
 ])('with %j, naming the network asks for location %i times', async (options, times, ssid) => {
     const phone = await protectedPhone(options);
-    const ask = jest.spyOn(phone.services.networkMonitor, 'requestLocation');
+    const ask = jest.spyOn(phone.services.permissions, 'requestLocation');
 
     expect(await app.dispatch(identifyNetwork())).toMatchObject({ ssid });
     expect(ask).toHaveBeenCalledTimes(times);

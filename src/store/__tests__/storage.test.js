@@ -4,7 +4,7 @@ import { startApp } from '../../../test/support/startApp';
 import { resolverNamed } from '../../../test/support/syncedDevice';
 import { unreliable } from '../../../test/support/unreliable';
 import { launch } from '../actions/launch';
-import { chooseResolver, reapply, setProtection } from '../actions/protection';
+import { applySavedSettings, chooseResolver, setProtection } from '../actions/protection';
 import { deleteResolver, saveResolver } from '../actions/resolvers';
 import { save } from '../actions/storage';
 import { settingsChanged } from '../reducers/settings';
@@ -37,7 +37,7 @@ describe.each(['iphone', 'android'])('killing the app on %s', kind => {
         onNamed('kids', chooseResolver),
         setProtection(true),
         save(settingsChanged({ excludeSsids: ['Cafe '] })),
-        reapply(),
+        applySavedSettings(),
         onNamed('kids', deleteResolver),
         setProtection(false),
     ];
@@ -52,12 +52,10 @@ describe.each(['iphone', 'android'])('killing the app on %s', kind => {
     /** Plays the script until the process dies after its nth write. Returns what the user had seen after each step. */
     async function playScript(phone, lastWrite) {
         const process = unreliable(phone);
-        const { storage, sharedContainer, dnsApplier } = process.services;
+        const { storage, dnsApplier } = process.services;
         let writes = 0;
         for (const [service, name] of [
             [storage, 'setItem'],
-            [sharedContainer, 'changeWish'],
-            [sharedContainer, 'writePlan'],
             [dnsApplier, 'apply'],
         ]) {
             const write = service[name];

@@ -30,7 +30,7 @@ afterEach(() => jest.useRealTimers());
 
 test('what format version 1 stored opens whole', async () => {
     const phone = createPhone();
-    phone.memory.wish = stored.wish;
+    phone.device.files = { ...native.iphone.files, 'wish.json': JSON.stringify(stored.wish) };
     for (const [key, value] of Object.entries(stored.storage)) phone.memory.storage[key] = JSON.stringify(value);
     const app = await startApp(phone);
     await playOut();

@@ -1,54 +1,138 @@
+import { dequal } from 'dequal';
+
+import { sleep } from '~/dns/deadline';
+import { isBug } from '~/dns/failure';
+import { PROBE_TIMEOUT_MS, probeByAddress } from '~/dns/probe';
+import { protectsOn } from '~/dns/rules';
 import { networkLabel } from '~/dns/rules/wording';
-import { checkProtection } from '~/dns/status/check';
-import { findAlternative } from '~/dns/status/presetChecks';
-import { verdictOf } from '~/dns/status/verdict';
+import { asOsReachesIt, checkProtection, startDirectChecks } from '~/dns/status/check';
+import { resultOf } from '~/dns/status/judge';
 
-import { alternativeFound, checkFinished } from '../reducers/protection';
-import { selectActiveEndpoint, selectActiveResolver, selectNetwork, selectStatusInputs } from '../selectors';
-import { readBackOnChange } from './phone';
+import { checkFinished, phoneRead } from '../reducers/protection';
+import {
+    selectActiveEndpoint,
+    selectActiveResolver,
+    selectCheck,
+    selectDesired,
+    selectNetwork,
+    selectOs,
+    selectRules,
+    selectSettings,
+    selectStatus,
+    selectStatusInputs,
+} from '../selectors';
+import { callPhone, readOs } from './phone';
 
-/** Tells the widgets. A snapshot that cannot be written is left to the next check; the old one shows its age. */
-export const writeSnapshot =
-    ({ state, errorCode = null }, checkedAt) =>
-    (dispatch, getState, { sharedContainer }) => {
-        const network = selectNetwork(getState());
-        const resolverName = selectActiveResolver(getState()).name;
-        sharedContainer
-            .writeSnapshot({ state, resolverName, networkLabel: networkLabel(network), errorCode, checkedAt })
-            .catch(() => {});
+/** Android can take several seconds to move a link to a new Private DNS, and does not always announce it. */
+const SETTLE_TIMEOUT_MS = 10_000;
+const SETTLE_POLL_MS = 250;
+
+/** @returns {import('~/dns/status/check').Subject} */
+function subjectOf(state, { transport, random, clock, application, tasks }, signal) {
+    const inputs = selectStatusInputs(state);
+    const resolver = selectActiveResolver(state);
+    const endpoint = asOsReachesIt(selectActiveEndpoint(state), resolver, inputs.os.capabilities);
+    const evidence = tasks.lookupEvidence(inputs);
+    return { inputs, resolver, endpoint, evidence, transport, random, clock, builtAt: application.builtAt, signal };
+}
+
+/** Contacts the resolver while the OS is still switching, provided that the phone is about to use it on this network. */
+export const startEarlyChecks = signal => (dispatch, getState, services) => {
+    const subject = subjectOf(getState(), services, signal);
+    const { os, network } = subject.inputs;
+    const wanted = selectDesired(getState()).enabled && os.setupDone && !os.desired.pause && os.cause !== 'changed_outside';
+    if (!wanted || network.type === 'none' || !protectsOn(os.desired.rules ?? selectRules(getState()), network)) return null;
+    return { endpoint: subject.endpoint, network, started: startDirectChecks(subject) };
+};
+
+const takeOs = (os, signal) => (dispatch, getState) => {
+    if (!signal.aborted) dispatch(phoneRead({ os, network: selectNetwork(getState()) }));
+};
+
+const waitUntilSettled =
+    signal =>
+    async (dispatch, getState, { dnsApplier }) => {
+        const endsAt = performance.now() + SETTLE_TIMEOUT_MS;
+        while (!selectOs(getState()).settled && performance.now() < endsAt && !signal.aborted) {
+            let unsubscribe;
+            await Promise.race([
+                new Promise(resolve => (unsubscribe = dnsApplier.onChange(resolve))),
+                sleep(SETTLE_POLL_MS, signal),
+            ]);
+            unsubscribe();
+            dispatch(takeOs(await dispatch(readOs()), signal));
+        }
+    };
+
+/** A pause for a sign-in ends as soon as the resolver answers. Resolves with whether it has. */
+const endSignInPause = signal => async (dispatch, getState, services) => {
+    const { inputs, transport, endpoint } = subjectOf(getState(), services, signal);
+    if (!inputs.os.desired.pause?.forSignIn || inputs.network.portal) return false;
+    const { ok } = await probeByAddress(transport, endpoint, { timeoutMs: PROBE_TIMEOUT_MS, signal });
+    if (!ok || signal.aborted) return false;
+    dispatch(
+        takeOs(await callPhone('disabled_by_os', () => services.dnsApplier.apply(null, null, { pause: 'end' })), signal),
+    );
+    return true;
+};
+
+/** What the widgets should show of this status, or null if what native code knows by itself is the better thing to say. */
+function checkedStatusOf(state) {
+    const { os, network } = selectStatusInputs(state);
+    const status = selectStatus(state);
+    const { cause, errorCode, tone, headline, summary, resolverInUse } = status;
+    // The phone changes network unseen, so there a widget states the rule, and not which side of it the phone was on.
+    const statesRule = os.cause === 'paused_on_one_wifi' || os.cause === 'on_by_rules';
+    if ((cause === os.cause && !status.outage) || (statesRule && status.state !== 'error')) return null;
+
+    const place = { networkLabel: networkLabel(network, selectSettings(state)), checkedAt: state.protection.checkedAt };
+    return { basis: os.basis, cause, state: status.state, errorCode, tone, headline, summary, resolverInUse, ...place };
+}
+
+const report =
+    (result, signal) =>
+    (dispatch, getState, { application, clock, log, sharedContainer, tasks }) => {
+        // The OS may have cut the app's network as it left the screen, which says nothing about the resolver.
+        if (signal.aborted || (result.state === 'error' && application.inBackground())) return;
+        // An outage stands until a lookup is answered, and does not flicker while the next one waits.
+        if (result.provisional && selectCheck(getState()).facts.lookup === 'failed') return;
+        if (result.cause !== tasks.loggedCause) log.info(`Status: ${result.cause}`);
+        tasks.loggedCause = result.cause;
+        dispatch(checkFinished({ result, checkedAt: new Date(clock.now()).toISOString() }));
+        if (!selectOs(getState())) return;
+
+        const checked = checkedStatusOf(getState());
+        callPhone('storage', () => sharedContainer.writeSnapshot(checked)).catch(error =>
+            log.error('Could not update the widgets', error),
+        );
     };
 
 /**
- * Sets the status once the OS has been told, unless a newer check has aborted the signal. Never rejects.
+ * Sets the status once the change has been sent, unless a newer check has aborted the signal. It never rejects.
  *
- * @param {Promise<{ earlyProbe?: Promise<object> }>} told Rejects if the phone could not be read.
+ * @param {{ sent: Promise<unknown>, early: object | null, signal: AbortSignal }} options
  */
-export const check = (told, signal) => async (dispatch, getState, services) => {
-    const { application, transport, tasks } = services;
-    const subject = () => ({
-        situation: selectStatusInputs(getState()),
-        resolver: selectActiveResolver(getState()),
-        endpoint: selectActiveEndpoint(getState()),
-        transport,
-        signal,
-    });
-    const nextSituation = () => dispatch(readBackOnChange(signal));
-
-    let verdict;
-    try {
-        const { earlyProbe } = await told;
-        if (signal.aborted) return;
-        verdict = await checkProtection({ ...subject(), nextSituation, earlyProbe, names: tasks.lookupNames });
-    } catch {
-        verdict = verdictOf('os_silent');
-    }
-    if (signal.aborted) return;
-
-    const checkedAt = new Date().toISOString();
-    dispatch(checkFinished({ verdict, checkedAt }));
-    // The OS may have cut the app's network as it left the screen, which says nothing about the resolver.
-    if (verdict.state !== 'error' || !application.inBackground()) dispatch(writeSnapshot(verdict, checkedAt));
-
-    const alternative = verdict.facts.probe?.ok === false && (await findAlternative(subject()));
-    if (alternative && !signal.aborted) dispatch(alternativeFound(alternative));
-};
+export const check =
+    ({ sent, early, signal }) =>
+    async (dispatch, getState, services) => {
+        const { log, tasks } = services;
+        try {
+            await sent;
+            do {
+                await dispatch(waitUntilSettled(signal));
+                if (signal.aborted) return;
+                const subject = subjectOf(getState(), services, signal);
+                const { os, network } = subject.inputs;
+                const started = dequal([early?.endpoint, early?.network], [subject.endpoint, network])
+                    ? early.started
+                    : undefined;
+                const justChanged = os.basis !== tasks.checkedBasis;
+                tasks.checkedBasis = null;
+                await checkProtection({ ...subject, started, justChanged }, result => dispatch(report(result, signal)));
+                if (!signal.aborted) tasks.checkedBasis = os.basis;
+            } while (await dispatch(endSignInPause(signal)));
+        } catch (error) {
+            log.error('The check failed', error);
+            dispatch(report(resultOf(isBug(error) ? 'bug' : 'os_silent'), signal));
+        }
+    };

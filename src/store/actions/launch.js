@@ -1,44 +1,76 @@
+import { sleep } from '~/dns/deadline';
+
 import { launched, launchFailed } from '../reducers/app';
-import { phoneRead } from '../reducers/protection';
-import { readPhone } from './phone';
-import { reconcile, reconcileIfChanged } from './protection';
+import { checkStarted, phoneRead } from '../reducers/protection';
+import { selectOs, selectSettingsReadable } from '../selectors';
+import { readPermissions } from './permissions';
+import { readNetwork, readOs } from './phone';
+import { reconcile } from './protection';
 import { load } from './storage';
 import { synchronize } from './sync';
 
 // Nothing here runs in the background, where iOS starts the app for an action and Android keeps it alive. There the OS may
-// freeze timers or cut the network, and a check would report a failure that never was.
+// freeze timers or cut the network, and a check would report an error that never was.
 
-const catchUp = () => dispatch => {
+/** The phone's events come in bursts. The check waits for this much quiet. */
+const QUIET_MS = 150;
+
+const reconcileAll = () => dispatch => {
     dispatch(reconcile());
+    dispatch(readPermissions());
     dispatch(synchronize());
 };
 
 /** Loads what is stored and reads the phone, which is all that the first screen waits for. */
-export const launch = () => async (dispatch, getState, services) => {
-    const { id, version, inBackground } = services.application;
-    if (inBackground()) return;
-    try {
-        const [phone] = await Promise.all([readPhone(services), dispatch(load())]);
-        dispatch(phoneRead(phone));
-    } catch {
-        dispatch(launchFailed());
-        return;
-    }
-    dispatch(launched({ id, version }));
-    dispatch(catchUp());
+export const launch =
+    () =>
+    async (dispatch, getState, { application, log }) => {
+        if (application.inBackground()) return;
+        try {
+            const [os, network] = await Promise.all([dispatch(readOs()), dispatch(readNetwork()), dispatch(load())]);
+            dispatch(phoneRead({ os, network }));
+        } catch (error) {
+            log.error('Could not launch', error);
+            dispatch(launchFailed());
+            return;
+        }
+        dispatch(launched({ id: application.id, version: application.version }));
+        dispatch(reconcileAll());
+    };
+
+/** Ends the check under way, and starts a new one once the events have stopped. */
+const checkWhenQuiet =
+    () =>
+    (dispatch, getState, { tasks }) => {
+        const { signal } = tasks.latestCheck();
+        dispatch(checkStarted());
+        tasks.checking = sleep(QUIET_MS, signal).then(() => signal.aborted || dispatch(reconcile()));
+    };
+
+/** The app's own changes are announced too, but the store has those already. */
+const onDnsChange = () => async (dispatch, getState) => {
+    const { basis } = await dispatch(readOs());
+    if (basis !== selectOs(getState()).basis) dispatch(checkWhenQuiet());
 };
 
 /** Keeps the app in step with the phone. Returns the function that stops it, and any check under way. */
-export const followPhone = () => (dispatch, getState, services) => {
+export const observePhone = () => (dispatch, getState, services) => {
     const { application, dnsApplier, networkMonitor, syncStore, tasks } = services;
     const isReady = () => getState().app.phase === 'ready';
     const whileInUse = thunk => () => isReady() && !application.inBackground() && dispatch(thunk());
     const stops = [
-        application.onForeground(() => dispatch(isReady() ? catchUp() : launch())),
-        networkMonitor.onChange(whileInUse(reconcile)),
-        dnsApplier.onChange(whileInUse(reconcileIfChanged)),
+        application.onForeground(() =>
+            dispatch(isReady() && selectSettingsReadable(getState()) ? reconcileAll() : launch()),
+        ),
+        networkMonitor.onChange(whileInUse(checkWhenQuiet)),
+        dnsApplier.onChange(whileInUse(onDnsChange)),
         syncStore.onChange(whileInUse(synchronize)),
-        tasks.nextCheck,
+        tasks.latestCheck,
     ];
     return () => stops.forEach(stop => stop());
 };
+
+export const logError =
+    (event, error) =>
+    (dispatch, getState, { log }) =>
+        log.error(event, error);

@@ -1,78 +1,42 @@
-import { dequal } from 'dequal';
-
 import { withDeadline } from '~/dns/deadline';
-import { Failure } from '~/dns/failure';
-import { wishedConfig } from '~/dns/status/verdict';
+import { failureFrom } from '~/dns/failure';
 
-import { osRead } from '../reducers/protection';
-import { selectPlan, selectStatusInputs } from '../selectors';
+/** Longer than native code waits for the OS, so that its own error arrives first. */
+const CALL_TIMEOUT_MS = 10_000;
+const NETWORK_TIMEOUT_MS = 2000;
 
-const OS_TIMEOUT_MS = 10_000;
-const READ_BACK_EVERY_MS = 250;
+const NATIVE_CODES = ['storage', 'not_set_up', 'watcher_unavailable'];
 
-/** Makes a call to the phone. One that fails or hangs becomes a Failure with this code, so it cannot block the next. */
-export const callPhone = (code, call) =>
-    withDeadline({ timeoutMs: OS_TIMEOUT_MS }, call).catch(() => {
-        throw new Failure(code);
+const UNREADABLE_NETWORK = {
+    type: 'other',
+    ssid: null,
+    location: 'undetermined',
+    dnsServers: [],
+    vpn: false,
+    portal: false,
+    limited: false,
+    unreadable: true,
+};
+
+/** Makes a call to native code. One that fails or hangs becomes a Failure, with this code unless it has a better one. */
+export const callPhone = (code, call, timeoutMs = CALL_TIMEOUT_MS) =>
+    withDeadline({ timeoutMs }, call).catch(error => {
+        // Every error that crosses the bridge has a code, so one without is a bug in the app.
+        if (!error.code) throw error;
+        throw failureFrom(error, NATIVE_CODES.includes(error.code) ? error.code : code);
     });
 
-/** The wish is read last, so that what an action has just applied is never set against the wish from before it. */
-export const readPhone = ({ sharedContainer, dnsApplier, networkMonitor }) =>
-    callPhone('unconfirmed', async () => {
-        const [os, network] = await Promise.all([dnsApplier.status(), networkMonitor.current()]);
-        return { os, network, wish: await sharedContainer.readWish() };
-    });
-
-/** Reads what the OS holds now, and resolves with the situation. */
-export const readBack =
+/** Never rejects, since the switch has to work without it. The location permission is taken to be as it was. */
+export const readNetwork =
     () =>
-    async (dispatch, getState, { dnsApplier }) => {
-        dispatch(osRead(await callPhone('unconfirmed', () => dnsApplier.status())));
-        return selectStatusInputs(getState());
-    };
-
-/** Reads back as soon as the OS announces a change, or after a moment if it does not. Rejects once the signal aborts. */
-export const readBackOnChange =
-    signal =>
-    async (dispatch, getState, { dnsApplier, tasks }) => {
-        const announced = limits =>
-            new Promise(resolve => limits.signal.addEventListener('abort', dnsApplier.onChange(resolve)));
-        await withDeadline({ timeoutMs: READ_BACK_EVERY_MS, signal }, announced).catch(failure => {
-            if (signal.aborted) throw failure;
+    (dispatch, getState, { networkMonitor, log }) =>
+        callPhone('unconfirmed', () => networkMonitor.current(), NETWORK_TIMEOUT_MS).catch(error => {
+            log.error('Could not read the network', error);
+            const { location } = getState().protection.network ?? UNREADABLE_NETWORK;
+            return { ...UNREADABLE_NETWORK, location };
         });
-        return tasks.switchTurn(() => dispatch(readBack()));
-    };
 
-export const writePlan =
+export const readOs =
     () =>
-    async (dispatch, getState, { sharedContainer, tasks }) => {
-        const plan = selectPlan(getState());
-        if (dequal(plan, tasks.publishedPlan)) return;
-        tasks.publishedPlan = null;
-        await callPhone('storage', () => sharedContainer.writePlan(plan));
-        tasks.publishedPlan = plan;
-    };
-
-/**
- * The call that makes the OS match the wish, or null if there is none to make.
- *
- * @param {import('~/dns/status/verdict').Situation} situation
- * @param {import('./switch').Intent} intent
- * @returns {((dnsApplier: import('~/services/dnsApplier').DnsApplier) => Promise<void>) | null}
- */
-export function orderFor(situation, intent) {
-    const { wish, plan, os } = situation;
-    if (!os.canWrite) return null;
-    if (intent === 'remove') return dnsApplier => dnsApplier.remove();
-
-    // Off must work even if the wished-for resolver is gone. On never picks another.
-    const config = wishedConfig(situation) ?? (wish.enabled ? null : plan.resolvers[0].config);
-    const rules = wish.enabled ? plan.onRules : plan.offRules;
-    const installed = wish.enabled || os.lastApplied !== null;
-    const due = {
-        install: true,
-        apply: installed || os.config !== null,
-        follow: installed && !os.overridden && !dequal(os.lastApplied, { config, rules }),
-    };
-    return config && due[intent] ? dnsApplier => dnsApplier.apply(config, rules) : null;
-}
+    (dispatch, getState, { dnsApplier }) =>
+        callPhone('unconfirmed', () => dnsApplier.status());

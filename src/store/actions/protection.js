@@ -1,53 +1,40 @@
-import { dequal } from 'dequal';
-
 import { Failure } from '~/dns/failure';
 import { unsupportedReason } from '~/dns/resolver';
 
 import { settingsChanged } from '../reducers/settings';
-import { selectCheck, selectOs, selectResolver } from '../selectors';
-import { readPhone, writePlan } from './phone';
+import { selectActiveResolver, selectCapabilities, selectResolver, selectStatus } from '../selectors';
 import { save } from './storage';
-import { matchWish } from './switch';
+import { applyChange } from './switch';
 
-export const setProtection = enabled => matchWish('apply', { enabled });
+export const setProtection = enabled => applyChange({ enabled });
 
-export const protectWith = resolverId => matchWish('apply', { enabled: true, resolverId });
-
-export const chooseResolver = resolverId => async (dispatch, getState) => {
-    const resolver = selectResolver(getState(), resolverId);
-    const unsupported = resolver ? unsupportedReason(resolver, selectOs(getState()).protocols) : 'Resolver not found';
-    if (unsupported) throw new Failure('disabled_by_os', unsupported);
-    await dispatch(matchWish('apply', { resolverId }));
+const select = change => async (dispatch, getState) => {
+    const resolver = selectResolver(getState(), change.resolverId);
+    const reason = resolver ? unsupportedReason(resolver, selectCapabilities(getState()).protocols) : 'Resolver not found';
+    if (reason) throw new Failure('disabled_by_os', reason);
+    await dispatch(applyChange(change));
 };
 
-/** Applies the wish again because the user asked, or changed what it means. This does replace an outside change. */
-export const reapply = () => matchWish('apply');
+export const chooseResolver = resolverId => select({ resolverId });
 
-export const setPresetProtocol = presetProtocol => async dispatch => {
-    await dispatch(save(settingsChanged({ presetProtocol })));
-    await dispatch(reapply());
-};
+export const protectWith = resolverId => select({ resolverId, enabled: true });
 
-export const installConfiguration = () => matchWish('install');
+export const installConfiguration = () => applyChange({ install: true });
 
-export const removeConfiguration = () => matchWish('remove', { enabled: false });
+export const removeConfiguration = () => applyChange({ enabled: false, remove: true });
 
-/** Looks at the phone again. It never rejects: the status says what went wrong. */
-export const reconcile = () => dispatch => dispatch(matchWish('follow')).catch(() => {});
+export const dismissNotices = () => applyChange({ dismissNotices: true }, { quietly: true });
 
-/** Refreshes unless the phone is as the app last saw it, which is the case after each of the app's own changes. */
-export const reconcileIfChanged = () => async (dispatch, getState, services) => {
-    const unchanged = await services.tasks.switchTurn(async () => {
-        const phone = await readPhone(services).catch(() => null);
-        const { wish, os, network, verdict } = getState().protection;
-        // A check that is waiting for the OS to settle reads it back by itself, and starting over would waste its probe.
-        const awaited = verdict.state === 'checking' && !os.settled;
-        return verdict.cause !== 'os_silent' && dequal(phone, { wish, network, os: awaited ? phone?.os : os });
-    });
-    if (!unchanged) await dispatch(reconcile());
-};
+/** Hands the saved rules and resolvers to the phone. The status goes back to "Checking" only if that changes anything. */
+export const applySavedSettings = () => applyChange({}, { quietly: true });
 
-/** Refreshes, and resolves with the verdict once no newer check is under way. */
+/** Finishes any change that was cut short, and checks again. It never rejects: the status says what went wrong. */
+export const reconcile =
+    options =>
+    (dispatch, getState, { log }) =>
+        dispatch(applyChange({}, options)).catch(error => log.error('Could not reconcile', error));
+
+/** Reconciles, and resolves with the status once no newer check is under way. */
 export const checkNow =
     () =>
     async (dispatch, getState, { tasks }) => {
@@ -57,16 +44,20 @@ export const checkNow =
             awaited = tasks.checking;
             await awaited;
         }
-        return selectCheck(getState());
+        return selectStatus(getState());
     };
 
-/** Gives the tile and the actions the current resolvers and token, without touching the OS. */
-export const applySavedSettings =
-    () =>
-    (dispatch, getState, { tasks }) =>
-        tasks.switchTurn(() => dispatch(writePlan()));
+const saveAndApply = change => async dispatch => {
+    await dispatch(save(change));
+    await dispatch(applySavedSettings());
+};
 
-export const openDnsSettings =
-    () =>
-    (dispatch, getState, { dnsApplier }) =>
-        dnsApplier.openSettings();
+export const setPresetProtocol = presetProtocol => saveAndApply(settingsChanged({ presetProtocol }));
+
+/** Reaches the selected resolver over this protocol from now on. */
+export const setActiveProtocol = protocol =>
+    saveAndApply(state => {
+        const { id, isPreset } = selectActiveResolver(state);
+        const protocolChoices = { ...state.settings.protocolChoices, [id]: protocol };
+        return settingsChanged(isPreset ? { presetProtocol: protocol } : { protocolChoices });
+    });

@@ -1,72 +1,68 @@
-import { probe } from '~/dns/probe';
-import { isWanted, needsSetup } from '~/dns/status/verdict';
-
 import { checkStarted, phoneRead } from '../reducers/protection';
-import { selectActiveEndpoint, selectStatusInputs } from '../selectors';
-import { check, writeSnapshot } from './check';
-import { callPhone, orderFor, readBack, readPhone, writePlan } from './phone';
+import { selectNativeConfig, selectRules, selectSettingsReadable } from '../selectors';
+import { check, startEarlyChecks } from './check';
+import { callPhone, readNetwork, readOs } from './phone';
 
 /**
- * @typedef {'follow' | 'apply' | 'install' | 'remove'} Intent 'follow' is Sotto's own look at the phone: it finishes a
- *     change that was cut short, and leaves one made in system Settings alone. The others are the user's doing.
+ * @typedef {Omit<import('~/services/dnsApplier').ApplyOptions, 'config'> & { resolverId?: string, remove?: true }} Change
  */
 
-/** Resolves with the Failure, if any. It does not wait for the OS, so a later tap on the tile is also the later wish. */
-const writeWish = ({ sharedContainer, tasks }, change) =>
-    tasks
-        .wishTurn(() => callPhone('storage', () => sharedContainer.changeWish(change)))
-        .then(
-            () => null,
-            failure => failure,
-        );
+/** Hands a change to native code, with the saved rules and resolvers unless those could not be read. */
+async function send({ resolverId, remove, ...options }, state, { dnsApplier, tasks }) {
+    // Off depends on nothing else, so that nothing else can stop it.
+    if (remove) return dnsApplier.remove();
+    if (options.enabled === false) return dnsApplier.apply(null, null, options);
 
-/** One turn at the OS. A step that fails does not stop the next, so that the status still ends up true. */
-const tellOs =
-    ({ intent, written, superseded, signal }) =>
-    async (dispatch, getState, services) => {
-        const { dnsApplier, transport } = services;
-        let failure = await written;
-        const note = error => void (failure ??= error);
+    const config = selectNativeConfig(state);
+    const listed = config.resolvers.find(({ id }) => id === resolverId);
+    const resolver = listed ? { id: listed.id, name: listed.name, server: listed.server } : null;
+    if (!selectSettingsReadable(state)) return dnsApplier.apply(resolver, null, options);
 
-        const phone = !superseded.aborted && (await readPhone(services));
-        if (superseded.aborted) return { failure };
-        dispatch(phoneRead(phone));
+    // The config can list 200 resolvers, so it is sent only when it has changed.
+    const isNew = config !== tasks.sentConfig;
+    tasks.sentConfig = config;
+    try {
+        return await dnsApplier.apply(resolver, selectRules(state), isNew ? { ...options, config } : options);
+    } catch (error) {
+        tasks.sentConfig = null;
+        throw error;
+    }
+}
 
-        const situation = selectStatusInputs(getState());
-        const order = orderFor(situation, failure ? 'follow' : intent);
-        const earlyProbe = order && isWanted(situation) ? probe(transport, selectActiveEndpoint(getState()), signal) : null;
-        // It rejects only when cancelled, by which time the check may have ended without it.
-        earlyProbe?.catch(() => {});
+/** Resolves with the change's error, if any, once the store has what the phone is doing. Rejects if that is unknown. */
+const sendAndRead = (change, signal) => async (dispatch, getState, services) => {
+    const before = getState();
+    const sequence = ++services.tasks.changeCount;
+    const network = dispatch(readNetwork());
+    let error = null;
+    const os = await callPhone('disabled_by_os', () => send(change, before, services)).catch(failure => {
+        error = failure;
+        return dispatch(readOs());
+    });
+    dispatch(phoneRead({ os, network: await network, sequence, isLatest: sequence === services.tasks.changeCount }));
 
-        await dispatch(writePlan()).catch(note);
-        if (order) {
-            await callPhone('disabled_by_os', () => order(dnsApplier)).catch(note);
-            const { os } = await dispatch(readBack());
-            // The app may be closed before the check ends, and the widgets must not be left on the old state.
-            const state = isWanted(situation) ? 'applied' : 'off';
-            if (!failure && !needsSetup(os)) dispatch(writeSnapshot({ state }, null));
-        }
-        return { failure, earlyProbe };
-    };
-
-/**
- * Records a change to the wish, makes the OS match the wish, and checks the result. Changes reach the OS one at a time,
- * the last wish wins, and only the newest check sets the status. Resolves once the OS has been told; the check goes on.
- *
- * @param {Intent} intent
- * @param {{ enabled?: boolean, resolverId?: string }} [change]
- */
-export const matchWish = (intent, change) => async (dispatch, getState, services) => {
-    const { tasks } = services;
-    const thisCheck = tasks.nextCheck();
-    const { signal } = thisCheck;
-    // Any newer turn does a follower's work for it, but only the user's next change replaces their last.
-    const superseded = intent === 'follow' ? signal : tasks.nextChange().signal;
-    dispatch(checkStarted(change));
-
-    const written = change && writeWish(services, change);
-    const told = tasks.switchTurn(() => dispatch(tellOs({ intent, written, superseded, signal })));
-    tasks.checking = dispatch(check(told, signal)).finally(() => thisCheck.abort());
-    const { failure } = await told;
-    if (failure) throw failure;
+    // The rules depend on the location permission, which this reading may show to have changed.
+    const outdated = before.protection.network && selectRules(before) !== selectRules(getState());
+    return outdated && !error && !signal.aborted ? dispatch(sendAndRead({}, signal)) : error;
 };
+
+/**
+ * Asks native code for a change, and then checks the result. With no change, it makes the OS match what is already
+ * recorded and saved. It settles once the OS has been told, and the check goes on. Only the latest check sets the status.
+ *
+ * @param {Change} change
+ * @param {{ quietly?: boolean }} [options] With `quietly`, the last status stays in view until there is a new one.
+ */
+export const applyChange =
+    (change, { quietly = false } = {}) =>
+    async (dispatch, getState, { tasks }) => {
+        const thisCheck = tasks.latestCheck();
+        const { signal } = thisCheck;
+        if (!quietly) dispatch(checkStarted(change));
+
+        const sent = dispatch(sendAndRead(change, signal));
+        const early = change.enabled || change.resolverId ? dispatch(startEarlyChecks(signal)) : null;
+        tasks.checking = dispatch(check({ sent, early, signal })).finally(() => thisCheck.abort());
+        const error = await sent;
+        if (error) throw error;
+    };

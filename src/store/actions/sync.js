@@ -35,9 +35,9 @@ const writeEntry =
         );
 
 /** An action may have chosen a resolver that the app has yet to hear of. */
-async function readSelectedId({ sharedContainer }) {
+async function readSelectedId({ dnsApplier }) {
     try {
-        return (await timedCall(() => sharedContainer.readWish())).resolverId;
+        return (await timedCall(() => dnsApplier.status())).desired.resolver?.id;
     } catch (error) {
         throw failureFrom(error, 'unconfirmed');
     }

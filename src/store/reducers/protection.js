@@ -1,53 +1,61 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { dequal } from 'dequal';
 
-import { PRESETS } from '~/dns/presets';
-import { verdictOf } from '~/dns/status/verdict';
+import { resultOf } from '~/dns/status/judge';
 
-function takeWish(state, change) {
-    const { resolverId } = state.wish;
-    Object.assign(state.wish, change);
-    if (state.wish.resolverId !== resolverId && state.os) state.previousResolverId = resolverId ?? PRESETS[0].id;
-    // A look at a phone that was off and should stay off is not worth a flash of "checking".
-    if (state.wish.enabled || state.verdict.cause !== 'off') state.verdict = verdictOf('checking');
-}
+const CHECKING = resultOf('checking');
 
-/** Keeps `protocols` the same array from one reading to the next, so that a tap does not rebuild the plan. */
-function takeOs(state, os) {
-    const protocols = original(state).os?.protocols;
-    state.os = dequal(protocols, os.protocols) ? { ...os, protocols } : os;
-}
+/** Keeps each object that has not changed, so that a new reading of the phone recomputes and redraws nothing. */
+const keepUnchanged = (old, next) =>
+    dequal(old, next)
+        ? old
+        : Object.fromEntries(
+              Object.entries(next).map(([key, value]) => [key, dequal(old?.[key], value) ? old[key] : value]),
+          );
 
-/** The wish and the facts, kept apart: only the user changes the first, and only the second set the verdict. */
+const sameNetwork = (a, b) => dequal([a?.type, a?.ssid, a?.dnsServers], [b.type, b.ssid, b.dnsServers]);
+
+/**
+ * `requested` is what the user has just asked for, shown until native code has answered. `lastConnectedId` is the resolver
+ * that last worked on this network. `sequence` numbers the change that `os` was read after, so that a late reading of an
+ * earlier one is dropped.
+ */
 const slice = createSlice({
     name: 'protection',
     initialState: {
-        wish: { enabled: false, resolverId: null, revision: 0 },
-        previousResolverId: null,
         os: null,
         network: null,
-        verdict: verdictOf('checking'),
+        sequence: 0,
+        requested: {},
+        check: CHECKING,
         checkedAt: null,
+        lastConnectedId: null,
     },
     reducers: {
-        /** The payload is the user's change to the wish, if there is one. It shows at once, before it is written. */
-        checkStarted: (state, { payload }) => takeWish(state, payload),
-        phoneRead(state, { payload: { wish, os, network } }) {
-            takeWish(state, wish);
-            takeOs(state, os);
-            state.network = network;
+        checkStarted(state, { payload: requested }) {
+            Object.assign(state.requested, requested);
+            // A look at a phone that is off and stays off is not worth a flash of "Checking".
+            if (state.requested.enabled || state.os?.desired.enabled) state.check = CHECKING;
         },
-        osRead: (state, { payload }) => takeOs(state, payload),
-        checkFinished(state, { payload: { verdict, checkedAt } }) {
-            Object.assign(state, { verdict, checkedAt });
-            // Once a resolver has worked, a later fault is no reason to go back, which might drop a family filter.
-            if (verdict.state === 'connected') state.previousResolverId = null;
+        phoneRead(state, { payload: { os, network, sequence = state.sequence, isLatest } }) {
+            if (sequence < state.sequence) return;
+            state.sequence = sequence;
+            const before = original(state);
+            // A result is worded from the reading that it was made on, so it cannot outlast that.
+            if (os.basis !== before.os?.basis) state.check = CHECKING;
+            if (!sameNetwork(before.network, network)) state.lastConnectedId = null;
+            if (isLatest) state.requested = {};
+            state.os = keepUnchanged(before.os, os);
+            state.network = keepUnchanged(before.network, network);
         },
-        alternativeFound(state, { payload: protocol }) {
-            state.verdict.alternative = protocol;
+        checkFinished(state, { payload: { result, checkedAt } }) {
+            Object.assign(state, { check: result, checkedAt, requested: {} });
+            const resolverId = state.os?.desired.resolver?.id;
+            if (result.state === 'connected') state.lastConnectedId = resolverId;
+            else if (result.facts.probe?.ok === false && state.lastConnectedId === resolverId) state.lastConnectedId = null;
         },
     },
 });
 
-export const { checkStarted, phoneRead, osRead, checkFinished, alternativeFound } = slice.actions;
+export const { checkStarted, phoneRead, checkFinished } = slice.actions;
 export default slice.reducer;

@@ -5,6 +5,7 @@
  * @property {string | null} ssid
  * @property {string[]} dnsServers
  * @property {boolean} vpn
+ * @property {boolean} vpnDetected Whether the OS lets an app see the VPN.
  * @property {number} delayMs Added to every round trip.
  * @property {{ ipv4: string, ipv6: string | null, city?: string, operator: string }} exit How the internet sees the phone.
  *     Without `ipv6`, packets to IPv6 addresses go nowhere.
@@ -16,6 +17,8 @@
  * @property {number[]} inspectedPorts TLS on these ends at a proxy, which issues certificates from a root of its own.
  * @property {boolean} rootInstalled Whether the phone has that root.
  * @property {boolean} namesTransport Whether the OS says how it made a lookup.
+ * @property {boolean} keepsCache An iPhone keeps its cached answers even when the network or the resolver changes.
+ * @property {string[]} unresolvedHosts The network's own DNS says that these do not exist.
  */
 
 /** Where forged answers point. It passes connections on untouched. */
@@ -28,6 +31,7 @@ const WIFI = {
     ssid: 'Café Aroma',
     dnsServers: ['192.168.1.1'],
     vpn: false,
+    vpnDetected: true,
     delayMs: 0,
     exit: { ipv4: '203.0.113.24', ipv6: null, city: 'Lisbon', operator: 'Example Broadband' },
     blockedPorts: [],
@@ -38,6 +42,8 @@ const WIFI = {
     inspectedPorts: [],
     rootInstalled: false,
     namesTransport: true,
+    keepsCache: false,
+    unresolvedHosts: [],
 };
 
 const network = traits => ({ ...WIFI, ...traits });

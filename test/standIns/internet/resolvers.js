@@ -31,10 +31,11 @@ function localDevice(name, type) {
 }
 
 /** The network's own resolver, with whatever tampering the network goes in for. */
-export function plainResolver(checkNames, { forgesAnswers, rewritesNxdomain }) {
+export function plainResolver(checkNames, { forgesAnswers, rewritesNxdomain, unresolvedHosts }) {
     const honest = resolverOf(checkNames, {}, 'udp');
     return (name, type) => {
         const answer = localDevice(name, type) ?? honest(name, type);
+        if (unresolvedHosts.includes(name)) return { rcode: 'NXDOMAIN', answers: [] };
         const tampers = type === 'A' && (answer.rcode === 'NXDOMAIN' ? rewritesNxdomain : forgesAnswers);
         return tampers ? found(record(name, 'A', RELAY_ADDRESS, 30)) : answer;
     };

@@ -74,11 +74,16 @@ export function route(peer, traits) {
     };
 }
 
-/** The OS's verdict on a link's certificate. iOS trusts a root that the user installed; Android does not. */
-export function judge({ host, identity }, kind, traits) {
+/** Certificates are valid from 29 days ago until 60 days from now. */
+const VALID_CLOCK_OFFSETS_MS = [-29, 60].map(days => days * 24 * 60 * 60 * 1000);
+
+/** Whether the OS accepts a link's certificate. iOS trusts a root that the user installed; Android does not. */
+export function judge({ host, identity }, { kind, clockOffsetMs }, traits) {
     const userRoot = identity.issuer === 'inspector' && traits.rootInstalled;
     const anchored = identity.issuer === 'public' || (userRoot && kind === 'iphone');
-    return { trusted: anchored && !identity.expired && covers(identity.names, host), userRoot };
+    const [earliest, latest] = VALID_CLOCK_OFFSETS_MS;
+    const inDate = !identity.expired && clockOffsetMs() >= earliest && clockOffsetMs() <= latest;
+    return { trusted: anchored && inDate && covers(identity.names, host), userRoot };
 }
 
 export function parseUrl(url) {

@@ -1,3 +1,4 @@
+import { withCache } from './cache';
 import { firstLabel, isAddress } from './names';
 import { encryptedResolver, plainResolver } from './resolvers';
 import { judge, parseUrl, route } from './route';
@@ -8,9 +9,11 @@ export const addressesIn = ({ answers }) => answers.filter(({ type }) => type ==
  * The OS's own resolver. Like both real ones it fails closed: if its encrypted server cannot be used, nothing is looked up.
  *
  * @returns {(name: string, type: string) =>
- *     { fault: 'timeout' | 'refused' | null, roundTripMs: number, answer?: import('./zones').Answer, encrypted?: boolean }}
+ *     { fault: 'timeout' | 'refused' | null, roundTripMs: number, answer?: import('./zones').Answer, encrypted?: boolean,
+ *     cached?: boolean }}
  */
-export function createSystemResolver({ kind, traits, config, checkNames, onTraffic }) {
+export function createSystemResolver({ phone, traits, serverFor, checkNames, onTraffic }) {
+    const { kind } = phone;
     const failed = { fault: 'refused', roundTripMs: 0 };
 
     function askPlain(name, type) {
@@ -35,16 +38,27 @@ export function createSystemResolver({ kind, traits, config, checkNames, onTraff
         if (links.length === 0) return failed;
 
         onTraffic({ by: 'system', host, port, readable: null });
-        const link = links.find(each => !each.fault && judge(each, kind, traits()).trusted);
+        const link = links.find(each => !each.fault && judge(each, phone, traits()).trusted);
         if (!link || firstLabel(host) === 'app-only') return { ...failed, fault: links[0].fault ?? 'refused' };
         const answer = encryptedResolver(checkNames, link, protocol)(name, type);
         return { fault: null, roundTripMs: link.roundTripMs, answer, encrypted: true };
     }
 
-    return (name, type) => {
+    // A VPN's DNS takes over on iOS. On Android, strict Private DNS wins.
+    const serverOf = name => (kind === 'iphone' && traits().vpn ? null : serverFor(name));
+
+    function ask(name, type) {
         if (traits().type === 'none') return failed;
-        // A VPN's DNS takes over on iOS. On Android, strict Private DNS wins.
-        const server = kind === 'iphone' && traits().vpn ? null : config();
+        const server = serverOf(name);
         return server ? askEncrypted(server, name, type) : askPlain(name, type);
-    };
+    }
+
+    /** The cache is emptied when lookups start to take another path. */
+    function cacheScope() {
+        const { type, ssid, vpn, keepsCache } = traits();
+        return keepsCache && type !== 'none' ? null : JSON.stringify([type, ssid, vpn, serverOf('')]);
+    }
+
+    // Android lets an app ask for an uncached answer, and Sotto always does.
+    return kind === 'iphone' ? withCache(ask, cacheScope) : ask;
 }

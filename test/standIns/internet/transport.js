@@ -1,3 +1,4 @@
+import { decodeMessage, encodeQuery } from '~/dns/codec';
 import { Failure } from '~/dns/failure';
 
 import { chainOf } from './certificates';
@@ -13,7 +14,16 @@ import { serve } from './web';
 import { framedServer, replyTo } from './wire';
 
 const WHOIS_PORT = 43;
-const RECORD_TEXT = { A: data => data, CNAME: data => `${data}.`, TXT: data => `"${data}"` };
+const HOUR_MS = 3_600_000;
+
+const chains = new Map();
+
+/** Encoding a chain is slow, and its dates need only be right to the hour. */
+function cachedChainOf(identity) {
+    const key = JSON.stringify([identity, Math.floor(Date.now() / HOUR_MS)]);
+    if (!chains.has(key)) chains.set(key, chainOf(identity));
+    return chains.get(key);
+}
 
 /**
  * A `Transport` whose far end is simulated. It opens no real socket.
@@ -21,18 +31,29 @@ const RECORD_TEXT = { A: data => data, CNAME: data => `${data}.`, TXT: data => `
  * @param {object} options
  * @param {'iphone' | 'android'} options.kind
  * @param {() => string | Partial<import('./networks').Traits>} options.network
- * @param {() => import('~/services/dnsApplier').Config | null} options.systemResolver Where the OS would send a lookup at
- *     this moment. Null means the network's plain DNS.
+ * @param {(name: string) => import('~/services/dnsApplier').Server | null} options.systemResolver Where the OS would send
+ *     this lookup now. Null means the network's plain DNS.
  * @param {(contact: { by: 'app' | 'system', host: string, port: number, readable: string | null }) => void}
  *     [options.onTraffic] `readable` is the name, URL or query that went in the clear, and null if nothing did.
  * @param {number} [options.latency] Scales every simulated delay, but not the caller's timeouts. With 0 there is none.
+ * @param {() => number} [options.clockOffsetMs] How far the phone's clock is ahead.
+ * @param {() => boolean} [options.allowsLocalNetwork] iOS's Local Network permission.
  * @returns {import('~/services/transport').Transport & { openSockets(): number }}
  */
-export function createTransport({ kind, network, systemResolver, onTraffic = () => {}, latency = 1 }) {
+export function createTransport({
+    kind,
+    network,
+    systemResolver,
+    onTraffic = () => {},
+    latency = 1,
+    clockOffsetMs = () => 0,
+    allowsLocalNetwork = () => true,
+}) {
+    const phone = { kind, clockOffsetMs };
     const dialsHttps = kind === 'android';
     const traits = () => traitsOf(network());
     const checkNames = createCheckNames();
-    const askSystem = createSystemResolver({ kind, traits, config: systemResolver, checkNames, onTraffic });
+    const askSystem = createSystemResolver({ phone, traits, serverFor: systemResolver, checkNames, onTraffic });
     const sockets = createSockets(latency);
     const keptAlive = new Set();
 
@@ -49,11 +70,12 @@ export function createTransport({ kind, network, systemResolver, onTraffic = () 
         const known = given ?? (isAddress(host) ? host : null);
         const address = known ?? addressesIn((await lookUp(host, 'A', travel, roundTrips)).answer)[0];
         if (!address) throw new Failure('refused');
+        if (address.startsWith('192.168.') && !allowsLocalNetwork()) throw new Failure('local_network_denied');
         return route({ host, address, port }, traits());
     }
 
     function demandTrust(link) {
-        if (!judge(link, kind, traits()).trusted) throw new Failure('tls');
+        if (!judge(link, phone, traits()).trusted) throw new Failure('tls');
     }
 
     const overheardResolver = link => (name, type) => {
@@ -108,16 +130,21 @@ export function createTransport({ kind, network, systemResolver, onTraffic = () 
         const link = await locate(peer, travel);
         report(link);
         await travel(link, 2);
-        return { chain: chainOf(link.identity), ...judge(link, kind, traits()) };
+        return { chain: cachedChainOf(link.identity), ...judge(link, phone, traits()) };
     }
 
     async function systemLookup({ name, type }, travel) {
-        const { answer, encrypted } = await lookUp(name, type, travel);
-        const used = encrypted ? 'encrypted' : 'plain';
-        return {
-            answers: answer.answers.map(record => ({ type: record.type, text: RECORD_TEXT[record.type](record.data) })),
-            transport: traits().namesTransport ? used : 'unknown',
-        };
+        const lookup = await lookUp(name, type, travel).catch(error => {
+            // iOS reports a resolver that it cannot use as "no such record".
+            if (kind === 'iphone' && error.code === 'refused') return { answer: { answers: [] } };
+            throw error;
+        });
+        const { answers } = decodeMessage(
+            replyTo(encodeQuery({ id: 0, name, type }), () => ({ rcode: 'NOERROR', ...lookup.answer })),
+        );
+        const named = traits().namesTransport && (kind === 'android' || (type === 'A' && answers.length > 0));
+        const used = lookup.encrypted ? 'encrypted' : 'plain';
+        return { answers, transport: (lookup.cached && 'cached') || (named ? used : 'unknown') };
     }
 
     const limited = work => options => sockets.call(options, travel => work(options, travel));
@@ -133,5 +160,19 @@ export function createTransport({ kind, network, systemResolver, onTraffic = () 
         inspect: limited(inspect),
         lookup: limited(systemLookup),
         openSockets: sockets.count,
+
+        /** What would become of another app's lookup of an uncached name. It takes no time and leaves no trace. */
+        lookupPath(name = 'my-bank.com') {
+            const unseen = createSystemResolver({
+                phone,
+                traits,
+                serverFor: systemResolver,
+                checkNames,
+                onTraffic: () => {},
+            });
+            const { fault, answer, encrypted } = unseen(name, 'A');
+            if (fault || !['NOERROR', 'NXDOMAIN'].includes(answer.rcode)) return 'failed';
+            return encrypted ? 'encrypted' : 'plain';
+        },
     };
 }

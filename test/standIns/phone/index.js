@@ -1,149 +1,157 @@
-import { version } from '../../../package.json';
+import { dequal } from 'dequal';
+
 import { createCloud } from '../cloud';
 import { createEmitter } from '../emitter';
 import { createTransport, traitsOf } from '../internet';
-import { runAction } from './actions';
-import { createAndroidDns } from './androidDns';
-import { createContainer } from './container';
-import { createIphoneDns } from './iphoneDns';
+import { AUTOMATIC, endProcess, PRIVATE_DNS_OFF, strict } from './device';
+import { createAndroidSwitch } from './native/androidSwitch';
+import { createIphoneSwitch } from './native/iphoneSwitch';
+import { createOs } from './os';
+import { createServices } from './services';
 
-const APPLY_MS = 120;
-
-/** What the user answers when asked for location: yes, to each step that the OS will still ask about. */
-const NEXT_LOCATION = {
-    iphone: { undetermined: 'granted' },
-    android: { undetermined: 'foreground', foreground: 'granted' },
+const NEW_PHONE = {
+    permission: 'granted',
+    location: 'granted',
+    network: 'wifi',
+    linkId: 1,
+    clockOffsetMs: 0,
+    notifications: 'undetermined',
+    batteryExempt: false,
+    localNetwork: true,
+    shizuku: 'not_installed',
 };
 
-const overBridge = value => value && JSON.parse(JSON.stringify(value));
+/** What the OS can see of a network. A change to anything else, such as a blocked resolver, is announced to nobody. */
+function visibleTraits(network) {
+    const { type, ssid, dnsServers, vpn, vpnDetected, portal } = traitsOf(network);
+    return { link: [type, ssid], dnsServers, vpn: vpn && vpnDetected, portal };
+}
 
 /**
  * A phone: the `services` to hand to the app, and controls for what its user and its surroundings can do.
  *
- * @param {object} [options]
+ * @param {object} [options] Besides these, any field of NEW_PHONE.
  * @param {'iphone' | 'android'} [options.kind]
  * @param {'granted' | 'missing'} [options.permission] Whether Sotto is selected in iOS Settings, or has Android's grant.
  * @param {import('~/services/networkMonitor').Network['location']} [options.location]
  * @param {string | object} [options.network] A name from NETWORKS, or traits like theirs.
  * @param {object} [options.memory] All that outlasts the app, as plain data. Hand it to a new phone to carry on from it.
+ * @param {import('./device').Routine} [options.routine] The compiled Swift or Kotlin, in place of the stand-in's routine.
  * @param {number} [options.latency] Scales every simulated delay.
  */
 export function createPhone({
     kind = 'iphone',
-    permission = 'granted',
-    location = 'granted',
-    network = 'wifi',
-    memory = { permission, location, network, storage: {} },
+    memory = {},
     cloud = createCloud(),
+    routine = kind === 'iphone' ? createIphoneSwitch() : createAndroidSwitch(),
     latency = 1,
     onTraffic,
+    ...start
 } = {}) {
+    Object.assign(memory, { ...NEW_PHONE, storage: {}, ...start, ...memory, appState: 'active' });
     const events = { dns: createEmitter(), network: createEmitter(), foreground: createEmitter() };
     const anyChange = createEmitter();
     const announce = (...names) => [anyChange, ...names.map(name => events[name])].forEach(({ emit }) => emit());
     const after = (ms, act) => setTimeout(act, ms * latency);
-    const link = () => traitsOf(memory.network);
 
-    const createDns = kind === 'iphone' ? createIphoneDns : createAndroidDns;
-    const dns = createDns({ memory, link, after, changed: () => announce('dns') });
-    const container = createContainer(memory);
-
-    const reading =
-        read =>
-        async (...args) =>
-            overBridge(read(...overBridge(args)));
-    const writing =
-        write =>
-        (...args) =>
-            reading(write)(...args).finally(announce);
-    const slowly =
-        call =>
-        (...args) =>
-            new Promise(resolve => after(APPLY_MS, resolve)).then(() => call(...args));
-
-    let inBackground = false;
-    function foreground() {
-        inBackground = false;
-        announce('foreground');
-    }
+    const os = createOs({ kind, memory, routine, after, onDnsChange: () => announce('dns') });
+    const { device } = os;
+    const transport = createTransport({
+        kind,
+        network: () => memory.network,
+        systemResolver: os.resolverInUse,
+        clockOffsetMs: () => memory.clockOffsetMs,
+        allowsLocalNetwork: () => kind === 'android' || memory.localNetwork,
+        onTraffic,
+        latency,
+    });
 
     function setSurroundings(change) {
+        const before = { ...visibleTraits(memory.network), location: memory.location };
         Object.assign(memory, change);
-        dns.networkChanged?.();
+        const now = { ...visibleTraits(memory.network), location: memory.location };
+        if (!dequal(before.link, now.link)) memory.linkId++;
+        if (dequal(before, now)) return announce();
+        os.observeSoon();
         announce('network');
     }
 
-    const services = {
-        dnsApplier: {
-            apply: slowly(writing(dns.apply)),
-            remove: slowly(writing(dns.remove)),
-            status: reading(dns.status),
-            openSettings: writing(() => void (memory.opened = 'dns')),
-            onChange: events.dns.subscribe,
-        },
-        sharedContainer: {
-            readWish: reading(container.readWish),
-            changeWish: writing(container.changeWish),
-            writePlan: writing(container.writePlan),
-            writeSnapshot: writing(container.writeSnapshot),
-        },
-        networkMonitor: {
-            current: reading(() => {
-                const { type, ssid, dnsServers, vpn } = link();
-                const readable = ['granted', 'foreground'].includes(memory.location);
-                return { type, ssid: readable ? ssid : null, location: memory.location, dnsServers, vpn };
-            }),
-            requestLocation: async () =>
-                setSurroundings({ location: NEXT_LOCATION[kind][memory.location] ?? memory.location }),
-            openPermissions: writing(() => void (memory.opened = 'permissions')),
-            onChange: events.network.subscribe,
-        },
-        storage: {
-            getItem: async key => memory.storage[key] ?? null,
-            setItem: writing((key, text) => void (memory.storage[key] = text)),
-            getAllKeys: async () => Object.keys(memory.storage),
-            multiRemove: writing(keys => keys.forEach(key => delete memory.storage[key])),
-        },
-        logFile: {
-            append: async line => void (memory.log = [...(memory.log ?? []), line].slice(-300)),
-            read: async () => (memory.log ?? []).join('\n'),
-        },
-        shareSheet: { share: writing(text => void (memory.sharedText = text)) },
-        clock: { now: () => Date.now() },
-        syncStore: cloud.connect(),
-        transport: createTransport({
-            kind,
-            network: () => memory.network,
-            systemResolver: dns.resolverInUse,
-            onTraffic,
-            latency,
-        }),
-        random: { uuid: () => crypto.randomUUID(), bytes: count => crypto.getRandomValues(new Uint8Array(count)) },
-        application: {
-            id: 'app.sotto.dns',
-            version,
-            inBackground: () => inBackground,
-            onForeground: events.foreground.subscribe,
-        },
-    };
+    function foreground() {
+        memory.appState = 'active';
+        announce('foreground');
+    }
+
+    /** For what is done in system Settings, from where the user comes back to the app if it was open. */
+    function changeInSettings(change) {
+        Object.assign(memory, change);
+        device.selected = memory.permission === 'granted';
+        if (memory.appState === 'closed') announce();
+        else foreground();
+    }
+
+    const announcing =
+        act =>
+        (...args) => {
+            announce();
+            return act(...args);
+        };
+
+    function closeApp() {
+        memory.appState = 'closed';
+        if (!device.watcherRunning) endProcess(device);
+    }
 
     return {
-        ...dns.controls,
         kind,
-        services,
         memory,
-        /** The truth that Home is judged against: where the OS sends lookups now, or null for the network's plain DNS. */
-        resolverInUse: dns.resolverInUse,
-        setNetwork: next => setSurroundings({ network: next }),
-        setLocation: next => setSurroundings({ location: next }),
-        /** Both are done outside the app, so this ends with coming back to it. */
-        setPermission(next) {
-            memory.permission = next;
-            foreground();
-        },
-        runAction: (type, name) => runAction({ memory, dns, container }, type, name),
-        background: () => void (inBackground = true),
+        device,
+        services: createServices({ kind, memory, os, transport, cloud, events, announce, after, setSurroundings }),
+
+        /** The truth that every surface is judged against: where the OS sends lookups now, or null for plain DNS. */
+        resolverInUse: os.resolverInUse,
+        lookupPath: transport.lookupPath,
+        /** The snapshot that the widgets and the tile show now, or null. */
+        widget: os.widget,
+
+        setNetwork: network => setSurroundings({ network }),
+        setLocation: location => setSurroundings({ location }),
+        setPermission: permission => changeInSettings({ permission }),
+        /** @param {string | null} date Null puts the clock right. */
+        setClock: date => changeInSettings({ clockOffsetMs: date ? Date.parse(date) - Date.now() : 0 }),
+        /** Sets `notifications`, `batteryExempt`, `localNetwork` or `shizuku`. */
+        changeInSettings,
+        /** What the user does in Android's Settings: types a hostname, or picks Automatic with null or Off with 'off'. */
+        setPrivateDns: announcing(host =>
+            os.changeSetting(host === 'off' ? PRIVATE_DNS_OFF : host ? strict(host) : AUTOMATIC),
+        ),
+        /** @param {'disk-full' | 'os-refuses' | null} fault */
+        setFault: announcing(
+            fault => void Object.assign(device, { diskFull: fault === 'disk-full', osRefuses: fault === 'os-refuses' }),
+        ),
+
+        /** From Shortcuts, a launcher shortcut, the tile, a widget or a notification. */
+        runAction: announcing((type, name = null) => os.call('runAction', type, name)),
+        /** From another Android app. */
+        sendBroadcast: announcing((type, name = null, token = null) => os.call('receiveBroadcast', type, name, token)),
+
+        background: () => void (memory.appState = 'background'),
         foreground,
+        /** The caller stops the app itself. Opening it again is `foreground`. */
+        closeApp: announcing(closeApp),
+        forceStop: announcing(() => {
+            closeApp();
+            os.forceStop();
+        }),
+        reboot: announcing(() => {
+            closeApp();
+            os.reboot();
+        }),
+        /** Android stops the watcher, and with `forGood` will not let it start again. */
+        stopWatcher: announcing((forGood = false) => {
+            Object.assign(device, { watcherRunning: false, watcherAllowed: !forGood });
+            os.call('observe');
+        }),
+
         onChange: anyChange.subscribe,
         listenerCount: () => Object.values(events).reduce((sum, event) => sum + event.listenerCount(), 0),
     };

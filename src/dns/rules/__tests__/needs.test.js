@@ -1,7 +1,7 @@
 import { locationNeed, needsWatcher } from '../needs';
 
-const IPHONE = { setup: 'select' };
-const ANDROID = { setup: 'grant' };
+const IPHONE = { capabilities: { followsRules: true } };
+const ANDROID = { capabilities: { followsRules: false } };
 const rules = (ruleMode, excludeSsids) => ({ ruleMode, includeSsids: ['Cafe'], excludeSsids });
 
 test.each`

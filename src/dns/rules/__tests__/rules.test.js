@@ -1,4 +1,4 @@
-import { compileRules, hangsOnUnreadName, matchRule } from '..';
+import { compileRules, dependsOnUnreadName, matchRule } from '..';
 import cases from '../../../../test/fixtures/ruleCases.json';
 
 // Android's watcher is held to the same table.
@@ -18,6 +18,6 @@ test.each([
     [['Home'], { type: 'wifi', ssid: 'Cafe' }, false],
     [['Home'], { type: 'cellular', ssid: null }, false],
     [[], { type: 'wifi', ssid: null }, false],
-])('with %j trusted, whether the rules hang on the name of %j is %s', (excludeSsids, network, hangs) => {
-    expect(hangsOnUnreadName(compileRules({ ruleMode: 'always', includeSsids: [], excludeSsids }), network)).toBe(hangs);
+])('with %j trusted, whether the rules depend on the name of %j is %s', (excludeSsids, network, hangs) => {
+    expect(dependsOnUnreadName(compileRules({ ruleMode: 'always', includeSsids: [], excludeSsids }), network)).toBe(hangs);
 });

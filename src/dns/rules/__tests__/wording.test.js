@@ -3,7 +3,10 @@ import { networkLabel, ruleLabel, ruleSentence } from '../wording';
 
 const link = (type, ssid = null, location = 'granted') => ({ type, ssid, location });
 const inMode = ruleMode => ({ ruleMode, includeSsids: ['Cafe'], excludeSsids: ['Home'] });
-const on = (network, os) => ({ wish: { enabled: true }, os: { setup: 'grant', canWrite: true, ...os }, network });
+const on = (network, os) => ({
+    os: { desired: { enabled: true }, capabilities: { followsRules: false }, setupDone: true, ...os },
+    network,
+});
 
 test.each([
     [link('wifi', 'Up, Stairs '), 'Up, Stairs '],
@@ -12,7 +15,11 @@ test.each([
     [link('other'), 'Other network'],
     [link('none'), 'No network'],
 ])('%j is called %j', (network, label) => {
-    expect(networkLabel(network)).toBe(label);
+    expect(networkLabel(network, inMode('always'))).toBe(label);
+});
+
+test('a Wi-Fi with no readable name is just “Wi-Fi” until a rule needs the name', () => {
+    expect(networkLabel(link('wifi'), { ruleMode: 'wifi', excludeSsids: [] })).toBe('Wi-Fi');
 });
 
 test.each([
@@ -39,7 +46,9 @@ test.each([
 });
 
 test('no outcome is promised where the OS decides by a name that the app cannot read', () => {
-    expect(ruleSentence(inMode('always'), on(link('wifi', null, 'denied'), { setup: 'select' }))).toMatch(/^Sotto cannot/);
+    expect(
+        ruleSentence(inMode('always'), on(link('wifi', null, 'denied'), { capabilities: { followsRules: true } })),
+    ).toMatch(/^Sotto cannot/);
 });
 
 test.each(cases.filter(({ settings }) => settings.enabled !== false))(
@@ -53,7 +62,7 @@ test.each(cases.filter(({ settings }) => settings.enabled !== false))(
 );
 
 test('nothing is said to apply while protection is off, or where nothing can carry the rules out', () => {
-    const off = { ...on(link('cellular')), wish: { enabled: false } };
+    const off = on(link('cellular'), { desired: { enabled: false } });
     expect(ruleSentence(inMode('always'), off)).toMatch('would apply on cellular');
-    expect(ruleSentence(inMode('wifi'), on(link('cellular'), { canWrite: false }))).toMatch('would not apply on cellular');
+    expect(ruleSentence(inMode('wifi'), on(link('cellular'), { setupDone: false }))).toMatch('would not apply on cellular');
 });

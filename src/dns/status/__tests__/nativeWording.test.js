@@ -1,0 +1,14 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { DEFAULT_WORDING } from '../nativeWording';
+
+const MODULE = join(__dirname, '../../../../modules/sotto-dns');
+
+test.each(['ios/Core/DefaultWording.swift', 'android/src/main/java/expo/modules/sottodns/core/DefaultWording.kt'])(
+    '%s has the current wording, as `npm run wording` writes it',
+    file => {
+        const [, json] = readFileSync(join(MODULE, file), 'utf8').split('"""');
+        expect(JSON.parse(json)).toEqual(DEFAULT_WORDING);
+    },
+);

@@ -1,0 +1,122 @@
+import { dependsOnUnreadName, matchRule } from '../rules';
+import { isProtected } from './systemLookup';
+import { CAUSES } from './wording';
+
+/**
+ * @typedef {object} StatusInputs What is known without any traffic.
+ * @property {import('~/services/dnsApplier').DnsStatus} os
+ * @property {import('~/services/networkMonitor').Network & { unreadable?: true }} network
+ * @property {boolean} upToDate The desired state has the rules and the resolver's address as the user last saved them.
+ *
+ * @typedef {object} BasicFacts
+ * @property {boolean} [applied] The OS has the whole expected configuration, and has it selected.
+ * @property {boolean} [rulesApply]
+ * @property {import('../probe').ProbeResult} [probe] The app's own query to the resolver.
+ *
+ * @typedef {BasicFacts & Partial<import('./systemLookup').LookupFact> & import('./diagnose').Diagnosis} Facts One that was
+ *     not looked at is absent.
+ *
+ * @typedef {object} CheckResult
+ * @property {import('./wording').Cause} cause
+ * @property {'checking' | 'connected' | 'error' | 'off'} state
+ * @property {string | null} errorCode
+ * @property {Facts} facts
+ * @property {true} [provisional] A system lookup is still under way.
+ */
+
+/** The native causes under which the OS has what the desired state asks for, with the switch on. */
+const IN_EFFECT = ['on', 'on_by_rules', 'trusted_network', 'outside_mode'];
+
+/** @returns {CheckResult} */
+export function resultOf(cause, facts = {}) {
+    const { state, errorCode } = CAUSES[cause];
+    const takesProbeCode = cause === 'portal_likely' || cause === 'port_blocked';
+    return { cause, state, errorCode: takesProbeCode ? facts.probe.code : errorCode, facts };
+}
+
+/** Android's watcher has matched the rules already. On iOS the app has to work out which rule the OS is following. */
+function causeOnThisNetwork({ os: { cause, desired }, network }) {
+    if (cause !== 'on_by_rules') return cause;
+    const rule = matchRule(desired.rules, network);
+    if (rule.action === 'connect') return 'on';
+    return rule.ssids ? 'trusted_network' : 'outside_mode';
+}
+
+/**
+ * @param {StatusInputs} inputs
+ * @returns {CheckResult | null} Null when the resolver and the system have to be asked.
+ */
+export function judgeWithoutTraffic(inputs) {
+    const { os, network, upToDate } = inputs;
+    const { enabled, pause } = os.desired;
+
+    if (!enabled || os.cause === 'os_silent') return resultOf(os.cause);
+    if (CAUSES[os.cause].state === 'error') return resultOf(os.cause, { applied: false });
+    if (!upToDate) return resultOf('not_applied', { applied: false });
+    if (os.cause === 'paused_on_one_wifi' && network.ssid === pause.wifi) return resultOf('paused_here');
+    if (!IN_EFFECT.includes(os.cause)) return resultOf(os.cause);
+
+    if (network.unreadable) return resultOf('os_silent', { applied: true });
+    if (network.type === 'none') return resultOf('no_network', { applied: true });
+    const cause = causeOnThisNetwork(inputs);
+    if (cause !== 'on') return resultOf(cause, { applied: true, rulesApply: false });
+    if (network.portal) return resultOf('portal', { applied: true, rulesApply: true });
+    return os.settled ? null : resultOf('not_applied', { applied: false });
+}
+
+/**
+ * Whether Android is on a Private DNS other than the selected resolver, which may have left it with no DNS at all. While
+ * Sotto is off, it looks only if Android itself has lost the internet.
+ */
+export function otherResolverMayBeDown({ os, network }) {
+    if (os.capabilities.followsRules || !os.inUse || network.type === 'none' || os.cause === 'on') return false;
+    return network.limited || CAUSES[os.cause].state === 'error';
+}
+
+function causeOfFailedProbe({ os, network, isPreset, beforeBuild }, facts) {
+    const { probe, lookup, remembered, certificate, alternative } = facts;
+    const presetOutsideDates = isPreset && certificate?.outsideDates && !certificate.otherHost;
+
+    if (probe.code === 'local_network_denied') return probe.code;
+    if (probe.code === 'tls' && (beforeBuild || presetOutsideDates)) return 'wrong_clock';
+    if (isProtected(lookup) && probe.code === 'timeout') return 'slow';
+    if (probe.reached || (isProtected(lookup) && !remembered)) return probe.code;
+    if (alternative) return alternative.protocol === 'doh' && probe.code !== 'tls' ? 'port_blocked' : probe.code;
+
+    const looksLikePortal = certificate ? certificate.otherHost : true;
+    return looksLikePortal && network.type === 'wifi' && !os.capabilities.flagsPortals ? 'portal_likely' : probe.code;
+}
+
+function causeFromTraffic(context, facts) {
+    const { os, network } = context;
+    const { probe, lookup, certificate, nameFound } = facts;
+    const { followsRules } = os.capabilities;
+    // The watcher cannot read a name that is allowed only while the app is in use.
+    const asRulesSeeIt = network.location === 'foreground' ? { ...network, ssid: null } : network;
+    const unreadName = os.setupDone && dependsOnUnreadName(os.desired.rules, asRulesSeeIt);
+
+    if (lookup === 'plain' && network.vpn) return 'vpn';
+    if (lookup === 'plain') return unreadName && followsRules ? 'unread_name' : 'taken_over';
+    if (lookup === 'unknown' || lookup === 'cached') {
+        if (network.vpn) return 'unconfirmed_vpn';
+        if (unreadName && followsRules) return 'unconfirmed_name';
+    }
+
+    const lookupFails = lookup === 'failed' || lookup === 'pending';
+    if (nameFound === false) return 'name_not_found';
+    if (certificate?.trusted && certificate.userRoot && context.isPublic && !lookupFails) return 'inspected';
+    if (!probe.ok) return causeOfFailedProbe(context, facts);
+    if (lookupFails) return 'unusable';
+    if (lookup === 'cached') return 'unconfirmed_cache';
+    return unreadName && !followsRules ? 'needs_location' : 'connected';
+}
+
+/**
+ * The result for inputs that `judgeWithoutTraffic` left open.
+ *
+ * @param {StatusInputs & { isPreset: boolean, isPublic: boolean, beforeBuild: boolean }} context `beforeBuild` means that
+ *     the phone's date is earlier than this app.
+ * @param {Facts} facts
+ */
+export const judgeTraffic = (context, facts) =>
+    resultOf(causeFromTraffic(context, facts), { applied: true, rulesApply: true, ...facts });

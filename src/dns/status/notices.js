@@ -1,0 +1,184 @@
+import { PROTOCOL_NAMES } from '../resolver';
+
+/**
+ * @typedef {object} Notice What Home adds beneath a status: the cause in full, and the ways through.
+ * @property {string} title
+ * @property {string} message
+ * @property {string[]} remedies By their names in useRemedies, the main one first. Those that do not apply just now are
+ *     left out there.
+ * @property {string} [tone] If it differs from the status's.
+ *
+ * @typedef {object} NoticeContext
+ * @property {import('~/services/dnsApplier').DnsStatus} os
+ * @property {import('~/services/networkMonitor').Network} network
+ * @property {import('./judge').Facts} facts
+ * @property {string} name The selected resolver's.
+ */
+
+const notice = (title, message, ...remedies) => ({ title, message, remedies });
+
+const WAYS_AROUND = ['otherProtocol', 'previousResolver', 'pause', 'checkNetwork'];
+
+const SELECT_STEPS = 'Open Settings › General › VPN & Device Management › DNS, and choose Sotto.';
+
+function setupNotice({ os }) {
+    if (!os.capabilities.needsGrant)
+        return notice('Select Sotto in Settings', `iOS needs this once. ${SELECT_STEPS}`, 'setUp');
+    if (os.inUse) {
+        const message = 'If you meant to enter Sotto’s hostname, check the spelling. Otherwise you can keep this one.';
+        return notice(`This phone uses ${os.inUse.name}`, message, 'setUp', 'keepInUse');
+    }
+    const message = 'Set it by hand in Settings, or give Sotto a one-time permission to switch it with one tap.';
+    return notice('Set up Private DNS', message, 'setUp');
+}
+
+function changedOutside({ os, name }) {
+    if (!os.capabilities.needsGrant) return notice('Sotto is no longer selected', SELECT_STEPS, 'setUp');
+    const title = `Private DNS is no longer ${name}`;
+    const message = 'Sotto leaves a change made in Settings alone until you say otherwise.';
+    return notice(title, message, os.setupDone ? 'switchBack' : 'setUp', 'keepInUse');
+}
+
+function wayAround({ facts: { alternative }, os, name }) {
+    if (alternative?.usable) return `${name} can be reached over ${PROTOCOL_NAMES[alternative.protocol]} here.`;
+    return os.setupDone ? 'You can pause protection meanwhile.' : 'To get online meanwhile, set Private DNS to Automatic.';
+}
+
+const unreachable = (title, message) => context => notice(title, `${message} ${wayAround(context)}`, ...WAYS_AROUND);
+
+function certificateError({ userRoot, otherHost, outsideDates } = {}) {
+    if (userRoot) return 'This network inspects connections, and the phone does not accept that for DNS.';
+    if (otherHost) return 'It was issued for another name. Check the resolver’s address and bootstrap IPs.';
+    return outsideDates
+        ? 'It has expired, or the phone’s date is wrong.'
+        : 'No authority that this phone trusts has issued it.';
+}
+
+function portal({ os }) {
+    if (!os.setupDone) {
+        return notice(
+            'Sign in first',
+            'If the sign-in page will not open, set Private DNS to Automatic until you have.',
+            'pause',
+        );
+    }
+    const message = 'Sotto opens the sign-in page. When you come back, protection resumes as soon as it can.';
+    const otherWays = os.capabilities.flagsPortals ? [] : ['previousResolver', 'checkNetwork'];
+    return notice('Pause to sign in', message, 'signIn', ...otherWays);
+}
+
+const LOCATION_STEPS = {
+    undetermined: 'Allow location “all the time”',
+    foreground: 'Allow location “all the time”',
+    denied: 'Allow precise location “all the time”',
+    granted: 'Turn the phone’s location on',
+};
+
+/** @type {Partial<Record<import('./wording').Cause, (context: NoticeContext) => Notice | null>>} */
+export const NOTICES = {
+    off: context => (context.os.setupDone ? null : { ...setupNotice(context), tone: 'warning' }),
+    off_other_dns: ({ os, name }) => {
+        const replaces = os.inUse.name !== name;
+        const effect = replaces ? `replaces it with ${name}, along with any filtering that it does` : 'takes it over';
+        return {
+            ...notice(`This phone uses ${os.inUse.name}`, `Turning Sotto on ${effect}.`, 'keepInUse'),
+            tone: 'warning',
+        };
+    },
+    needs_setup: setupNotice,
+    changed_outside: changedOutside,
+    finish_in_settings: ({ os, name }) =>
+        notice(
+            os.desired.enabled ? `Switch Private DNS to ${name}` : 'Turn Private DNS off',
+            'Without its one-time permission, Sotto cannot change this setting for you.',
+            'setUp',
+            'keepInUse',
+        ),
+    not_applied: () =>
+        notice('The change did not take effect', 'The phone still has its earlier DNS setting.', 'applyAgain'),
+    still_on: () => notice('The phone has not switched', 'It did not accept the last change.', 'applyAgain'),
+    os_silent: () => notice('The system did not answer', 'If this goes on, restart the phone.', 'checkAgain'),
+    bug: () =>
+        notice(
+            'The check did not finish',
+            'Your DNS setting is unaffected. “Copy log” in Settings has the details.',
+            'checkAgain',
+        ),
+
+    portal,
+    portal_likely: portal,
+    port_blocked: context => notice('DoT needs that port', wayAround(context), 'otherProtocol', 'pause'),
+    wrong_clock: () =>
+        notice(
+            'The phone’s clock looks wrong',
+            'In Settings, under Date & Time, let the phone set it automatically.',
+            'openDateSettings',
+            'pause',
+        ),
+    name_not_found: unreachable(
+        'The resolver’s name is blocked or mistyped',
+        'The phone has to ask this network for its address first, and gets none.',
+    ),
+    timeout: unreachable('The resolver is out of reach', 'It may be down, or this network may block it.'),
+    tls: context =>
+        unreachable('Its certificate is not trusted', certificateError(context.facts.certificate ?? undefined))(context),
+    refused: context => unreachable('The resolver gave no answer', context.facts.probe.message)(context),
+    unusable: unreachable(
+        'The phone cannot use this resolver',
+        'If it is your own, check its address and its certificate chain.',
+    ),
+    slow: () => notice('Sites may open slowly', 'The network or the resolver is slow just now.', 'checkAgain'),
+    local_network_denied: () =>
+        notice(
+            'Allow Local Network',
+            'Sotto needs that permission to check a resolver on your own network.',
+            'openAppSettings',
+        ),
+    inspected: ({ facts: { alternative }, name }) =>
+        notice(
+            'This network inspects connections',
+            `The certificate for ${name} comes from a root that was installed on this phone. ${alternative?.usable ? `${PROTOCOL_NAMES[alternative.protocol]} is not inspected here.` : 'Use another network for anything private.'}`,
+            'otherProtocol',
+            'checkNetwork',
+        ),
+    needs_location: ({ network }) =>
+        notice(
+            LOCATION_STEPS[network.location],
+            'Sotto needs it to read Wi-Fi names while it is closed. It never reads where you are.',
+            'allowLocation',
+        ),
+
+    vpn: () => notice('A VPN has taken over DNS', 'Sotto’s resolver is used again once you disconnect it.', 'checkAgain'),
+    taken_over: () =>
+        notice(
+            'Something else has taken over DNS',
+            'Look for a VPN, another DNS profile or iCloud Private Relay in Settings.',
+            'checkAgain',
+        ),
+    unread_name: () => ({
+        ...notice(
+            'Network name unavailable',
+            'Your rules most likely leave this Wi-Fi out. Sotto needs location to read its name and be sure.',
+            'allowLocation',
+        ),
+        tone: 'warning',
+    }),
+    unconfirmed_vpn: () =>
+        notice(
+            'The VPN may be handling DNS',
+            'The system did not say how it sent a lookup. Disconnect the VPN to be sure.',
+            'checkAgain',
+        ),
+    unconfirmed_name: () =>
+        notice(
+            'Network name unavailable',
+            'The system did not say how it sent a lookup, and Sotto needs location to read the name.',
+            'allowLocation',
+        ),
+    unconfirmed_cache: () =>
+        notice(
+            'Every answer came from the phone’s cache',
+            'A cached answer does not show how lookups travel. A fresh one is due within minutes.',
+            'checkAgain',
+        ),
+};

@@ -1,0 +1,3 @@
+import { describeModel } from '../../../test/model/run';
+
+describeModel({ kind: 'android', count: 200, seed: 853 });

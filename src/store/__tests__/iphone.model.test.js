@@ -1,0 +1,3 @@
+import { describeModel } from '../../../test/model/run';
+
+describeModel({ kind: 'iphone', count: 200, seed: 853 });

@@ -1,0 +1,74 @@
+import { ON } from '../../../test/support/changes';
+import { play } from '../../../test/support/clock';
+import { openApp } from '../../../test/support/openApp';
+import { pauseAndSignIn, pauseProtection, resumeProtection, selectCanPauseOnWifi } from '../actions/pause';
+
+const MINUTE = 60_000;
+const SIGNED_IN = { ssid: 'Hotel Guest', dnsServers: ['172.16.0.1'] };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe.each(['iphone', 'android'])('on %s', kind => {
+    test('Pause and sign in opens the portal with no prompt, and ends as soon as the resolver answers on return', async () => {
+        const { run, phone } = await openApp({ kind, network: 'portal' });
+        expect((await run(ON)).notice.remedies[0]).toBe('signIn');
+        expect(await run(pauseAndSignIn())).toMatchObject({ headline: 'Paused' });
+        expect(phone.memory).toMatchObject({ opened: expect.stringMatching(/^http:/), notifications: 'undetermined' });
+        expect(phone.lookupPath()).toBe('plain');
+
+        phone.background();
+        phone.setNetwork(SIGNED_IN);
+        phone.foreground();
+        expect(await run()).toMatchObject({ state: 'connected' });
+    });
+
+    test('after a sign-in, the phone is protected on the next network with the app closed', async () => {
+        const { run, phone, close } = await openApp({ kind, network: 'portal' });
+        await run(ON, pauseAndSignIn());
+        close();
+        phone.setNetwork('wifi');
+        await play(1000);
+        expect(phone.lookupPath()).toBe('encrypted');
+    });
+
+    test('a pause asks for notifications, sends nothing, and lasts until Resume', async () => {
+        const { run, phone, traffic } = await openApp({ kind });
+        await run(ON);
+        traffic.length = 0;
+        expect(await run(pauseProtection('network'))).toMatchObject({
+            headline: 'Paused',
+            summary: expect.stringContaining('leave this Wi-Fi'),
+        });
+        expect(phone.widget().headline).toMatch(/^Paused/);
+        expect(phone.memory.notifications).toBe('granted');
+        expect(traffic).toEqual([]);
+        expect(await run(resumeProtection())).toMatchObject({ state: 'connected' });
+    });
+
+    test('a timed pause is over by the next launch after its deadline', async () => {
+        const { run, phone, close, relaunch } = await openApp({ kind });
+        await run(ON, pauseProtection('timed'));
+        close();
+        await play(16 * MINUTE);
+        expect(phone.lookupPath()).toBe(kind === 'android' ? 'encrypted' : 'plain');
+        expect(await (await relaunch()).run()).toMatchObject({ state: 'connected' });
+    });
+});
+
+test('on Android, a pause gets sites loading where the earlier Private DNS is blocked too', async () => {
+    const { run, phone } = await openApp({ kind: 'android', network: 'dot-blocked' });
+    phone.setPrivateDns('dns.google');
+    await run(ON, pauseProtection('network'));
+    expect(phone.lookupPath()).toBe('plain');
+});
+
+test('an iPhone asks for location to pause on this Wi-Fi, and without it promises only a reminder', async () => {
+    const unasked = await openApp({ location: 'undetermined' });
+    expect(await unasked.run(ON, pauseProtection('network'))).toMatchObject({ cause: 'paused_here' });
+
+    const { app, run, phone } = await openApp({ location: 'denied', network: 'portal' });
+    expect(selectCanPauseOnWifi(app.getState())).toBe(false);
+    expect(await run(ON, pauseAndSignIn())).toMatchObject({ cause: 'paused_until_resumed' });
+    expect(phone.memory.notifications).toBe('granted');
+});

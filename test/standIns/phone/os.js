@@ -1,0 +1,122 @@
+import { dequal } from 'dequal';
+
+import { matchRule } from '~/dns/rules';
+import { isUnder } from '~/dns/rules/exceptions';
+
+import { traitsOf } from '../internet';
+import { createDevice, endProcess } from './device';
+
+const SETTLE_MS = 300;
+const OBSERVER_LAG_MS = 80;
+
+const hostOf = ({ mode, specifier }) => (mode === 'hostname' && specifier.toLowerCase()) || null;
+
+/**
+ * The OS around a native routine: it keeps the device true to the surroundings, runs the routine when Android would, and
+ * knows where lookups go.
+ *
+ * @param {object} options
+ * @param {import('./device').Routine} options.routine
+ * @param {() => void} options.onDnsChange
+ */
+export function createOs({ kind, memory, routine, after, onDnsChange }) {
+    const isAndroid = kind === 'android';
+    const device = (memory.device ??= createDevice({ selected: memory.permission === 'granted' }));
+    const traits = () => traitsOf(memory.network);
+    const now = () => Date.now() + memory.clockOffsetMs;
+    let linkHost = hostOf(device.setting);
+    let alarm;
+
+    /** iOS follows the rules by itself, with the true Wi-Fi name. */
+    function connectRule() {
+        const rule = device.profile && device.selected && matchRule(device.profile.rules, traits());
+        return rule?.action === 'connect' ? rule : null;
+    }
+
+    /** Android's routine runs in the background, where "while using the app" does not reveal the name. */
+    function readLinks() {
+        const { type, ssid } = traits();
+        return type === 'none'
+            ? []
+            : [{ id: String(memory.linkId), type, ssid: memory.location === 'granted' ? ssid : null }];
+    }
+
+    /** Android's link takes up a new setting a moment after it is written. */
+    function noteSettingChange(before) {
+        if (dequal(before, device.setting)) return;
+        after(SETTLE_MS, () => {
+            linkHost = hostOf(device.setting);
+            onDnsChange();
+        });
+    }
+
+    const linkDns = () => (traits().type === 'none' ? null : { host: linkHost });
+
+    function call(name, ...args) {
+        const { setting, profile, widget } = device;
+        Object.assign(device, {
+            now: now(),
+            links: readLinks(),
+            linkDns: linkDns(),
+            granted: memory.permission === 'granted',
+        });
+        memory.forceStopped = false;
+        try {
+            return routine(device, name, ...args);
+        } finally {
+            device.log = device.log.slice(-300);
+            if (!isAndroid && !device.selected) memory.permission = 'missing';
+            noteSettingChange(setting);
+            clearTimeout(alarm);
+            // A check's expiry needs no timer here, since `widget` looks at the time.
+            const pauseEnds = device.wakeAt !== null && device.widget.cause.startsWith('paused');
+            if (pauseEnds) alarm = setTimeout(() => call('observe'), device.wakeAt - now());
+            if (!dequal([setting, profile, widget?.basis], [device.setting, device.profile, device.widget?.basis]))
+                onDnsChange();
+        }
+    }
+
+    /** Android tells the routine of a change, provided that it has a process. */
+    function observeSoon(hasProcess = () => device.watcherRunning || memory.appState !== 'closed') {
+        if (isAndroid) after(OBSERVER_LAG_MS, () => hasProcess() && call('observe'));
+    }
+
+    return {
+        device,
+        call,
+        now,
+        observeSoon,
+
+        /** Where the OS sends this lookup now, or null for the network's plain DNS. On iOS a VPN takes over. */
+        resolverInUse(name = '') {
+            if (isAndroid) {
+                const serverName = linkDns() ? linkHost : hostOf(device.setting);
+                return serverName && { protocol: 'dot', serverName, bootstrapIps: [] };
+            }
+            const rule = traits().vpn ? null : connectRule();
+            return rule && !rule.exceptions?.some(domain => isUnder(name, domain)) ? device.profile.server : null;
+        },
+
+        /** A job that waits on the setting starts a process if there is none. */
+        changeSetting(setting) {
+            const before = device.setting;
+            device.setting = setting;
+            noteSettingChange(before);
+            observeSoon(() => !memory.forceStopped);
+        },
+
+        widget: () =>
+            device.widget?.expiresAt && device.widget.expiresAt <= now() ? device.widget.afterExpiry : device.widget,
+
+        forceStop() {
+            clearTimeout(alarm);
+            endProcess(device);
+            memory.forceStopped = true;
+        },
+
+        reboot() {
+            endProcess(device).bootId++;
+            if (isAndroid) call('runAction', 'getStatus', null);
+        },
+    };
+}
