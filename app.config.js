@@ -4,6 +4,9 @@ const { version } = require('./package.json');
 const APP_ID = 'app.sotto.dns';
 const APPLE_TEAM_ID = process.env.APPLE_TEAM_ID;
 
+// Both stores refuse an upload whose number they have seen, so raise it for each one.
+const BUILD_NUMBER = 2;
+
 const GROUND = '#16181d';
 
 const accessedApi = (category, reason) => ({
@@ -14,6 +17,7 @@ const accessedApi = (category, reason) => ({
 const ios = {
     bundleIdentifier: APP_ID,
     appleTeamId: APPLE_TEAM_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     entitlements: {
         'com.apple.developer.networking.networkextension': ['dns-settings'],
