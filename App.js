@@ -18,6 +18,7 @@ import { routes as home } from '~/pages/home/routes';
 import { routes as resolvers } from '~/pages/resolvers/routes';
 import { routes as rules } from '~/pages/rules/routes';
 import { routes as settings } from '~/pages/settings/routes';
+import { routes as setup } from '~/pages/setup/routes';
 import { routes as tools } from '~/pages/tools/routes';
 import { launch, logError, observePhone } from '~/store/actions/launch';
 import { setProtection } from '~/store/actions/protection';
@@ -26,7 +27,7 @@ import { createStore } from '~/store/store';
 preventAutoHideAsync();
 
 const Stack = createStackNavigator();
-const routes = [...home, ...resolvers, ...rules, ...tools, ...settings];
+const routes = [...home, ...setup, ...resolvers, ...rules, ...tools, ...settings];
 
 const screenOptions = {
     cardStyle: { flex: 1 },
