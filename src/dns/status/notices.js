@@ -58,11 +58,11 @@ function portal({ os }) {
     if (!os.setupDone) {
         return notice(
             'Sign in first',
-            'If the sign-in page will not open, set Private DNS to Automatic until you have.',
+            'Tap Android’s sign-in notification. If its page will not open, set Private DNS to Automatic until you have signed in.',
             'pause',
         );
     }
-    const message = 'Sotto opens the sign-in page. When you come back, protection resumes as soon as it can.';
+    const message = 'Sotto pauses and opens the sign-in page. Protection resumes when you come back signed in.';
     const otherWays = os.capabilities.flagsPortals ? [] : ['previousResolver', 'checkNetwork'];
     return notice('Pause to sign in', message, 'signIn', ...otherWays);
 }

@@ -1,0 +1,208 @@
+import { createTransport } from '../../../../test/standIns/internet';
+import { playUntil } from '../../../../test/support/clock';
+import { inputsOf } from '../../../../test/support/statusInputs';
+import { PRESETS } from '../../presets';
+import { endpointOf, serverOf } from '../../resolver';
+import { asOsReachesIt, checkProtection } from '../check';
+
+const QUAD9 = PRESETS[5];
+const YEAR_MS = 365 * 24 * 3_600_000;
+const ANDROID = { kind: 'android' };
+
+const dot = (serverName, ...bootstrapIps) => ({ protocol: 'dot', serverName, port: 853, bootstrapIps, isPreset: false });
+
+beforeEach(() => jest.useFakeTimers());
+
+/** Checks a phone whose OS uses this resolver. Resolves with each report and its time, and the app's contacts. */
+async function check({
+    kind = 'iphone',
+    resolver = QUAD9,
+    protocol = 'dot',
+    traits = {},
+    clockOffsetMs = 0,
+    builtAt = 0,
+    ...options
+}) {
+    const inputs = inputsOf({ kind, ...options });
+    const endpoint = endpointOf(resolver, protocol);
+    const contacts = [];
+    const transport = createTransport({
+        kind,
+        network: () => traits,
+        systemResolver: () => serverOf(endpoint),
+        clockOffsetMs: () => clockOffsetMs,
+        onTraffic: ({ by, port, readable }) => by === 'app' && contacts.push(readable ?? port),
+    });
+    const ended = new AbortController();
+    const subject = {
+        ...{ inputs, resolver, transport, builtAt, signal: ended.signal, justChanged: false },
+        endpoint: asOsReachesIt(endpoint, resolver, inputs.os.capabilities),
+        evidence: { read: async () => null, write() {} },
+        random: { bytes: count => new Uint8Array(count).fill(7) },
+        clock: { now: () => Date.now() + clockOffsetMs },
+    };
+    const startedAt = performance.now();
+    const reports = [];
+    await playUntil(checkProtection(subject, result => reports.push({ ...result, ms: performance.now() - startedAt })));
+    ended.abort();
+    return { reports, contacts };
+}
+
+test.each([
+    ['a preset on Android: the probe', ANDROID, [853]],
+    ['a preset on iOS: the probe and the certificate', {}, [853, 853]],
+    ['DoH on iOS: the certificate, and then the probe', { protocol: 'doh' }, [443, 443]],
+    ['a hosted filter on iOS: the same, by name', { resolver: dot('ab12cd.dns.nextdns.io') }, [853, 853]],
+    ['an own resolver on iOS: the probe', { resolver: dot('dns.example.net', '192.0.2.1') }, [853]],
+    [
+        'an own resolver on Android, whatever its bootstrap IP: the probe',
+        { ...ANDROID, resolver: dot('dns.example.net', '1.1.1.1') },
+        [853],
+    ],
+])('a check that goes well reports once, having sent for %s', async (_, options, ports) => {
+    const { reports, contacts } = await check(options);
+    expect(reports).toMatchObject([{ cause: 'connected' }]);
+    expect(contacts).toEqual(ports);
+});
+
+test.each([
+    [
+        'port 853 blocked',
+        { traits: { blockedPorts: [853] } },
+        'port_blocked',
+        { alternative: { protocol: 'doh', usable: true } },
+    ],
+    [
+        'the same on Android',
+        { ...ANDROID, traits: { blockedPorts: [853] } },
+        'port_blocked',
+        { alternative: { protocol: 'doh', usable: false } },
+    ],
+    [
+        'the same for a hosted filter',
+        { resolver: dot('ab12cd.dns.nextdns.io'), traits: { blockedPorts: [853] } },
+        'port_blocked',
+        { alternative: { usable: true } },
+    ],
+    [
+        'the same for an own resolver',
+        { ...ANDROID, resolver: dot('dns.example.net'), traits: { blockedPorts: [853] } },
+        'timeout',
+        { alternative: null },
+    ],
+    [
+        'port 443 blocked',
+        { protocol: 'doh', traits: { blockedPorts: [443] } },
+        'timeout',
+        { alternative: { protocol: 'dot', usable: true } },
+    ],
+    [
+        'a portal',
+        { protocol: 'doh', traits: { portal: 302 } },
+        'portal_likely',
+        { probe: { code: 'tls' }, certificate: { otherHost: true, outsideDates: false }, alternative: null },
+    ],
+    [
+        'inspection',
+        { protocol: 'doh', traits: { inspectedPorts: [443], rootInstalled: true } },
+        'inspected',
+        { alternative: { usable: true } },
+    ],
+    [
+        'inspection of both ports',
+        { traits: { inspectedPorts: [443, 853], rootInstalled: true } },
+        'inspected',
+        { alternative: { usable: false } },
+    ],
+    ['a clock that is ahead', { clockOffsetMs: YEAR_MS }, 'wrong_clock', {}],
+    ['a clock that is behind', { ...ANDROID, clockOffsetMs: -YEAR_MS }, 'wrong_clock', {}],
+    [
+        'a clock before this build, with an own resolver',
+        { resolver: dot('dns.example.net'), clockOffsetMs: -YEAR_MS, builtAt: Date.now() },
+        'wrong_clock',
+        {},
+    ],
+    [
+        'an expired certificate',
+        { resolver: dot('expired.example.net') },
+        'tls',
+        { certificate: { otherHost: false, outsideDates: true } },
+    ],
+    ['a host that the network hides', { ...ANDROID, traits: { unresolvedHosts: [QUAD9.serverName] } }, 'name_not_found', {}],
+    [
+        'a resolver that only the app can use',
+        { ...ANDROID, resolver: dot('app-only.example.net') },
+        'unusable',
+        { probe: { ok: true } },
+    ],
+    [
+        'a resolver that refuses',
+        { resolver: dot('refusing.example.net', '192.0.2.1') },
+        'refused',
+        { probe: { reached: true } },
+    ],
+    ['a slow link', { protocol: 'doh', traits: { delayMs: 1200 } }, 'slow', {}],
+    ['a link that is only slower than most', { ...ANDROID, traits: { delayMs: 800 } }, 'connected', {}],
+    ['a VPN', { protocol: 'doh', traits: { vpn: true }, network: { vpn: true } }, 'vpn', { probe: undefined }],
+])('%s is named within the probe’s 3 seconds', async (_, options, cause, facts) => {
+    const [first] = (await check(options)).reports;
+    expect(first).toMatchObject({ cause, facts });
+    expect(first.ms).toBeLessThanOrEqual(3001);
+});
+
+test.each([
+    [{ silenced: ['Quad9'] }, 'timeout', 'failed'],
+    [{ delayMs: 4000 }, 'slow', 'encrypted'],
+])('with %j, the result is provisional until the system lookup ends', async (traits, cause, lookup) => {
+    for (const protocol of ['doh', 'dot']) {
+        const { reports } = await check({ protocol, traits, network: { type: 'cellular' } });
+        expect(reports).toMatchObject([
+            { cause: 'timeout', provisional: true, facts: { lookup: 'pending' } },
+            { cause, facts: { lookup } },
+        ]);
+        expect(reports[1].provisional).toBeUndefined();
+    }
+});
+
+test.each([
+    ['Android’s lookups are dead', { ...ANDROID, traits: { silenced: ['Quad9'] } }, [QUAD9.serverName]],
+    ['lookups work', { ...ANDROID, traits: { delayMs: 600 } }, []],
+    ['iOS has the addresses', { traits: { silenced: ['Quad9'] } }, []],
+    ['a VPN is up', { ...ANDROID, traits: { silenced: ['Quad9'] }, network: { vpn: true } }, []],
+    [
+        'the host is an address',
+        { resolver: { protocol: 'doh', url: 'https://192.0.2.1/q', bootstrapIps: [] }, traits: { blockedPorts: [443] } },
+        [],
+    ],
+])('what the app asks the network’s DNS when %s', async (_, options, names) => {
+    expect((await check(options)).contacts.filter(contact => typeof contact === 'string')).toEqual(names);
+});
+
+test('a network DNS that does not answer is not said to hide the resolver', async () => {
+    const { reports } = await check({ ...ANDROID, traits: { silenced: ['Quad9'] }, network: { dnsServers: [] } });
+    expect(reports[0].cause).toBe('timeout');
+});
+
+test.each([
+    ['off', {}, [{ cause: 'off' }]],
+    [
+        'changed_outside',
+        {},
+        [
+            { provisional: true },
+            { cause: 'changed_outside', facts: expect.not.objectContaining({ lookup: expect.anything() }) },
+        ],
+    ],
+    [
+        'changed_outside',
+        { blockedPorts: [853] },
+        [
+            { provisional: true, ms: 0 },
+            { cause: 'changed_outside', facts: { applied: false, lookup: 'failed' } },
+        ],
+    ],
+])('%s on %j is reported at once, and the app contacts nobody', async (cause, traits, expected) => {
+    const { reports, contacts } = await check({ ...ANDROID, os: { cause }, traits });
+    expect(reports).toMatchObject(expected);
+    expect(contacts).toEqual([]);
+});
