@@ -11,7 +11,7 @@ import { Provider, useDispatch, useSelector } from 'react-redux';
 import Breakdown from '~/components/Breakdown';
 import ErrorBoundary from '~/components/ErrorBoundary';
 import IconButton from '~/components/IconButton';
-import ToastHost from '~/components/ToastHost';
+import Overlays from '~/components/Overlays';
 import { colors, navigationTheme, paperTheme, space, type } from '~/global/theme';
 import { toastDone, toastFailure } from '~/global/toast';
 import { routes as home } from '~/pages/home/routes';
@@ -80,7 +80,7 @@ export default function App({ services, linking }) {
                     <ErrorBoundary onError={error => store.dispatch(logError('A screen failed', error))} onTurnOff={turnOff}>
                         <Navigator linking={linking} onTurnOff={turnOff} />
                     </ErrorBoundary>
-                    <ToastHost />
+                    <Overlays />
                 </PaperProvider>
             </Provider>
         </GestureHandlerRootView>

@@ -2,6 +2,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { radius, tones, type } from '~/global/theme';
 
+/** A word on a tinted ground. Paper's Badge is a counter of fixed height, which cuts large text short. */
 export default function Badge({ tone = 'neutral', children }) {
     const { ink, wash } = tones[tone];
     return (

@@ -1,7 +1,8 @@
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { colors, radius, size, space, type } from '~/global/theme';
+
+import Touchable from './Touchable';
 
 const KINDS = {
     filled: { backgroundColor: colors.accent, color: colors.onAccent },
@@ -14,7 +15,7 @@ const KINDS = {
 export default function Button({ kind = 'filled', icon: Icon, loading, disabled = loading, style, children, ...props }) {
     const { backgroundColor, color } = KINDS[kind];
     return (
-        <TouchableRipple
+        <Touchable
             role="button"
             borderless
             disabled={disabled}
@@ -22,16 +23,19 @@ export default function Button({ kind = 'filled', icon: Icon, loading, disabled 
             {...props}
         >
             <View style={styles.content}>
-                {loading ? <ActivityIndicator aria-hidden color={color} /> : Icon && <Icon size={18} color={color} />}
-                <Text style={[styles.label, { color }]}>{children}</Text>
+                {Icon && <Icon size={18} color={color} opacity={loading ? 0 : 1} />}
+                <Text style={[styles.label, { color }, loading && styles.hidden]}>{children}</Text>
+                {loading && <ActivityIndicator aria-hidden color={color} style={StyleSheet.absoluteFill} />}
             </View>
-        </TouchableRipple>
+        </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
     button: { borderRadius: radius.round, maxWidth: '100%' },
     disabled: { opacity: 0.6 },
+    // The label keeps its room while loading, so that no button beside this one moves.
+    hidden: { opacity: 0 },
     content: {
         flexDirection: 'row',
         alignItems: 'center',

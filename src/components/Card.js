@@ -1,5 +1,6 @@
-import { Children } from 'react';
+import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { colors, radius } from '~/global/theme';
 
@@ -8,9 +9,10 @@ export default function Card({ children, style, ...props }) {
     return (
         <View style={[styles.card, style]} {...props}>
             {Children.toArray(children).map((child, index) => (
-                <View key={child.key} style={index > 0 && styles.divided}>
+                <Fragment key={child.key}>
+                    {index > 0 && <Divider />}
                     {child}
-                </View>
+                </Fragment>
             ))}
         </View>
     );
@@ -18,5 +20,4 @@ export default function Card({ children, style, ...props }) {
 
 const styles = StyleSheet.create({
     card: { backgroundColor: colors.surface, borderRadius: radius.card, overflow: 'hidden' },
-    divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.raised },
 });

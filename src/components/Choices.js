@@ -1,17 +1,18 @@
 import { StyleSheet, Text, View } from 'react-native';
 import Check from 'lucide-react-native/icons/check';
-import { TouchableRipple } from 'react-native-paper';
 
 import { colors, radius, size, space, tones, type } from '~/global/theme';
 
-/** Picks one of a few short `options`, each `{ value, label }`. They share a line, and wrap when they do not fit. */
+import Touchable from './Touchable';
+
+/** Picks one of a few `options`, each `{ value, label }`. Unlike Paper's SegmentedButtons, they wrap when they do not fit. */
 export default function Choices({ label, options, value, minWidth, onChange }) {
     return (
         <View role="radiogroup" aria-label={label} style={styles.group}>
             {options.map(option => {
                 const checked = option.value === value;
                 return (
-                    <TouchableRipple
+                    <Touchable
                         key={option.value}
                         role="radio"
                         aria-checked={checked}
@@ -23,7 +24,7 @@ export default function Choices({ label, options, value, minWidth, onChange }) {
                             {checked && <Check size={16} color={colors.accent} />}
                             <Text style={[type.label, checked ? styles.checkedLabel : styles.label]}>{option.label}</Text>
                         </View>
-                    </TouchableRipple>
+                    </Touchable>
                 );
             })}
         </View>

@@ -5,12 +5,13 @@ import { colors, type } from '~/global/theme';
 
 import Button from './Button';
 
-/** Asks before something that cannot be undone. */
+/** Asks before an act, which is destructive unless `confirmKind` says otherwise. While it fades out, its buttons do nothing. */
 export default function ConfirmDialog({
     visible,
     title,
     message,
     confirmLabel,
+    confirmKind = 'danger',
     cancelLabel = 'Cancel',
     onConfirm,
     onCancel,
@@ -23,10 +24,10 @@ export default function ConfirmDialog({
                     <Text style={styles.message}>{message}</Text>
                 </Dialog.Content>
                 <Dialog.Actions style={styles.actions}>
-                    <Button kind="text" onPress={onCancel}>
+                    <Button kind="text" disabled={!visible} onPress={onCancel}>
                         {cancelLabel}
                     </Button>
-                    <Button kind="danger" onPress={onConfirm}>
+                    <Button kind={confirmKind} disabled={!visible} onPress={onConfirm}>
                         {confirmLabel}
                     </Button>
                 </Dialog.Actions>

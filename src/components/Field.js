@@ -1,7 +1,7 @@
-import { StyleSheet, Text, View } from 'react-native';
-import { TextInput } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { HelperText, TextInput } from 'react-native-paper';
 
-import { colors, radius, space, type } from '~/global/theme';
+import { radius, space, type } from '~/global/theme';
 
 /**
  * A labelled input with its hint or error beneath. Names and addresses must arrive exactly as typed, so it does not
@@ -24,12 +24,16 @@ export default function Field({ label, hint, error, style, ...props }) {
                 outlineStyle={styles.outline}
                 {...props}
             />
-            {error ? (
-                <Text role="alert" style={[styles.note, styles.error]}>
-                    {error}
-                </Text>
-            ) : (
-                hint && <Text style={styles.note}>{hint}</Text>
+            {Boolean(error || hint) && (
+                <HelperText
+                    key={error}
+                    type={error ? 'error' : 'info'}
+                    role={error ? 'alert' : undefined}
+                    maxFontSizeMultiplier={0}
+                    style={styles.note}
+                >
+                    {error || hint}
+                </HelperText>
             )}
         </View>
     );
@@ -39,6 +43,10 @@ const styles = StyleSheet.create({
     // The label rises above the outline, and needs the room.
     field: { gap: space.xs, marginTop: space.xs },
     outline: { borderRadius: radius.field },
-    note: { ...type.note, paddingHorizontal: space.xs },
-    error: { color: colors.danger },
+    note: {
+        fontSize: type.note.fontSize,
+        lineHeight: type.note.lineHeight,
+        paddingVertical: 0,
+        paddingHorizontal: space.xs,
+    },
 });

@@ -1,24 +1,32 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import { dequal } from 'dequal';
 
+import { isBug } from '~/dns/failure';
 import { colors, space, type } from '~/global/theme';
+import { toastFailure } from '~/global/toast';
 
 import Button from './Button';
 import DiscardGuard from './DiscardGuard';
 import Dock from './Dock';
 import Screen from './Screen';
+import useKeyboardVisible from './useKeyboardVisible';
 
 /**
  * A page of fields with Save always in view, beside an optional `action` and beneath an optional `summary`. Since a field
- * at fault may be out of view, its `ref` has `pointOut(view, error)`, which scrolls there and reads the error aloud.
+ * with an error may be out of view, its `ref` has `pointOut(view, error)`, which scrolls there and reads the error aloud.
  *
  * @param {() => Promise<boolean>} props.onSave Resolves with whether it saved, which closes the screen. If it rejects, the
- *     reason is shown and the fields stay as they are.
+ *     fields stay as they are, and the reason is shown until `values` change.
+ * @param {object} [props.values] What the fields hold.
+ * @param {{ label: string, onSave: () => Promise<boolean>, leave: () => void }} [props.mainSave] A second way to save,
+ *     which becomes the filled button. `leave` navigates away once it has saved.
  */
-export default function FormScreen({ ref, changed, onSave, summary, action, children }) {
+export default function FormScreen({ ref, values, changed, onSave, mainSave, summary, action, children }) {
     const navigation = useNavigation();
-    const [{ saving, saved, failure }, setProgress] = useState({});
+    const typing = useKeyboardVisible();
+    const [{ pressed, saved, failure, failedValues }, setProgress] = useState({});
     const page = useRef(null);
 
     useImperativeHandle(ref, () => ({
@@ -28,37 +36,54 @@ export default function FormScreen({ ref, changed, onSave, summary, action, chil
         },
     }));
 
-    // Leaving waits for the render that lowers the guard.
+    // Leaving waits for the render that turns DiscardGuard off.
     useEffect(() => {
-        if (saved) navigation.goBack();
-    }, [saved, navigation]);
+        if (saved) pressed.leave();
+    }, [saved, pressed]);
 
-    async function submit() {
-        setProgress({ saving: true });
+    async function submit(save) {
+        setProgress({ pressed: save });
         try {
-            setProgress({ saved: await onSave() });
+            setProgress((await save.onSave()) ? { pressed: save, saved: true } : {});
         } catch (error) {
-            setProgress({ failure: error });
+            if (isBug(error)) toastFailure(error);
+            setProgress(isBug(error) ? {} : { failure: error, failedValues: values });
         }
     }
 
+    const saves = [{ label: 'Save', onSave, leave: navigation.goBack }, mainSave].filter(Boolean);
+    const footer = (
+        <Dock>
+            {/* On a small phone the keyboard leaves no room for it. */}
+            {!typing && summary}
+            {failure && dequal(values, failedValues) && (
+                <Text role="alert" style={styles.failure}>
+                    {failure.message}
+                </Text>
+            )}
+            <View style={styles.buttons}>
+                {action && <Button kind="tonal" style={styles.button} {...action} />}
+                {saves.map(save => (
+                    <Button
+                        key={save.label}
+                        kind={save === saves.at(-1) ? 'filled' : 'tonal'}
+                        style={styles.button}
+                        loading={save.label === pressed?.label}
+                        disabled={Boolean(pressed)}
+                        onPress={() => submit(save)}
+                    >
+                        {save.label}
+                    </Button>
+                ))}
+            </View>
+        </Dock>
+    );
+
     return (
         <>
-            <Screen ref={page}>{children}</Screen>
-            <Dock>
-                {summary}
-                {failure && (
-                    <Text role="alert" style={styles.failure}>
-                        {failure.message}
-                    </Text>
-                )}
-                <View style={styles.buttons}>
-                    {action && <Button kind="tonal" style={styles.button} {...action} />}
-                    <Button style={styles.button} loading={saving || saved} onPress={submit}>
-                        Save
-                    </Button>
-                </View>
-            </Dock>
+            <Screen ref={page} footer={footer}>
+                {children}
+            </Screen>
             <DiscardGuard active={changed && !saved} />
         </>
     );
@@ -66,6 +91,6 @@ export default function FormScreen({ ref, changed, onSave, summary, action, chil
 
 const styles = StyleSheet.create({
     failure: { ...type.note, color: colors.danger },
-    buttons: { flexDirection: 'row', gap: space.sm },
-    button: { flex: 1 },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    button: { flexGrow: 1 },
 });

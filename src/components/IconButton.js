@@ -1,22 +1,25 @@
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 
 import { colors, radius, size } from '~/global/theme';
 
-export default function IconButton({ icon: Icon, label, color = colors.text, ...props }) {
+import { singleTap } from './DoubleTapGuard';
+
+/** Paper's IconButton, with a Lucide icon and a full-sized touch target. */
+export default function IconButton({ icon: Icon, label, color = colors.text, onPress, ...props }) {
     return (
-        <TouchableRipple role="button" aria-label={label} borderless style={styles.button} {...props}>
-            <Icon size={size.icon} color={color} />
-        </TouchableRipple>
+        <PaperIconButton
+            icon={() => <Icon size={size.icon} color={color} />}
+            iconColor={color}
+            accessibilityLabel={label}
+            hitSlop={0}
+            style={styles.button}
+            onPress={singleTap(onPress)}
+            {...props}
+        />
     );
 }
 
 const styles = StyleSheet.create({
-    button: {
-        width: size.touch,
-        height: size.touch,
-        borderRadius: radius.round,
-        alignItems: 'center',
-        justifyContent: 'center',
-    },
+    button: { width: size.touch, height: size.touch, margin: 0, borderRadius: radius.round },
 });

@@ -1,14 +1,15 @@
 import { StyleSheet, Text, View } from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { TouchableRipple } from 'react-native-paper';
 
 import { colors, size, space, type } from '~/global/theme';
+
+import Touchable from './Touchable';
 
 const chevron = <ChevronRight size={size.icon} color={colors.muted} />;
 
 /**
  * One line of a card. With `onPress` it is a button and ends in a chevron, unless `trailing` is given (null for nothing).
- * `badge` sits beside the title, and children beneath the subtitle.
+ * `badge` sits beside the title, and children beneath the subtitle. Paper's List.Item has a place for neither.
  */
 export default function Row({
     icon: Icon,
@@ -41,9 +42,9 @@ export default function Row({
     );
     if (!onPress) return content;
     return (
-        <TouchableRipple role="button" onPress={onPress} {...props}>
+        <Touchable role="button" onPress={onPress} {...props}>
             {content}
-        </TouchableRipple>
+        </Touchable>
     );
 }
 

@@ -17,8 +17,8 @@ export function useColumnStyle() {
     };
 }
 
-/** A scrolling page that stays clear of the keyboard. `ref` is its ScrollView's. */
-export default function Screen({ ref, children }) {
+/** A scrolling page above an optional `footer`, both clear of the keyboard. `ref` is its ScrollView's. */
+export default function Screen({ ref, footer, children }) {
     const column = useColumnStyle();
     return (
         <KeyboardAvoidingView
@@ -34,6 +34,7 @@ export default function Screen({ ref, children }) {
             >
                 {children}
             </ScrollView>
+            {footer}
         </KeyboardAvoidingView>
     );
 }
