@@ -22,6 +22,7 @@
  * @property {RegExp} dot The same for a DoT name.
  * @property {(id: string, device: string) => string} url `device` is a name that labels the provider's log, or ''.
  * @property {(id: string, device: string) => string} serverName
+ * @property {RegExp} [dashboard] Matches the host and path of a page of its dashboard, and captures `id` where it is given.
  * @property {Map<string, string>} [publicProfiles] Present if the ids are shared by everyone: what the known ones filter.
  *
  * @typedef {object} HostedFilter What one address says about a hosted service.
@@ -65,6 +66,8 @@ export const PROVIDERS = [
                 dot: /^(?:(?:(?<device>[a-z\d-]+)-)?(?<id>[a-z\d]+)\.)?dns\.nextdns\.io$/i,
                 url: (id, device) => joinPresent('/', 'https://dns.nextdns.io', id, device.replace(/--/g, '%20')),
                 serverName: (id, device) => `${joinPresent('-', deviceLabel(device, id, '--'), id)}.dns.nextdns.io`,
+                // Pages such as /signup have six letters too.
+                dashboard: /^my\.nextdns\.io(?:\/(?<id>[a-f]{6}|(?=[a-z]*\d)[a-z\d]{6}))?(?:[/?#]\S*)?$/i,
             },
         ],
     },

@@ -21,7 +21,7 @@ import { hostedFilterOf, otherEndpoint } from './providers';
  */
 
 export const PROTOCOL_NAMES = { doh: 'DoH', dot: 'DoT' };
-export const FILTERING_NAMES = { none: 'No filter', malware: 'Malware', ads: 'Ads', family: 'Family' };
+export const FILTERING_NAMES = { none: 'No filter', malware: 'Blocks malware', ads: 'Blocks ads', family: 'Family filter' };
 export const DEFAULT_PORTS = { doh: 443, dot: 853 };
 
 /** The form in which names are compared, both for uniqueness and by automation actions. */
@@ -61,6 +61,10 @@ export function hasFilter(resolver) {
     const hosted = resolver.isPreset ? null : hostedFilterOf(addressOf(resolver));
     return Boolean(hosted?.profileId) && hosted.service.publicProfiles?.get(hosted.profileId) !== 'none';
 }
+
+/** What a badge says that the resolver blocks. */
+export const filterName = resolver =>
+    resolver.filtering === 'none' && hasFilter(resolver) ? 'Your own filter' : FILTERING_NAMES[resolver.filtering];
 
 /** The host and port behind an endpoint. An IPv6 host comes without its brackets. */
 export function peerOf({ protocol, url, serverName, port }) {

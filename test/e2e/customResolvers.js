@@ -13,9 +13,9 @@ export async function draftResolver(app, name, address) {
     await addressField(app).fill(address);
 }
 
-export async function addResolver(app, name, address, filtering = 'No filter') {
+export async function addResolver(app, name, address, filtering) {
     await draftResolver(app, name, address);
-    await app.radio(filtering).click();
+    if (filtering) await app.radio(filtering).click();
     await app.button('Save').click();
     await expect(rowOf(app, name)).toBeVisible();
 }

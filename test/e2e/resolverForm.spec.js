@@ -50,7 +50,7 @@ test('a pasted address sets the protocol, and reaches the OS with its bootstrap 
 test('Test names the cause of a failure, forgets it on an edit, and is not needed to save', async ({ app }) => {
     await draftResolver(app, 'Home lab', 'https://expired.example.net/dns-query');
     await app.button('Test').click();
-    await expect(app.status).toContainText(/Fail.*certificate/);
+    await expect(app.status).toContainText(/Fail.*Expired/);
 
     await addressField(app).fill(LAB_URL);
     await expect(app.status).toBeHidden();
@@ -62,12 +62,15 @@ test('Test names the cause of a failure, forgets it on an edit, and is not neede
     await expect(rowOf(app, 'Home lab')).toBeVisible();
 });
 
-test('a name or an address that is in use is refused at its field', async ({ app }) => {
+test('a name or an address that is in use is refused at its field, until it is corrected', async ({ app }) => {
     await addResolver(app, 'Home lab', LAB_URL);
     await draftResolver(app, ' home LAB', 'HTTPS://Lab.example.net:443/Ab12Cd');
     await app.button('Save').click();
 
     await expect(app.screen.getByRole('alert')).toHaveText([/already a resolver named/, /Home lab already uses/]);
+
+    await app.field('Name').fill('Home lab 2');
+    await expect(app.screen.getByRole('alert')).toHaveText([/Home lab already uses/]);
 });
 
 test('editing the active resolver applies it again', async ({ app }) => {
@@ -90,6 +93,8 @@ test('what was typed outlasts a failed save, and is dropped only after a questio
     });
     await app.button('Save').click();
     await expect(app.screen.getByRole('alert')).toContainText(/not (be )?saved/i);
+    await app.field('Name').fill('Lab');
+    await expect(app.screen.getByRole('alert')).toBeHidden();
 
     await app.back();
     await app.button('Keep editing').click();
@@ -98,4 +103,14 @@ test('what was typed outlasts a failed save, and is dropped only after a questio
     await app.back();
     await app.button('Discard').click();
     await expect(app.text(EMPTY)).toBeVisible();
+});
+
+test('an address with no profile says so, and a private IP offers to trust this Wi-Fi', async ({ app }) => {
+    await draftResolver(app, 'Mine', 'https://dns.nextdns.io/dns-query');
+    await expect(app.text('No profile, so no filter')).toBeVisible();
+
+    await addressField(app).fill('192.168.4.2');
+    await app.button('Trust this Wi-Fi').click();
+    await expect(app.text('“Café Aroma” is trusted')).toBeVisible();
+    await expect.poll(() => app.phone('resolverInUse')).toBeNull();
 });

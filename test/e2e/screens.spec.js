@@ -23,7 +23,7 @@ for (const viewport of VIEWPORTS) {
             await app.start(query);
             await app.phone('setNetwork', { ssid: LONGEST_SSID });
             await app.visit('Resolvers');
-            await addResolver(app, LONGEST_NAME, LONG_HOST, 'Family');
+            await addResolver(app, LONGEST_NAME, LONG_HOST, 'Family filter');
             await rowOf(app, LONGEST_NAME).click();
             await app.back();
         }

@@ -31,7 +31,7 @@ test('Acceptance 12: a resolver created on one iPhone appears on the other', asy
 
 test('a phone stays protected, and says so, when its resolver is changed or deleted elsewhere', async ({ app, context }) => {
     await startSyncing(app);
-    await addResolver(app, 'Kids', LAB_URL, 'Family');
+    await addResolver(app, 'Kids', LAB_URL, 'Family filter');
     const child = await startSecond(context);
     await rowOf(child, 'Kids').click();
     await child.back();

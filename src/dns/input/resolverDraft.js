@@ -1,7 +1,12 @@
-import { endpointOf, nameKey } from '../resolver';
-import { formatAddress, parseResolverAddress, withBootstrapIps } from './address';
-import { parseIpList } from './ip';
-import { visibleText } from './pasted';
+import { dequal } from 'dequal';
+
+import { PRESETS } from '../presets';
+import { hostedFilterOf } from '../providers';
+import { addressOf, DEFAULT_PORTS, endpointOf, nameKey, peerOf } from '../resolver';
+import { EnteredResolverName, validate } from '../schema';
+import { addressKey, formatAddress, parseResolverAddress, withBootstrapIps } from './address';
+import { isPrivateIp, parseIp, parseIpList, splitPort } from './ip';
+import { unwrap } from './pasted';
 
 /**
  * @typedef {object} ResolverDraft A custom resolver as its form holds it.
@@ -16,9 +21,6 @@ import { visibleText } from './pasted';
  * @typedef {{ name?: string, address?: string, bootstrap?: string }} DraftErrors
  */
 
-const MAX_RESOLVERS = 200;
-const MAX_NAME_LENGTH = 40;
-const MAX_BOOTSTRAP_IPS = 8;
 const LONGEST_IP = 45;
 
 /** By the protocol that the address turned out to have. */
@@ -37,10 +39,17 @@ export const blankDraft = ({ protocol, synced }) => ({
     synced,
 });
 
+/** The fields of a draft that hold this endpoint. */
+export const endpointFields = endpoint => ({
+    protocol: endpoint.protocol,
+    address: formatAddress(endpoint),
+    bootstrap: endpoint.bootstrapIps.join(', '),
+});
+
 /** @returns {ResolverDraft} */
 export function draftOf(resolver) {
-    const { id, name, protocol, bootstrapIps, filtering, synced } = resolver;
-    return { id, name, protocol, address: formatAddress(resolver), bootstrap: bootstrapIps.join(', '), filtering, synced };
+    const { id, name, filtering, synced } = resolver;
+    return { id, name, ...endpointFields(resolver), filtering, synced };
 }
 
 /** The protocol that an address calls for, if it is clear yet. A lone word is not: it may be the start of "https". */
@@ -49,15 +58,61 @@ export function protocolOf(address) {
     return protocol === 'dot' && !serverName.includes('.') ? undefined : protocol;
 }
 
-/** Why no resolver can join these custom ones, or null if one can. */
-export function limitReachedReason(custom) {
-    const full = custom.length >= MAX_RESOLVERS;
-    return full ? `Sotto holds ${MAX_RESOLVERS} custom resolvers at most. Delete one to add another.` : null;
+/** The service's name, changed if need be so that no other resolver has it. */
+function unusedName(service, resolvers) {
+    const taken = new Set(resolvers.map(resolver => nameKey(resolver.name)));
+    const base = PRESETS.some(preset => preset.name === service.name) ? `My ${service.name}` : service.name;
+    let name = base;
+    for (let number = 2; taken.has(nameKey(name)); number++) name = `${base} ${number}`;
+    return name;
 }
 
-function bootstrapError(stray, ips) {
-    if (stray) return `“${stray.slice(0, LONGEST_IP)}” is not an IPv4 or IPv6 address.`;
-    if (ips.length > MAX_BOOTSTRAP_IPS) return `Enter ${MAX_BOOTSTRAP_IPS} bootstrap IPs at most.`;
+/** The name and the filtering that an address suggests. */
+function suggestionsFor(address, resolvers) {
+    const endpoint = parseResolverAddress(address);
+    const hosted = endpoint.error ? null : hostedFilterOf(addressOf(endpoint));
+    if (!hosted) return { name: '', filtering: 'none' };
+    const { service, profileId } = hosted;
+    return { name: unusedName(service, resolvers), filtering: service.publicProfiles?.get(profileId) ?? 'none' };
+}
+
+/**
+ * The draft with this address, and the protocol that the address calls for. A new resolver also takes the name and the
+ * filtering that the address suggests, unless the user has chosen their own.
+ *
+ * @returns {ResolverDraft}
+ */
+export function withAddress(draft, address, resolvers) {
+    const changed = { ...draft, address, protocol: protocolOf(address) ?? draft.protocol };
+    if (draft.id) return changed;
+
+    const before = suggestionsFor(draft.address, resolvers);
+    const after = suggestionsFor(address, resolvers);
+    if (draft.name === '' || draft.name === before.name) changed.name = after.name;
+    if (draft.filtering === before.filtering) changed.filtering = after.filtering;
+    return changed;
+}
+
+/** The draft with this protocol. A hosted filter's address is rewritten for it. */
+export function withProtocol(draft, protocol) {
+    const { endpoint } = readEndpoint(draft);
+    const derived = endpoint && protocol !== draft.protocol ? endpointOf(endpoint, protocol) : null;
+    return derived?.protocol === protocol ? { ...draft, ...endpointFields(derived) } : { ...draft, protocol };
+}
+
+/** A DoH server's host as a DoT endpoint, which may or may not answer. Null if the host is an IP address. */
+export function hostOverDot(endpoint) {
+    const { host } = peerOf(endpoint);
+    if (parseIp(host)) return null;
+    return { protocol: 'dot', serverName: host, port: DEFAULT_PORTS.dot, bootstrapIps: endpoint.bootstrapIps };
+}
+
+/** Whether the draft leads to a server on the local network. Its address need not be one that Sotto can use. */
+export function isLocalServer(draft) {
+    const [, authority] = /^(?:\w+:\/\/)?([^/#\s]*)/.exec(unwrap(draft.address));
+    const host = parseIp(splitPort(authority).host);
+    const ips = host ? [host] : (readEndpoint(draft).endpoint?.bootstrapIps ?? []);
+    return ips.length > 0 && ips.every(isPrivateIp);
 }
 
 /**
@@ -67,55 +122,54 @@ function bootstrapError(stray, ips) {
  */
 export function readEndpoint({ protocol, address, bootstrap }) {
     const parsed = parseResolverAddress(address);
-    const { ips = [], stray } = parseIpList(bootstrap);
-    const endpoint = parsed.error ? null : withBootstrapIps(parsed, ips);
+    const { addresses = [], stray } = parseIpList(bootstrap);
+    const endpoint = parsed.error ? null : withBootstrapIps(parsed, addresses);
     const errors = {
         address: parsed.protocol === protocol ? undefined : (parsed.error ?? WRONG_PROTOCOL[parsed.protocol]),
-        bootstrap: bootstrapError(stray, endpoint?.bootstrapIps ?? ips),
+        bootstrap: stray ? `“${stray.slice(0, LONGEST_IP)}” is not an IPv4 or IPv6 address.` : endpoint?.error,
     };
     return errors.address || errors.bootstrap ? { errors } : { endpoint };
 }
 
-/** Sync keeps duplicates, so a resolver may keep a name or address that it has already. Otherwise neither could be edited. */
-function rivalOf({ id }, resolvers, isSame) {
-    const same = resolvers.filter(isSame);
-    return same.some(resolver => resolver.id === id) ? undefined : same[0];
+function readNameChange(draft, original, others) {
+    const { value: name, error } = validate(EnteredResolverName, draft.name);
+    if (error) return { errors: { name: error } };
+    if (name === original?.name) return {};
+    const twin = others.find(other => nameKey(other.name) === nameKey(name));
+    if (twin) return { errors: { name: `There is already a resolver named ${twin.name}. Choose another name.` } };
+    return { fields: { name } };
 }
 
-function nameError(name, draft, resolvers) {
-    if (name === '') return 'Give this resolver a name.';
-    if ([...name].length > MAX_NAME_LENGTH) return `A name can be ${MAX_NAME_LENGTH} characters at most.`;
-    const rival = rivalOf(draft, resolvers, resolver => nameKey(resolver.name) === nameKey(name));
-    return rival && `There is already a resolver named ${rival.name}. Choose another name.`;
-}
+function readEndpointChange(draft, original, others) {
+    if (['protocol', 'address', 'bootstrap'].every(field => draft[field] === original?.[field])) return {};
+    const { endpoint, errors } = readEndpoint(draft);
+    if (errors) return { errors };
+    if (original && dequal(endpoint, readEndpoint(original).endpoint)) return {};
+    if (formatAddress(endpoint) === original?.address) return { fields: endpoint };
 
-/** Spells every escape one way, since `%7e`, `%7E` and `~` are the same to a server (RFC 3986, section 6.2.2). */
-const addressKey = endpoint =>
-    formatAddress(endpoint).replace(/%([0-9a-f]{2})/gi, (escaped, hex) => {
-        const character = String.fromCharCode(parseInt(hex, 16));
-        return /[\w.~-]/.test(character) ? character : escaped.toUpperCase();
-    });
-
-function duplicateError(endpoint, draft, resolvers) {
     const key = addressKey(endpoint);
-    const rival = rivalOf(draft, resolvers, resolver => addressKey(endpointOf(resolver, endpoint.protocol)) === key);
-    return rival && `${rival.name} already uses this address. Select it in the list instead.`;
+    const twin = others.find(other => addressKey(endpointOf(other, endpoint.protocol)) === key);
+    if (twin) return { errors: { address: `${twin.name} already uses this address. Select it in the list instead.` } };
+    return { fields: endpoint };
 }
 
 /**
+ * Reads what the user changed, and checks only that. A resolver that came by sync with another's name or address can
+ * therefore still be edited, and a change that another device made while the form was open is not undone.
+ *
  * @param {ResolverDraft} draft
  * @param {import('../resolver').Resolver[]} resolvers All that there are, presets included.
- * @returns {{ fields?: object, errors?: DraftErrors }} What to save, or what to correct.
+ * @param {ResolverDraft} [original] The draft as the form opened. Without it, every field is read, as a new resolver.
+ * @returns {{ fields?: object, errors?: DraftErrors }} What to give `saveResolver`, or what to correct.
  */
-export function readResolver(draft, resolvers) {
-    const name = visibleText(draft.name).normalize('NFC').replace(/\s+/g, ' ');
-    const { endpoint, errors: endpointErrors } = readEndpoint(draft);
-    const errors = {
-        name: nameError(name, draft, resolvers),
-        ...(endpointErrors ?? { address: duplicateError(endpoint, draft, resolvers) }),
-    };
-    if (Object.values(errors).some(Boolean)) return { errors };
+export function readResolver(draft, resolvers, original) {
+    const others = resolvers.filter(({ id }) => id !== original?.id);
+    const name = readNameChange(draft, original, others);
+    const endpoint = readEndpointChange(draft, original, others);
+    if (name.errors || endpoint.errors) return { errors: { ...name.errors, ...endpoint.errors } };
 
-    const { id, filtering, synced } = draft;
-    return { fields: { ...(id && { id }), name, ...endpoint, filtering, synced } };
+    const fields = { ...(original && { id: original.id }), ...name.fields, ...endpoint.fields };
+    if (draft.filtering !== original?.filtering) fields.filtering = draft.filtering;
+    if (draft.synced !== original?.synced) fields.synced = draft.synced;
+    return { fields };
 }

@@ -2,19 +2,21 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import ConfirmDialog from '~/components/ConfirmDialog';
 import { PRESETS } from '~/dns/presets';
+import { hasFilter } from '~/dns/resolver';
 import { toastFailure } from '~/global/toast';
 import { deleteResolver } from '~/store/actions/resolvers';
-import { selectActiveResolver, selectOs, selectSettings } from '~/store/selectors';
+import { selectActiveResolver, selectCapabilities, selectSettings } from '~/store/selectors';
 
-const LOSSES = { malware: 'malware blocking', ads: 'ad blocking', family: 'family filtering' };
-const COPIES = { select: 'your other devices', grant: 'your backup' };
+const LOSSES = { none: 'its filter', malware: 'malware blocking', ads: 'ad blocking', family: 'family filtering' };
 
-function consequences(state, { id, filtering, synced }) {
+function consequences(state, resolver) {
+    const { id, filtering, synced } = resolver;
+    const copies = selectCapabilities(state).syncsLive ? 'your other devices' : 'your backup';
     const active = selectActiveResolver(state).id === id;
     const sentences = [
         active && `It is the selected resolver, so ${PRESETS[0].name} takes over.`,
-        active && filtering in LOSSES && `You will lose ${LOSSES[filtering]}.`,
-        synced && selectSettings(state).syncEnabled && `It is also removed from ${COPIES[selectOs(state).setup]}.`,
+        active && hasFilter(resolver) && `You will lose ${LOSSES[filtering]}.`,
+        synced && selectSettings(state).syncEnabled && `It is also removed from ${copies}.`,
         'This cannot be undone.',
     ];
     return sentences.filter(Boolean).join(' ');

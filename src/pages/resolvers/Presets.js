@@ -6,31 +6,33 @@ import Section from '~/components/Section';
 import { PRESETS } from '~/dns/presets';
 import { toastFailure } from '~/global/toast';
 import { setPresetProtocol } from '~/store/actions/protection';
-import { selectOs, selectPresetProtocol } from '~/store/selectors';
+import { selectCapabilities, selectSettings } from '~/store/selectors';
 
 import { PROTOCOL_OPTIONS } from './options';
 import ResolverRow from './ResolverRow';
 
+const PROTOCOL_NOTE = 'Both encrypt your lookups. Keep DoH if unsure: fewer networks block it.';
+
 export default function Presets() {
     const dispatch = useDispatch();
-    const protocol = useSelector(selectPresetProtocol);
-    const hasChoice = useSelector(state => selectOs(state).protocols.length > 1);
+    const { presetProtocol } = useSelector(selectSettings);
+    const hasChoice = useSelector(state => selectCapabilities(state).protocols.length > 1);
 
     return (
-        <Section title="Presets">
-            {hasChoice && (
-                <Choices
-                    label="Protocol for presets"
-                    options={PROTOCOL_OPTIONS}
-                    value={protocol}
-                    onChange={chosen => dispatch(setPresetProtocol(chosen)).catch(toastFailure)}
-                />
-            )}
+        <Section title="Presets" note={hasChoice && PROTOCOL_NOTE}>
             <Card>
                 {PRESETS.map(preset => (
                     <ResolverRow key={preset.id} resolver={preset} />
                 ))}
             </Card>
+            {hasChoice && (
+                <Choices
+                    label="Protocol for presets"
+                    options={PROTOCOL_OPTIONS}
+                    value={presetProtocol}
+                    onChange={chosen => dispatch(setPresetProtocol(chosen)).catch(toastFailure)}
+                />
+            )}
         </Section>
     );
 }

@@ -10,75 +10,102 @@ import Field from '~/components/Field';
 import FormScreen from '~/components/FormScreen';
 import OutcomeRow from '~/components/OutcomeRow';
 import Section from '~/components/Section';
-import { blankDraft, draftOf, protocolOf, readEndpoint, readResolver } from '~/dns/input/resolverDraft';
-import { unsupportedReason } from '~/dns/resolver';
+import {
+    blankDraft,
+    draftOf,
+    endpointFields,
+    hostOverDot,
+    readEndpoint,
+    readResolver,
+    withAddress,
+    withProtocol,
+} from '~/dns/input/resolverDraft';
+import { hostedFilterOf } from '~/dns/providers';
+import { addressOf, endpointFor, PROTOCOL_NAMES, unsupportedReason } from '~/dns/resolver';
 import { saveResolver } from '~/store/actions/resolvers';
-import { selectOs, selectResolvers, selectSettings } from '~/store/selectors';
+import { selectCapabilities, selectResolvers, selectSettings } from '~/store/selectors';
 
-import { FILTERING_OPTIONS, PROTOCOL_OPTIONS } from './options';
+import AddressHelp from './AddressHelp';
+import { filteringOptions, PROTOCOL_OPTIONS } from './options';
 import SyncSwitch from './SyncSwitch';
 import useEndpointTest from './useEndpointTest';
+import useSaveAndUse from './useSaveAndUse';
 
 const ADDRESS_FIELDS = {
     doh: { label: 'DoH URL', placeholder: 'https://dns.example.net/dns-query' },
     dot: { label: 'DoT server name', placeholder: 'dns.example.net' },
 };
 
+function addressHint(endpoint, protocols) {
+    const hosted = endpoint && hostedFilterOf(addressOf(endpoint));
+    if (!hosted?.profileId || unsupportedReason(endpoint, protocols)) return 'Paste it as your provider gives it.';
+    const { protocol } = endpointFor(endpoint, {}, protocols);
+    return `This phone will use ${hosted.service.name} over ${PROTOCOL_NAMES[protocol]}.`;
+}
+
 export default function ResolverForm({ route }) {
     const dispatch = useDispatch();
     const resolvers = useSelector(selectResolvers);
-    const { protocols } = useSelector(selectOs);
+    const { protocols } = useSelector(selectCapabilities);
     const { syncEnabled } = useSelector(selectSettings);
-    const [initial] = useState(() => {
-        const edited = resolvers.find(({ id }) => id === route.params?.id);
-        return edited ? draftOf(edited) : blankDraft({ protocol: protocols[0], synced: syncEnabled });
-    });
+    const stored = resolvers.find(({ id }) => id === route.params?.id);
+    const [initial] = useState(() =>
+        stored ? draftOf(stored) : blankDraft({ protocol: protocols[0], synced: syncEnabled }),
+    );
     const [draft, setDraft] = useState(initial);
-    const [errors, setErrors] = useState({});
+    const [reported, setReported] = useState({});
     const form = useRef(null);
-    const parts = useRef({});
+    const fieldViews = useRef({});
     const addressInput = useRef(null);
-    const test = useEndpointTest();
 
+    const changed = !dequal(draft, initial);
+    const deleted = Boolean(initial.id) && !stored;
     const { endpoint, errors: endpointErrors } = readEndpoint(draft);
-    const unsupported = endpoint && unsupportedReason({ ...endpoint, name: 'this resolver' }, protocols);
+    const { fields, errors } = readResolver(draft, resolvers, stored && initial);
+    const test = useEndpointTest(endpoint);
+    const dotEndpoint =
+        endpoint?.protocol === 'doh' && unsupportedReason(endpoint, protocols) ? hostOverDot(endpoint) : null;
+    const dotTest = useEndpointTest(dotEndpoint);
 
     const edit = change => setDraft(current => ({ ...current, ...change }));
+    const editAddress = address => setDraft(current => withAddress(current, address, resolvers));
 
-    function editName(name) {
-        edit({ name });
-        setErrors({ ...errors, name: undefined });
+    /** An error appears at Save or Test, and stays for as long as it is true. */
+    function errorAt(field) {
+        const error = errors?.[field] ?? endpointErrors?.[field];
+        return error === reported[field] ? error : undefined;
     }
 
-    function editEndpoint(field, change) {
-        edit(change);
-        setErrors({ ...errors, [field]: undefined });
-        test.clear();
-    }
-
-    function showErrors(found) {
-        setErrors(found);
+    function report(found) {
+        setReported(found);
         const first = Object.keys(found).find(field => found[field]);
-        form.current.pointOut(parts.current[first], found[first]);
+        form.current.pointOut(fieldViews.current[first], found[first]);
     }
 
-    async function save() {
-        const { fields, errors: found } = readResolver(draft, resolvers);
-        if (found) showErrors(found);
-        else await dispatch(saveResolver(fields));
-        return !found;
+    function runTest() {
+        if (!endpoint) return report(endpointErrors);
+        test.run();
+        if (dotEndpoint) dotTest.run();
     }
+
+    /** Resolves with the resolver's id, or with null if a field needs correcting. */
+    async function store() {
+        if (!errors) return dispatch(saveResolver(fields));
+        report(errors);
+        return null;
+    }
+
+    const untouched = Boolean(initial.id) && !changed;
+    const saveAndUse = useSaveAndUse({ id: initial.id, endpoint, save: store });
 
     return (
         <FormScreen
             ref={form}
-            changed={!dequal(draft, initial)}
-            onSave={save}
-            action={{
-                children: 'Test',
-                loading: test.result?.outcome === 'pending',
-                onPress: () => (endpoint ? test.run(endpoint) : showErrors(endpointErrors)),
-            }}
+            values={draft}
+            changed={changed}
+            onSave={async () => untouched || (await store()) !== null}
+            mainSave={saveAndUse}
+            action={{ children: 'Test', loading: test.running, onPress: runTest }}
             summary={
                 test.result && (
                     <Card role="status">
@@ -87,12 +114,13 @@ export default function ResolverForm({ route }) {
                 )
             }
         >
-            <View collapsable={false} ref={view => void (parts.current.name = view)}>
+            {deleted && <Banner title="Deleted on another device" message="If you change or use it, it is added again." />}
+            <View collapsable={false} ref={view => void (fieldViews.current.name = view)}>
                 <Field
                     label="Name"
                     value={draft.name}
-                    error={errors.name}
-                    onChangeText={editName}
+                    error={errorAt('name')}
+                    onChangeText={name => edit({ name })}
                     autoCapitalize="sentences"
                     returnKeyType="next"
                     submitBehavior="submit"
@@ -104,31 +132,35 @@ export default function ResolverForm({ route }) {
                     label="Protocol"
                     options={PROTOCOL_OPTIONS}
                     value={draft.protocol}
-                    onChange={protocol => editEndpoint('address', { protocol })}
+                    onChange={protocol => setDraft(current => withProtocol(current, protocol))}
                 />
-                <View collapsable={false} ref={view => void (parts.current.address = view)}>
+                <View collapsable={false} ref={view => void (fieldViews.current.address = view)}>
                     <Field
                         ref={addressInput}
                         {...ADDRESS_FIELDS[draft.protocol]}
-                        hint="Paste it as your provider gives it."
+                        hint={addressHint(endpoint, protocols)}
                         value={draft.address}
-                        error={errors.address}
-                        onChangeText={address =>
-                            editEndpoint('address', { address, protocol: protocolOf(address) ?? draft.protocol })
-                        }
+                        error={errorAt('address')}
+                        onChangeText={editAddress}
                         keyboardType="url"
                         returnKeyType="done"
                     />
                 </View>
-                {unsupported && <Banner title="You can save and test it, but not select it" message={unsupported} />}
+                <AddressHelp
+                    draft={draft}
+                    endpoint={endpoint}
+                    overDot={dotEndpoint && dotTest}
+                    onChangeAddress={editAddress}
+                    onUseDot={() => edit(endpointFields(dotEndpoint))}
+                />
             </Section>
-            <View collapsable={false} ref={view => void (parts.current.bootstrap = view)}>
+            <View collapsable={false} ref={view => void (fieldViews.current.bootstrap = view)}>
                 <Field
                     label="Bootstrap IPs (optional)"
                     hint="The resolver’s own IP addresses, not those of another DNS server."
                     value={draft.bootstrap}
-                    error={errors.bootstrap}
-                    onChangeText={bootstrap => editEndpoint('bootstrap', { bootstrap })}
+                    error={errorAt('bootstrap')}
+                    onChangeText={bootstrap => edit({ bootstrap })}
                     keyboardType="ascii-capable"
                     returnKeyType="done"
                     submitBehavior="blurAndSubmit"
@@ -138,8 +170,9 @@ export default function ResolverForm({ route }) {
             <Section title="Filtering" note="A label for the list. What is blocked is up to the resolver.">
                 <Choices
                     label="Filtering"
-                    options={FILTERING_OPTIONS}
+                    options={filteringOptions(endpoint)}
                     value={draft.filtering}
+                    minWidth="40%"
                     onChange={filtering => edit({ filtering })}
                 />
             </Section>

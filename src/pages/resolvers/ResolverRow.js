@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import Badge from '~/components/Badge';
 import Row from '~/components/Row';
-import { endpointFor, FILTERING_NAMES, peerOf, PROTOCOL_NAMES, unsupportedReason } from '~/dns/resolver';
+import { endpointFor, filterName, peerOf, PROTOCOL_NAMES, unsupportedReason } from '~/dns/resolver';
 import { colors, size, space, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import { chooseResolver } from '~/store/actions/protection';
@@ -14,16 +14,17 @@ import { selectActiveResolver, selectCapabilities, selectSettings } from '~/stor
 export default function ResolverRow({ resolver, ...props }) {
     const dispatch = useDispatch();
     const active = useSelector(state => selectActiveResolver(state).id === resolver.id);
-    const { protocols } = useSelector(selectCapabilities);
-    const unsupported = unsupportedReason(resolver, protocols);
-    const endpoint = endpointFor(resolver, useSelector(selectSettings), protocols);
+    const settings = useSelector(selectSettings);
+    const { protocols, syncsLive } = useSelector(selectCapabilities);
+    const endpoint = endpointFor(resolver, settings, protocols);
 
     const summary = resolver.summary ?? peerOf(endpoint).host;
     const badges = [
-        { tone: unsupported ? 'neutral' : 'good', text: PROTOCOL_NAMES[endpoint.protocol] },
-        { tone: resolver.filtering === 'none' ? 'neutral' : 'warning', text: FILTERING_NAMES[resolver.filtering] },
-        ...(unsupported ? [{ tone: 'bad', text: 'Not for this phone' }] : []),
-    ];
+        { text: filterName(resolver) },
+        { text: PROTOCOL_NAMES[endpoint.protocol] },
+        resolver.synced && settings.syncEnabled && { text: syncsLive ? 'Synced' : 'Backed up' },
+        unsupportedReason(resolver, protocols) && { text: 'Not for this phone', tone: 'bad' },
+    ].filter(Boolean);
 
     return (
         <Row

@@ -6,9 +6,10 @@ import { FAB } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
 import Dock from '~/components/Dock';
+import { singleTap } from '~/components/DoubleTapGuard';
 import { useColumnStyle } from '~/components/Screen';
 import Section from '~/components/Section';
-import { limitReachedReason } from '~/dns/input/resolverDraft';
+import { MAX_RESOLVERS, TOO_MANY_RESOLVERS } from '~/dns/schema';
 import { space, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import StatusLine from '~/pages/home/StatusLine';
@@ -36,23 +37,28 @@ function Header() {
 export default function Resolvers({ navigation }) {
     const column = useColumnStyle();
     const custom = useSelector(selectNewestFirst);
-    const [doomed, setDoomed] = useState(null);
+    const [deleting, setDeleting] = useState(null);
+    const [openId, setOpenId] = useState(null);
+    const [countBeforeAdding, setCountBeforeAdding] = useState(null);
     const list = useRef(null);
-    const countBeforeAdding = useRef(Infinity);
+
+    const added = countBeforeAdding !== null && custom.length > countBeforeAdding;
 
     function add() {
-        const reason = limitReachedReason(custom);
-        if (reason) return toastFailure({ message: reason });
-        countBeforeAdding.current = custom.length;
+        // The store holds the limit. Saying so here saves filling in a form for nothing.
+        if (custom.length >= MAX_RESOLVERS) return toastFailure({ message: TOO_MANY_RESOLVERS });
+        setCountBeforeAdding(custom.length);
         navigation.navigate('ResolverForm');
     }
 
     /** The presets fill a phone's screen, so a resolver that was just added would be out of sight. */
     function revealAdded() {
-        if (custom.length <= countBeforeAdding.current) return;
-        countBeforeAdding.current = Infinity;
+        if (!added) return;
         // The list learns where its rows are just after it learns its size.
-        setTimeout(() => list.current?.scrollToIndex({ index: 0, viewPosition: 0.5, animated: false }));
+        setTimeout(() => {
+            list.current?.scrollToIndex({ index: 0, viewPosition: 0.5, animated: false });
+            setCountBeforeAdding(null);
+        });
     }
 
     return (
@@ -66,24 +72,27 @@ export default function Resolvers({ navigation }) {
                             resolver={item}
                             first={index === 0}
                             last={index === custom.length - 1}
-                            onDelete={setDoomed}
+                            open={item.id === openId}
+                            setOpenId={setOpenId}
+                            onDelete={setDeleting}
                         />
                     )}
                     ListHeaderComponent={Header}
                     ListEmptyComponent={<Text style={type.note}>No custom resolvers yet.</Text>}
                     contentContainerStyle={[column, styles.list]}
                     onContentSizeChange={revealAdded}
-                    initialNumToRender={6}
+                    // The presets fill a phone's screen, so the rows below them can wait until it has opened.
+                    initialNumToRender={added ? 1 : 0}
                     windowSize={5}
                 />
                 <View style={[column, styles.corner]}>
-                    <FAB icon={plusIcon} accessibilityLabel="Add resolver" customSize={FAB_SIZE} onPress={add} />
+                    <FAB icon={plusIcon} accessibilityLabel="Add resolver" customSize={FAB_SIZE} onPress={singleTap(add)} />
                 </View>
             </View>
             <Dock>
                 <StatusLine />
             </Dock>
-            {doomed && <DeleteDialog resolver={doomed} onClose={() => setDoomed(null)} />}
+            {deleting && <DeleteDialog resolver={deleting} onClose={() => setDeleting(null)} />}
         </>
     );
 }

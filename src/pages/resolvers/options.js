@@ -1,6 +1,10 @@
-import { FILTERING_NAMES, PROTOCOL_NAMES } from '~/dns/resolver';
+import { FILTERING_NAMES, filterName, PROTOCOL_NAMES } from '~/dns/resolver';
 
-const optionsOf = names => Object.entries(names).map(([value, label]) => ({ value, label }));
+export const PROTOCOL_OPTIONS = Object.entries(PROTOCOL_NAMES).map(([value, label]) => ({ value, label }));
 
-export const PROTOCOL_OPTIONS = optionsOf(PROTOCOL_NAMES);
-export const FILTERING_OPTIONS = optionsOf(FILTERING_NAMES);
+/** Each kind of filtering, under the name that the list would show for this endpoint, if there is one yet. */
+export const filteringOptions = endpoint =>
+    Object.entries(FILTERING_NAMES).map(([value, label]) => ({
+        value,
+        label: endpoint ? filterName({ ...endpoint, filtering: value }) : label,
+    }));

@@ -1,11 +1,29 @@
-import { probe } from '~/dns/probe';
+/* global require */
+import { endpointFor } from '~/dns/resolver';
 
-import { selectNetwork } from '../selectors';
+import { selectActiveResolver, selectCapabilities, selectCheck, selectNetwork, selectSettings } from '../selectors';
 
-/** Probes an endpoint that need not be saved, and changes nothing. Rejects only when cancelled. */
+/**
+ * Tests an endpoint that need not be saved, over the protocol that this phone would use. It changes nothing, and rejects
+ * only when cancelled.
+ *
+ * @returns {Promise<import('~/tools/endpointTest').TestResult>}
+ */
 export const testEndpoint =
     (endpoint, signal) =>
-    async (dispatch, getState, { transport }) => {
-        if (selectNetwork(getState()).type === 'none') return { ok: false, message: 'No network connection.' };
-        return probe(transport, endpoint, signal);
+    async (dispatch, getState, { transport, clock }) => {
+        const state = getState();
+        if (selectNetwork(state).type === 'none') return { outcome: 'fail', detail: 'No network connection.' };
+
+        const { protocols, usesBootstrapIps } = selectCapabilities(state);
+        // Required here so that a launch does not evaluate the certificate parser.
+        return require('~/tools/endpointTest').runEndpointTest({
+            transport,
+            clock,
+            endpoint: endpointFor(endpoint, {}, protocols),
+            usesBootstrapIps,
+            resolverInUse: selectCheck(state).state === 'off' ? null : selectActiveResolver(state),
+            endpointFor: resolver => endpointFor(resolver, selectSettings(state), protocols),
+            signal,
+        });
     };

@@ -32,7 +32,7 @@ test('an entry in the stored format opens, and is copied as labelled text', () =
             'WHOIS/RDAP: example.org\nFound\nIn full.',
             'A\nNames: a, b (TTL 5 s)',
             'B\n1. Web access: fail. A portal.',
-            'C\n1. Lab: 9 ms (Ads, 1 timeout)',
+            'C\n1. Lab: 9 ms (Blocks ads, 1 timeout)',
             'D\none\n\ntwo',
             '1 Mar 2030, 09:05 UTC · 1,234 ms',
         ].join('\n\n'),

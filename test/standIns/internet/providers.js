@@ -54,7 +54,7 @@ const PROVIDERS = [
     {
         name: 'Control D',
         operator: 'Control D',
-        hosts: ['freedns.controld.com', 'p0.freedns.controld.com'],
+        hosts: ['freedns.controld.com', 'p0.freedns.controld.com', '*.freedns.controld.com'],
         addresses: ['76.76.2.11', '76.76.10.11', '2606:1a40::11', '2606:1a40:1::11'],
         roundTripMs: 44,
         filters: [],
@@ -82,6 +82,22 @@ const PROVIDERS = [
         addresses: [],
         roundTripMs: 27,
         filters: [zeroAddress('ads', 17)],
+    },
+    {
+        name: 'Control D private',
+        operator: 'Control D',
+        hosts: ['dns.controld.com', '*.dns.controld.com'],
+        addresses: [],
+        roundTripMs: 44,
+        filters: [zeroAddress('ads')],
+    },
+    {
+        name: 'Cloudflare Gateway',
+        operator: 'Cloudflare Gateway',
+        hosts: ['*.cloudflare-gateway.com'],
+        addresses: [],
+        roundTripMs: 18,
+        filters: [zeroAddress('malware', 15)],
     },
 ];
 

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
 import samples from '../../../../test/fixtures/addresses.json';
-import { formatAddress, parseResolverAddress } from '../address';
+import { addressKey, formatAddress, parseResolverAddress } from '../address';
 
 const QUERY_URL = 'https://dns.example.net/dns-query';
+const NEXTDNS_URL = 'https://dns.nextdns.io/ab12cd';
 const doh = (url, ...bootstrapIps) => ({ protocol: 'doh', url, bootstrapIps });
 const dot = (port, ...bootstrapIps) => ({ protocol: 'dot', serverName: 'dot.example.org', port, bootstrapIps });
 
@@ -35,6 +36,13 @@ test.each([
     ['[2001:db8::53]:8853#dot.example.org', dot(8853, '2001:db8::53')],
     ['DNS=192.0.2.53#dot.example.org', dot(853, '192.0.2.53')],
     ['  forward-addr: 2001:db8::53@853#dot.example.org', dot(853, '2001:db8::53')],
+    ['dot.example.org (192.0.2.53:853, [2001:db8::53]:853)', dot(853, '192.0.2.53', '2001:db8::53')],
+    ['https://my.nextdns.io/AB12cd/setup', doh(NEXTDNS_URL)],
+    ['my.nextdns.io/ab12cd', doh(NEXTDNS_URL)],
+    ['dns.nextdns.io/ab12cd', doh(NEXTDNS_URL)],
+    [`${NEXTDNS_URL}/Kid Tablet`, doh(`${NEXTDNS_URL}/Kid%20Tablet`)],
+    ['https://ab12cd.dns.nextdns.io/', { ...dot(853), serverName: 'ab12cd.dns.nextdns.io' }],
+    ['1.2.3.io', { ...dot(853), serverName: '1.2.3.io' }],
 ])('reads %j', (text, endpoint) => {
     expect(parseResolverAddress(text)).toStrictEqual(endpoint);
 });
@@ -47,7 +55,7 @@ test.each([
     ['https://dns.example.net#/setup', 'needs a path'],
     ['https:/dns.example.net/dns-query', 'start it with https://'],
     ['https:///dns-query', 'not a valid hostname'],
-    ['https://192.0.2.530/dns-query', 'not a valid hostname'],
+    ['https://192.0.2.530/dns-query', 'mistyped IP'],
     ['https://dns.example.net\\other.example/q', 'not a valid hostname'],
     ['https://dns.example.net:0/q', 'out of range'],
     ['https://dns.example.net/<your-id>', 'your own value'],
@@ -64,8 +72,27 @@ test.each([
     ['dot.example.org:65536', 'out of range'],
     ['tls://dot.example.org/ab12cd', 'a DoT name has no path'],
     ['udp://192.0.2.53', 'only DoH and DoT'],
+    [' “123456” ', 'profile id'],
+    ['ABCDEF', 'profile id'],
+    ['https://my.nextdns.io/signup', 'no profile id'],
+    ['https://dns.nextdns.io', 'no profile id'],
+    ['192.168.1', 'mistyped IP'],
+    ['192,168.1.1:853', 'mistyped IP'],
+    ['ab12cd.dns.nextdns.io Copy', 'other text after'],
+    [`${NEXTDNS_URL}/ Copy`, 'other text after'],
+    ['https://d.adguard-dns.com/dns-query/9f8e7d6c Copy', 'other text after'],
+    [`${QUERY_URL} Copy`, 'other text after'],
+    ['dot.example.org (192.0.2.53:53)', 'port 53, but this resolver uses port 853'],
+    ['0.0.0.0#dot.example.org', 'no address at all'],
+    ['https://[ff02::1]/dns-query', 'multicast'],
 ])('refuses %j: %s', (text, words) => {
     expect(parseResolverAddress(text)).toStrictEqual({ error: expect.stringMatching(new RegExp(words, 'i')) });
+});
+
+test('a hosted profile has one key over both protocols, and other servers do not', () => {
+    const keyOf = text => addressKey(parseResolverAddress(text));
+    expect(keyOf(NEXTDNS_URL)).toBe(keyOf('192.0.2.53#ab12cd.dns.nextdns.io'));
+    expect(keyOf(QUERY_URL)).not.toBe(keyOf('dns.example.net'));
 });
 
 test('takes 2,048 characters and no more, counting escapes', () => {
