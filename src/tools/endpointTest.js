@@ -1,6 +1,6 @@
-import { connectTls } from '~/dns/client/handshake';
+import { BadReply, isBadReply } from '~/dns/client/reply';
 import { Failure } from '~/dns/failure';
-import { probe, PROBE_TIMEOUT_MS } from '~/dns/probe';
+import { dialsByAddress, probe, PROBE_TIMEOUT_MS, probeByAddress } from '~/dns/probe';
 import { peerOf } from '~/dns/resolver';
 
 import { fetchChain } from './support/chain';
@@ -29,16 +29,14 @@ const ADVICE = {
 };
 
 const fail = detail => ({ outcome: 'fail', detail });
-const listIps = handshakes => handshakes.map(({ ip }) => ip).join(', ');
+const listIps = tried => tried.map(({ ip }) => ip).join(', ');
 const isIpv6 = ({ ip }) => ip.includes(':');
-const isUnreached = ({ error }) => Boolean(error) && error.code !== 'tls';
+const isUnreached = ({ code }) => code === 'timeout' || code === 'refused';
 
-/** A handshake under the resolver's name. A query would not do, since iOS cannot send a DoH request to a given address. */
-async function tryIp(context, ip) {
-    const { transport, endpoint, timeLeft } = context;
-    const { value: stream, failure } = await attempt(connectTls(transport, { ...endpoint, bootstrapIps: [ip] }, timeLeft()));
-    stream?.close();
-    return { ip, error: failure };
+/** `code` says why the IP does not lead to the resolver, and is absent if it does. */
+async function tryIp({ transport, endpoint, timeLeft }, ip) {
+    const { ok, reached, code } = await probeByAddress(transport, { ...endpoint, bootstrapIps: [ip] }, timeLeft());
+    return ok || reached ? { ip } : { ip, code };
 }
 
 /** What is wrong with the certificate that the server shows at these addresses. */
@@ -48,8 +46,11 @@ async function describeCertificate(context, addresses) {
 }
 
 async function explainFailedIps(context, failed, someIpWorks) {
+    const denied = failed.find(({ code }) => code === 'local_network_denied');
+    if (denied) return fail(new Failure(denied.code).message);
+
     const advice = someIpWorks ? 'Correct the bootstrap IPs.' : 'Check the address, and that each IP is the resolver’s own.';
-    const untrusted = failed.find(({ error }) => error.code === 'tls');
+    const untrusted = failed.find(({ code }) => code === 'tls');
     if (!untrusted) return fail(`Nothing answered at ${listIps(failed)}. ${advice}`);
     return fail(`It failed at ${listIps(failed)}. ${await describeCertificate(context, [untrusted.ip])} ${advice}`);
 }
@@ -57,16 +58,15 @@ async function explainFailedIps(context, failed, someIpWorks) {
 /** Resolves with the milliseconds that a query took. If the phone has to look the host up, its failure at that is the cause. */
 function timeQuery(context, endpoint) {
     const { transport, signal } = context;
-    const query = probe(transport, endpoint, signal).then(({ ok, ms, code, message }) => {
-        if (!ok) throw new Failure(code, message);
-        return ms;
+    const query = probe(transport, endpoint, signal).then(({ ok, ms, code, message, reached }) => {
+        if (ok) return ms;
+        throw reached ? new BadReply(message) : new Failure(code, message);
     });
-    const dialsIps = endpoint.bootstrapIps.length > 0 && (endpoint.protocol === 'dot' || transport.dialsHttps);
-    return dialsIps ? query : withHostLookup(context, peerOf(endpoint).host, query);
+    return dialsByAddress(transport, endpoint) ? query : withHostLookup(context, peerOf(endpoint).host, query);
 }
 
 function explainFailedLookup({ resolverInUse }, failure) {
-    if (!resolverInUse) return fail('This network could not look the server’s name up. Check it, or try another network.');
+    if (!resolverInUse) return fail('The phone could not look the server’s name up. Check it, or try another network.');
     const problem =
         failure instanceof BlockedHost ? 'blocks this server’s name' : 'is failing to look this server’s name up';
     return {
@@ -78,13 +78,13 @@ function explainFailedLookup({ resolverInUse }, failure) {
 async function explainFailedQuery(context, failure, addresses) {
     const { code, message } = failure;
     if (failure instanceof BlockedHost || failure instanceof LookupFailed) return explainFailedLookup(context, failure);
+    if (isBadReply(failure) || !ADVICE[code]) return fail(message);
     const cause = code === 'tls' ? await describeCertificate(context, addresses) : message;
-    // Some of the DoH client's messages end in advice already.
-    return fail(/\. (Check|Try) /.test(cause) ? cause : `${cause} ${ADVICE[code]}`);
+    return fail(`${cause} ${ADVICE[code]}`);
 }
 
 /**
- * The resolver form's Test: one query, sent as the OS would send it, and a handshake with each bootstrap IP.
+ * The resolver form's Test: one query, sent as the OS would send it, and a probe of each bootstrap IP.
  *
  * @param {TestRequest} request
  * @returns {Promise<TestResult>} Rejects only when cancelled.
@@ -93,16 +93,16 @@ export async function runEndpointTest(request) {
     const { endpoint, usesBootstrapIps, signal } = request;
     const context = { ...request, timeLeft: () => ({ timeoutMs: PROBE_TIMEOUT_MS, signal }) };
     const bootstrapIps = usesBootstrapIps ? endpoint.bootstrapIps : [];
-    const [query, ...handshakes] = await Promise.all([
+    const [query, ...tried] = await Promise.all([
         attempt(timeQuery(context, { ...endpoint, bootstrapIps })),
         ...endpoint.bootstrapIps.map(ip => tryIp(context, ip)),
     ]);
 
     // Unless some IPv6 address leads to a server, the likeliest cause is a network without IPv6.
-    const ipv6 = handshakes.filter(isIpv6);
+    const ipv6 = tried.filter(isIpv6);
     const unchecked = ipv6.every(isUnreached) ? ipv6 : [];
-    const failed = handshakes.filter(each => each.error && !unchecked.includes(each));
-    const someIpWorks = handshakes.some(({ error }) => !error);
+    const failed = tried.filter(each => each.code && !unchecked.includes(each));
+    const someIpWorks = tried.some(({ code }) => !code);
     if (failed.length > 0) return explainFailedIps(context, failed, someIpWorks);
 
     const ipv6Note = `${listIps(unchecked)} could not be checked, probably because this network has no IPv6.`;

@@ -73,12 +73,14 @@ test('a name or an address that is in use is refused at its field, until it is c
     await expect(app.screen.getByRole('alert')).toHaveText([/Home lab already uses/]);
 });
 
-test('editing the active resolver applies it again', async ({ app }) => {
-    await addResolver(app, 'Home lab', LAB_URL);
+test('correcting the active resolver applies it again, and Test does not blame the new address', async ({ app }) => {
+    await addResolver(app, 'Home lab', 'closed.example.net');
     await rowOf(app, 'Home lab').click();
     await actOn(app, 'Home lab', 'Edit');
-    await expect(addressField(app)).toHaveValue(LAB_URL);
+    await expect(addressField(app)).toHaveValue('closed.example.net');
     await addressField(app).fill(`${LAB_URL}/Kid Tablet?k=1`);
+    await app.button('Test').click();
+    await expect(app.status).toContainText('Home lab, the resolver in use, is failing');
     await app.button('Save').click();
 
     await expect(app.status).toHaveText('Connected to Home lab');

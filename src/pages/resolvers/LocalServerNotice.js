@@ -14,7 +14,7 @@ export default function LocalServerNotice() {
     const { type, ssid, location } = useSelector(selectNetwork);
     const { excludeSsids } = useSelector(selectSettings);
     const { followsRules } = useSelector(selectCapabilities);
-    const { canWrite } = useSelector(selectOs);
+    const { setupDone } = useSelector(selectOs);
     const [failed, setFailed] = useState(false);
 
     const openRules = { label: 'Open Rules', kind: 'tonal', onPress: () => navigate('Rules') };
@@ -38,7 +38,7 @@ export default function LocalServerNotice() {
             />
         );
     }
-    if (followsRules || (canWrite && location === 'granted')) {
+    if (followsRules || (setupDone && location === 'granted')) {
         return (
             <Banner
                 tone="good"
@@ -47,7 +47,7 @@ export default function LocalServerNotice() {
             />
         );
     }
-    const missing = canWrite ? 'location “all the time”, to read Wi-Fi names in the background' : 'the one-tap permission';
+    const missing = setupDone ? 'location “all the time”, to read Wi-Fi names in the background' : 'the one-tap permission';
     return (
         <Banner
             title="One step is left"

@@ -3,10 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector, useStore } from 'react-redux';
 
 import { unsupportedReason } from '~/dns/resolver';
-import { waitsOnUser } from '~/dns/status/verdict';
 import { toastFailure } from '~/global/toast';
 import { protectWith } from '~/store/actions/protection';
-import { selectCapabilities, selectDesired, selectStatusInputs } from '~/store/selectors';
+import { selectCapabilities, selectDesired, selectWaitsOnUser } from '~/store/selectors';
 
 /**
  * The form's "Save and use", as FormScreen's `mainSave`. It is null for the resolver that is in use already, and for one
@@ -33,7 +32,7 @@ export default function useSaveAndUse({ id, endpoint, save }) {
         },
         leave() {
             navigation.popTo('Home');
-            if (waitsOnUser(selectStatusInputs(getState()))) navigation.navigate('Setup');
+            if (selectWaitsOnUser(getState())) navigation.navigate('Setup');
         },
     };
 }

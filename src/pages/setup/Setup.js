@@ -10,7 +10,13 @@ import { colors, space, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import { openSettings } from '~/store/actions/permissions';
 import { installConfiguration, reconcile, setProtection } from '~/store/actions/protection';
-import { selectActiveResolver, selectApplication, selectOs, selectWaitsOnUser } from '~/store/selectors';
+import {
+    selectActiveEndpoint,
+    selectActiveResolver,
+    selectApplication,
+    selectOs,
+    selectWaitsOnUser,
+} from '~/store/selectors';
 
 import { grantOverAdb, selectInSettings, turnOffByHand, turnOnByHand } from './setupGuides';
 
@@ -29,7 +35,8 @@ export default function Setup({ navigation, route: { params } }) {
     const { dispatch, getState } = useStore();
     const os = useSelector(selectOs);
     const waitsOnUser = useSelector(selectWaitsOnUser);
-    const { name, serverName } = useSelector(selectActiveResolver);
+    const { name } = useSelector(selectActiveResolver);
+    const { serverName } = useSelector(selectActiveEndpoint);
     const application = useSelector(selectApplication);
     const [route, setRoute] = useState(() => params?.route ?? firstRoute(os));
     const [turningOff] = useState(!os.desired.enabled && waitsOnUser);

@@ -1,7 +1,11 @@
 /* global require */
 import { endpointFor } from '~/dns/resolver';
 
-import { selectActiveResolver, selectCapabilities, selectCheck, selectNetwork, selectSettings } from '../selectors';
+import { selectCapabilities, selectCheck, selectNetwork, selectOs, selectResolver, selectSettings } from '../selectors';
+
+/** iOS stays set to a resolver while a rule or a pause turns it off. */
+const selectResolverInUse = state =>
+    selectCheck(state).state === 'off' ? null : (selectResolver(state, selectOs(state).inUse?.id) ?? null);
 
 /**
  * Tests an endpoint that need not be saved, over the protocol that this phone would use. It changes nothing, and rejects
@@ -22,7 +26,7 @@ export const testEndpoint =
             clock,
             endpoint: endpointFor(endpoint, {}, protocols),
             usesBootstrapIps,
-            resolverInUse: selectCheck(state).state === 'off' ? null : selectActiveResolver(state),
+            resolverInUse: selectResolverInUse(state),
             endpointFor: resolver => endpointFor(resolver, selectSettings(state), protocols),
             signal,
         });

@@ -7,7 +7,7 @@ import { runEndpointTest } from '../endpointTest';
 
 jest.useFakeTimers();
 
-const DEAD_IPS = ['192.0.2.99', '2001:db8::99'];
+const FAILING_IPS = { '192.0.2.99': 'refused', '2001:db8::99': 'refused', '192.168.4.2': 'local_network_denied' };
 const LAB_URL = 'https://lab.example.net/dns-query';
 
 /** Tests the address on a phone whose own lookups go to the resolver at `inUse`, or else to the network's DNS. */
@@ -18,7 +18,7 @@ async function run(address, { kind = 'iphone', network = 'wifi', inUse } = {}) {
         systemResolver: () => (inUse ? parseResolverAddress(inUse) : null),
     });
     const connect = peer =>
-        DEAD_IPS.includes(peer.address) ? Promise.reject(new Failure('refused')) : internet.connect(peer);
+        FAILING_IPS[peer.address] ? Promise.reject(new Failure(FAILING_IPS[peer.address])) : internet.connect(peer);
     const running = runEndpointTest({
         transport: { ...internet, connect },
         clock: { now: () => Date.now() },
@@ -40,6 +40,7 @@ describe.each(['iphone', 'android'])('on %s', kind => {
         ['lab.example.net (192.0.2.53, 1.1.1.1)', /^fail: It failed at 1\.1\.1\.1\. .*Correct the bootstrap IPs/],
         ['lab.example.net (192.0.2.53, 192.0.2.99)', /^fail: Nothing answered at 192\.0\.2\.99\./],
         ['lab.example.net (192.0.2.53, 2001:db8::53)', /^pass: .*2001:db8::53 could not be checked/],
+        ['lab.example.net (192.168.4.2)', /^fail: .*Local Network/i],
         ['expired.example.net', /^fail: Expired/],
         ['expired.example.net (192.0.2.53)', /^fail: .*Expired/],
         ['https://self-signed.example.net/dns-query', /^fail: Self-signed/],
