@@ -5,12 +5,11 @@ import { createCloud } from '../../../test/standIns/cloud';
 import { playOut } from '../../../test/support/clock';
 import { fieldChanges } from '../../../test/support/fieldChanges';
 import { add, startDevice } from '../../../test/support/syncedDevice';
-import { protectWith } from '../actions/protection';
+import { protectWith, setProtection } from '../actions/protection';
 import { acceptDocument, retryLoad } from '../actions/recovery';
 import { saveAndPublish } from '../actions/resolvers';
-import { load } from '../actions/storage';
 import { settingsChanged } from '../reducers/settings';
-import { selectSettingsReadable } from '../selectors';
+import { selectActiveResolver, selectSettingsReadable } from '../selectors';
 import { needsConsent } from '../storage/damage';
 import { parseDocument } from '../storage/documents';
 
@@ -125,6 +124,17 @@ describe.each(['iphone', 'android'])('on %s', kind => {
         await device.act(protectWith(await add(device, 'kids')));
     });
 
+    test('no change to one field stops the user from turning off', async () => {
+        for (const { path, text } of fieldChanges(JSON.parse(storage[DATA]), [undefined, 7])) {
+            storage[DATA] = text;
+            await device.restart();
+            expect([path, device.state().app.phase, inUse()]).toEqual([path, 'ready', 'kids.example.net']);
+            await device.act(setProtection(false));
+            expect([path, inUse()]).toEqual([path, undefined]);
+            await device.act(setProtection(true));
+        }
+    }, 30_000);
+
     test('damage is set aside once, and reported at every launch until the user has seen it', async () => {
         storage[DATA] = storage[DATA].replace('"Home"', '"Home",7');
         for (let launch = 0; launch < 3; launch++) await device.restart();
@@ -163,7 +173,7 @@ describe.each(['iphone', 'android'])('on %s', kind => {
     test.each([
         ['fails', () => Promise.reject(new Error('Database is locked'))],
         ['never answers', () => new Promise(() => {})],
-    ])('when one read %s nothing changes, and the next load has it all', async (_, getItem) => {
+    ])('when one read %s nothing changes, and the next foreground reads it all', async (_, getItem) => {
         const before = storage[DATA];
         jest.spyOn(device.phone.services.storage, 'getItem').mockImplementationOnce(getItem);
         await device.restart();
@@ -171,11 +181,13 @@ describe.each(['iphone', 'android'])('on %s', kind => {
         await expect(add(device, 'work')).rejects.toThrow('Not saved');
         expect([storage[DATA], inUse()]).toEqual([before, 'kids.example.net']);
 
+        expect(selectActiveResolver(device.state()).name).toBe('kids');
+
         device.phone.setNetwork({ type: 'wifi', ssid: 'Home' });
         await playOut();
         expect(inUse()).toBeUndefined();
 
-        await device.act(load());
+        await device.foreground();
         expect([selectSettingsReadable(device.state()), device.names()]).toEqual([true, ['kids']]);
     });
 

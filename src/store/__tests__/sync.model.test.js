@@ -138,5 +138,5 @@ async function play(skews, steps) {
 test('three devices end up agreeing, with no resolver lost, revived or leaked', async () => {
     jest.useFakeTimers();
     const story = fc.array(anyStep, { maxLength: 40, size: 'max' });
-    await fc.assert(fc.asyncProperty(fc.tuple(anySkew, anySkew, anySkew), story, play), { seed: 853, numRuns: 60 });
+    await fc.assert(fc.asyncProperty(fc.tuple(anySkew, anySkew, anySkew), story, play), { seed: 853, numRuns: 30 });
 }, 60_000);

@@ -8,7 +8,7 @@ import { synchronize } from './sync';
 /** The phone and the cloud get nothing while the stored data cannot be used, so both are brought up to date afterwards. */
 const resume = () => dispatch => {
     dispatch(synchronize());
-    return dispatch(reconcile());
+    return dispatch(reconcile({ quietly: true }));
 };
 
 /** @param {'data' | 'history'} name */

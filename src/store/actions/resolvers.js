@@ -33,7 +33,7 @@ export function resolverActions(state, changes, { clock, random }) {
 export const saveAndPublish = change => async dispatch => {
     await dispatch(save(change));
     dispatch(synchronize());
-    await dispatch(reconcile());
+    await dispatch(reconcile({ quietly: true }));
 };
 
 /** Adds a custom resolver or, given an `id`, changes only the given fields of that one. Resolves with its id. */

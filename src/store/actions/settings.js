@@ -22,7 +22,7 @@ const setAutomationToken = automationToken => async (dispatch, getState) => {
         await dispatch(applySavedSettings());
     } catch (error) {
         await dispatch(save(settingsChanged({ automationToken: previous })));
-        await dispatch(reconcile());
+        await dispatch(reconcile({ quietly: true }));
         throw error;
     }
 };

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 
-import { Failure, failureFrom, isBug } from '~/dns/failure';
+import { Failure, isBug } from '~/dns/failure';
 import { matchAccount } from '~/dns/sync/account';
 import { applyRecords } from '~/dns/sync/apply';
 import { mergeDuplicates, mergeRecords, withMissingRecords } from '~/dns/sync/merge';
@@ -11,6 +11,7 @@ import { settingsChanged } from '../reducers/settings';
 import { accountAgreed, syncEnded } from '../reducers/sync';
 import { selectCapabilities, selectDesired, selectSettings, selectSettingsReadable } from '../selectors';
 import { timedCall } from '../storage/timedCall';
+import { readOs } from './phone';
 import { reconcile } from './protection';
 import { save } from './storage';
 
@@ -34,38 +35,32 @@ const writeEntry =
             () => dispatch(synchronize()),
         );
 
-/** An action may have chosen a resolver that the app has yet to hear of. */
-async function readSelectedId({ dnsApplier }) {
-    try {
-        return (await timedCall(() => dnsApplier.status())).desired.resolver?.id;
-    } catch (error) {
-        throw failureFrom(error, 'unconfirmed');
-    }
-}
-
 /** Resolves with whether a resolver was left out because the list is full. */
-const download = (entries, account) => async (dispatch, getState, services) => {
-    const selectedId = await readSelectedId(services);
-    const before = getState().resolvers;
-    let applied;
-    await dispatch(
-        save(state => {
-            const ours = withMissingRecords(state.sync.records, state.resolvers);
-            const records = mergeDuplicates(mergeRecords(ours, readRecords(entries)));
-            applied = applyRecords(state.resolvers, records, {
-                activeIds: [selectedId, selectDesired(state).resolverId],
-                protocols: selectCapabilities(state).protocols,
-                newId: services.random.uuid,
-            });
-            const resolvers = dequal(applied.resolvers, state.resolvers) ? state.resolvers : applied.resolvers;
-            const unchanged =
-                resolvers === state.resolvers && account === state.sync.account && dequal(records, state.sync.records);
-            return unchanged ? [] : [accountAgreed(account), resolversChanged({ resolvers, records })];
-        }),
-    );
-    if (getState().resolvers !== before) await dispatch(reconcile());
-    return applied.overLimit;
-};
+const download =
+    (entries, account) =>
+    async (dispatch, getState, { random }) => {
+        // An action may have chosen a resolver that the app has yet to hear of.
+        const selectedId = (await dispatch(readOs())).desired.resolver?.id;
+        const before = getState().resolvers;
+        let applied;
+        await dispatch(
+            save(state => {
+                const ours = withMissingRecords(state.sync.records, state.resolvers);
+                const records = mergeDuplicates(mergeRecords(ours, readRecords(entries)));
+                applied = applyRecords(state.resolvers, records, {
+                    activeIds: [selectedId, selectDesired(state).resolverId],
+                    protocols: selectCapabilities(state).protocols,
+                    newId: random.uuid,
+                });
+                const resolvers = dequal(applied.resolvers, state.resolvers) ? state.resolvers : applied.resolvers;
+                const unchanged =
+                    resolvers === state.resolvers && account === state.sync.account && dequal(records, state.sync.records);
+                return unchanged ? [] : [accountAgreed(account), resolversChanged({ resolvers, records })];
+            }),
+        );
+        if (getState().resolvers !== before) await dispatch(reconcile({ quietly: true }));
+        return applied.overLimit;
+    };
 
 /** A full store does not stop the rest, or one record too many would hold back every tombstone. */
 const upload = entries => async (dispatch, getState) => {
