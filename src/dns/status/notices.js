@@ -19,11 +19,14 @@ const notice = (title, message, ...remedies) => ({ title, message, remedies });
 
 const WAYS_AROUND = ['otherProtocol', 'previousResolver', 'pause', 'checkNetwork'];
 
-const SELECT_STEPS = 'Open Settings › General › VPN & Device Management › DNS, and choose Sotto.';
+function selectNotice(wasSelected) {
+    const steps = 'Open Settings › General › VPN & Device Management › DNS, and choose Sotto.';
+    if (wasSelected) return notice('Sotto is no longer selected', steps, 'setUp');
+    return notice('Select Sotto in Settings', `iOS needs this once. ${steps}`, 'setUp');
+}
 
 function setupNotice({ os }) {
-    if (!os.capabilities.needsGrant)
-        return notice('Select Sotto in Settings', `iOS needs this once. ${SELECT_STEPS}`, 'setUp');
+    if (!os.capabilities.needsGrant) return selectNotice(os.desired.wasSelected);
     if (os.inUse) {
         const message = 'If you meant to enter Sotto’s hostname, check the spelling. Otherwise you can keep this one.';
         return notice(`This phone uses ${os.inUse.name}`, message, 'setUp', 'keepInUse');
@@ -33,7 +36,7 @@ function setupNotice({ os }) {
 }
 
 function changedOutside({ os, name }) {
-    if (!os.capabilities.needsGrant) return notice('Sotto is no longer selected', SELECT_STEPS, 'setUp');
+    if (!os.capabilities.needsGrant) return selectNotice(true);
     const title = `Private DNS is no longer ${name}`;
     const message = 'Sotto leaves a change made in Settings alone until you say otherwise.';
     return notice(title, message, os.setupDone ? 'switchBack' : 'setUp', 'keepInUse');

@@ -27,6 +27,7 @@ const CASES = [
     ['connected', {}, { ...CHECKED, lookup: 'unknown', remembered: true }],
     ['off', { desired: OFF, os: { inUse: null } }],
     ['off', { desired: OFF, os: { inUse: null, setupDone: false } }],
+    ['off', { desired: { ...OFF, wasSelected: true }, os: { inUse: null, setupDone: false } }],
     ['off_other_dns', { ...ANDROID, desired: OFF }],
     ['off_other_dns', { ...ANDROID, desired: OFF, os: { inUse: OTHER } }],
     ['off_other_dns', { ...ANDROID, desired: OFF, os: { inUse: OTHER } }, { lookup: 'failed' }],
