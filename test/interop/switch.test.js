@@ -1,17 +1,21 @@
 import { PRESETS } from '~/dns/presets';
 import { endpointOf } from '~/dns/resolver';
+import { pauseProtection, resumeProtection } from '~/store/actions/pause';
 import { chooseResolver, setProtection } from '~/store/actions/protection';
+import { saveRules } from '~/store/actions/rules';
 
 import { startApp } from '../support/startApp';
 import { FAULTS } from './faults';
 import { hostsOf, NETWORK_DNS, startLab } from './lab';
 import { createLabPhone } from './lab/phone';
+import { APEX } from './lab/zones';
 
 const [CLOUDFLARE] = PRESETS;
 const SECRET = 'my-diagnosis';
 const ITS_ADDRESS = '192.0.2.2';
 
 const dotHostsOf = resolver => hostsOf(endpointOf(resolver, 'dot'));
+const inWireFormat = name => name.replace(/\.?([^.]+)/g, (_, label) => String.fromCharCode(label.length) + label);
 
 jest.setTimeout(60_000);
 
@@ -35,6 +39,16 @@ describe.each(['iphone', 'android'])('the switch on an %s, with stubby as its re
     async function act(thunk) {
         await app.dispatch(thunk);
         return app.settled();
+    }
+
+    /** Looks a name up, which has to cross the network one way or the other, and says whether an eavesdropper saw it. */
+    async function readableOnTheWire(name) {
+        const allChunks = () => lab.network.contacts.flatMap(({ chunks }) => chunks);
+        const earlier = new Set(allChunks());
+        await lab.lookUp(name);
+        const carried = allChunks().filter(chunk => !earlier.has(chunk));
+        expect(carried).not.toEqual([]);
+        return carried.some(({ bytes }) => bytes.includes(inWireFormat(name)));
     }
 
     /** Nothing readable has crossed the network, and nothing at all but DoT to these resolvers. */
@@ -104,10 +118,59 @@ describe.each(['iphone', 'android'])('the switch on an %s, with stubby as its re
         expect(lab.network.revealing(SECRET)).toMatchObject([{ host: NETWORK_DNS }]);
     });
 
+    test('a pause hands lookups to the network until it ends', async () => {
+        await act(setProtection(true));
+        expect(await act(pauseProtection('timed'))).toMatchObject({ headline: 'Paused' });
+        expect(await readableOnTheWire('while-paused.any.lab.test')).toBe(true);
+
+        expect(await act(resumeProtection())).toMatchObject({ state: 'connected' });
+        expect(await readableOnTheWire('once-resumed.any.lab.test')).toBe(false);
+    });
+
+    test(`an excepted name is ${kind === 'iphone' ? 'readable on the wire, and its neighbours are not' : 'encrypted like any other'}`, async () => {
+        const excepted = ['nas.lan', 'printer.home.arpa', 'vvm.ee.co.uk', 'shop.any.lab.test', 'www.shop.any.lab.test'];
+        const neighbours = [
+            'milan.example',
+            'nas.milan',
+            'lan.example',
+            'www.ee.co.uk',
+            'myshop.any.lab.test',
+            'any.lab.test',
+        ];
+        await act(setProtection(true));
+        const status = await act(saveRules({ exceptLocal: true, exceptedDomains: ['shop.any.lab.test'] }));
+        expect(status).toMatchObject({ state: 'connected' });
+
+        const readable = [];
+        for (const name of [...excepted, ...neighbours]) {
+            if (await readableOnTheWire(name)) readable.push(name);
+        }
+        expect(readable).toEqual(kind === 'iphone' ? excepted : []);
+        expect(await lab.lookUp('shop.any.lab.test')).toBe(ITS_ADDRESS);
+        expect(await lab.lookUp('myshop.any.lab.test')).toBe(ITS_ADDRESS);
+
+        await act(saveRules({ exceptCarrier: false, exceptLocal: false, exceptedDomains: [] }));
+        for (const name of excepted) expect(await readableOnTheWire(name)).toBe(false);
+    });
+
+    /** Android finds its resolver by asking the network's DNS. */
+    async function letNetworkFind({ serverName, bootstrapIps }) {
+        const zones = { [serverName]: `${APEX}\n@ 300 A ${bootstrapIps[0]}\n` };
+        const { ports } = await lab.startResolver({ identity: await lab.authority.issue([serverName]), zones });
+        lab.network.route([NETWORK_DNS], 53, ports.plain);
+    }
+
     test.each(FAULTS)('$fault gives $code, and lookups fail rather than go in the clear', async ({ inflict, code }) => {
+        await letNetworkFind(CLOUDFLARE);
         await inflict(lab, endpointOf(CLOUDFLARE, 'dot'));
         expect(await act(setProtection(true))).toMatchObject({ state: 'error', errorCode: code });
         expect(await lookUpSecret()).toBeNull();
-        expectOnlyDotTo(CLOUDFLARE);
+        expect([SECRET, 'example', 'root-servers'].flatMap(lab.network.revealing)).toEqual([]);
+
+        // To name the cause, the app tries the same resolver over DoH, and repeats Android's own lookup of its name.
+        const itsHosts = [...dotHostsOf(CLOUDFLARE), ...hostsOf(endpointOf(CLOUDFLARE, 'doh'))];
+        const lookupsOfItsName = lab.network.revealing(inWireFormat(CLOUDFLARE.serverName));
+        const elsewhere = lab.network.contacts.filter(({ host }) => !itsHosts.includes(host));
+        expect(elsewhere).toEqual(kind === 'android' ? lookupsOfItsName : []);
     });
 });

@@ -1,8 +1,10 @@
 import { mkdtemp, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { dequal } from 'dequal';
 
 import { freePorts, LOOPBACK } from './loopback';
 import { startDaemon } from './programs';
+import { startSplitter } from './splitter';
 
 /** The DNS server that the lab's network hands out. */
 export const NETWORK_DNS = '192.168.1.1';
@@ -22,32 +24,52 @@ upstream_recursive_servers:
     ${serverName ? `tls_auth_name: "${serverName}"` : ''}
 `;
 
+const PLAIN_UPSTREAM = { by: 'system', host: NETWORK_DNS, port: 53, udp: true };
+
 /**
  * The phone's own resolver, which every app asks on `port`. It sends lookups to the network's DNS server in the clear until
- * it is given a DoT configuration, and from then on fails closed.
+ * it is given a DoT server, and from then on fails closed.
  */
 export async function startSystemResolver(parent, { network, caFile }) {
     const folder = await mkdtemp(join(parent, 'stubby-'));
-    const configFile = join(folder, 'stubby.yml');
     const [port] = await freePorts(1);
-    let stop;
+    const stops = [];
+    let inUse;
+
+    async function startStubby(listenPort, server) {
+        const configFile = join(folder, 'stubby.yml');
+        const serverName = server?.serverName;
+        const upstreamPort = await network.portFor(
+            server ? { by: 'system', host: server.bootstrapIps[0] ?? serverName, port: 853 } : PLAIN_UPSTREAM,
+        );
+        await writeFile(configFile, configFor({ folder, port: listenPort, caFile, upstreamPort, serverName }));
+        stops.push(await startDaemon('stubby', ['-C', configFile], listenPort));
+    }
+
+    /** stubby cannot route by domain, so exceptions put a splitter in front of it. */
+    async function startWithExceptions(server, exceptions) {
+        const plainPort = await network.portFor(PLAIN_UPSTREAM);
+        const [encryptedPort] = await freePorts(1);
+        await startStubby(encryptedPort, server);
+        stops.push(await startSplitter(folder, { port, exceptions, plainPort, encryptedPort }));
+    }
 
     const system = {
         port,
         encrypting: false,
-        /** @param {import('~/services/dnsApplier').Config | null} config */
-        async use(config) {
-            const upstream = config
-                ? { host: config.bootstrapIps[0] ?? config.serverName, port: 853 }
-                : { host: NETWORK_DNS, port: 53, udp: true };
-            const upstreamPort = await network.portFor({ by: 'system', ...upstream });
-            await writeFile(configFile, configFor({ folder, port, caFile, upstreamPort, serverName: config?.serverName }));
-            // stubby reads its configuration only as it starts.
-            await stop?.();
-            stop = await startDaemon('stubby', ['-C', configFile], port);
-            system.encrypting = config !== null;
+        /**
+         * @param {import('~/services/dnsApplier').Server | null} server
+         * @param {string[]} [exceptions] Domains that still go to the network's DNS server.
+         */
+        async use(server, exceptions) {
+            if (dequal(inUse, { server, exceptions })) return;
+            inUse = { server, exceptions };
+            // Both programs read their configuration only as they start.
+            await system.stop();
+            await (server && exceptions ? startWithExceptions(server, exceptions) : startStubby(port, server));
+            system.encrypting = server !== null;
         },
-        stop: () => stop(),
+        stop: () => Promise.all(stops.splice(0).map(stop => stop())),
     };
     await system.use(null);
     return system;
