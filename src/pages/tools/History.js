@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { Text } from 'react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import { useSelector } from 'react-redux';
@@ -26,6 +27,7 @@ function Entry({ run, onPress }) {
             icon={TOOL_ICONS[run.tool]}
             title={TOOLS[run.tool].name}
             badge={<Badge tone={tone}>{word}</Badge>}
+            trailing={null}
             onPress={onPress}
         >
             <Text style={type.note} numberOfLines={2}>
@@ -38,6 +40,8 @@ function Entry({ run, onPress }) {
 
 export default function History({ navigation }) {
     const history = useSelector(state => state.history);
+    // The screen starts to slide in at once, and its rows are drawn while it does.
+    const opened = useDeferredValue(true, false);
     if (history.length === 0) {
         return (
             <Screen>
@@ -47,6 +51,7 @@ export default function History({ navigation }) {
             </Screen>
         );
     }
+    if (!opened) return null;
     return (
         <CardList
             data={history}
@@ -54,7 +59,6 @@ export default function History({ navigation }) {
                 <Entry run={run} onPress={() => navigation.navigate('PastRun', { id: run.id, tool: run.tool })} />
             )}
             footer={<Text style={type.note}>{KEPT} You can clear them in Settings.</Text>}
-            initialNumToRender={6}
         />
     );
 }

@@ -10,19 +10,21 @@ import RankedRow from './RankedRow';
 /** Takes one line if it fits on one. A long value moves beneath its label, where it has the whole width. */
 function FieldRow({ label, value, note, labelWidth }) {
     return (
-        <View accessible testID="field-row" style={styles.field}>
+        <View accessible testID="field-row" style={[styles.wrapping, styles.field]}>
             <Text style={[type.note, styles.part, { minWidth: labelWidth }]}>{label}</Text>
-            <Text selectable style={[type.body, styles.part, styles.value]}>
-                {value}
-            </Text>
-            {note ? <Text style={[type.note, styles.part]}>{note}</Text> : null}
+            <View style={[styles.wrapping, styles.part, styles.growing]}>
+                <Text selectable style={[type.body, styles.part, styles.growing]}>
+                    {value}
+                </Text>
+                {note ? <Text style={[type.note, styles.part]}>{note}</Text> : null}
+            </View>
         </View>
     );
 }
 
 /** Lines the values up, in a column that starts further left when every label is as short as a record type. */
 function fieldRows(rows) {
-    const labelWidth = rows.every(({ label }) => label.length <= 6) ? 36 : 104;
+    const labelWidth = rows.every(({ label }) => label.length <= 6) ? 36 : 112;
     return rows.map((row, index) => <FieldRow key={index} {...row} labelWidth={labelWidth} />);
 }
 
@@ -56,14 +58,8 @@ export default function Sections({ sections }) {
 
 const styles = StyleSheet.create({
     padded: { paddingHorizontal: space.lg, paddingVertical: space.md },
-    field: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'baseline',
-        columnGap: space.sm,
-        paddingHorizontal: space.lg,
-        paddingVertical: 10,
-    },
+    field: { paddingHorizontal: space.lg, paddingVertical: 10 },
+    wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
     part: { maxWidth: '100%' },
-    value: { flexGrow: 1 },
+    growing: { flexGrow: 1 },
 });

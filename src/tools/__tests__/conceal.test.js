@@ -26,7 +26,7 @@ describe('what the user typed, and the answers to it', () => {
         ['https://dns.nextdns.io/abcdef', 'profile ABCDEF', 'profile [hidden]'],
         ['https://dns.example.net/q?token=Ab12Cd', 'profile-AB12CD', 'profile-[hidden]'],
         ['https://dns.example.net/ab12cd', 'https://dns.example.net/ab12cd', 'https://dns.example.net/[hidden]'],
-        ['https://dns.example.net/dns-query/anna', 'location: /dns-query/anna/', 'location: [hidden]/'],
+        ['https://dns.example.net/dns-query/anna', 'location: /dns-query/anna/', 'location: /[hidden]/'],
     ])('lose the id of the saved resolver %s', (address, input, expected) => {
         expect(conceal({ input }, [resolverAt(address)]).input).toBe(expected);
     });

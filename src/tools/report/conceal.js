@@ -16,6 +16,7 @@ const DASHBOARD = /^(?:my|link-ip)\.nextdns\.io\/([\da-f]{6})\b/;
 const HOST_AND_PATH = /([a-z\d.-]+)(?::\d+)?(\/[\w%/+-]*)?/g;
 
 // A URL's escape, such as %2F, parts words too.
+const WORD = /%[\da-f]{2}|[a-z\d]+/gi;
 const WORD_START = '(?<=^|[^a-z\\d]|%..)';
 const WORD_END = '(?:(?![a-z\\d])|(?<![a-z\\d]))';
 const SUBDOMAINS = '(?:[\\w*-]{1,63}\\.){0,8}';
@@ -32,12 +33,12 @@ function accountIdsIn(text) {
     });
 }
 
-/** What identifies the owner in a saved resolver's address: a hosted filter's account id, or a DoH path that holds an id. */
-function secretsOf(resolver) {
+const pathOf = ({ url }) => url?.replace(/^https:\/\/[^/]+/, '') ?? '';
+
+/** What identifies the owner in a saved resolver's address: a hosted filter's account id, or an id in a DoH path. */
+function savedIdsOf(resolver) {
     const hosted = hostedFilterOf(addressOf(resolver));
-    if (hosted) return hosted.accountId ?? [];
-    const path = resolver.url?.replace(/^https:\/\/[^/]+/, '') ?? '';
-    return [...(PATH_WITH_ID.test(path) ? [path] : []), ...(path.match(ID_LIKE) ?? [])];
+    return (hosted ? hosted.accountId : pathOf(resolver).toLowerCase().match(ID_LIKE)) ?? [];
 }
 
 /** A certificate lists a host's relatives too: the wildcard over it, or a parent that is more than a bare domain. */
@@ -88,8 +89,10 @@ const textsIn = value => (typeof value === 'string' ? value : Object.values(valu
  */
 export function conceal(report, customResolvers, subject) {
     const haystack = textsIn(report).join('\n').toLowerCase();
-    const ids = [...accountIdsIn(haystack), ...customResolvers.flatMap(secretsOf)];
-    const hideIds = createReplacer(ids, haystack, { replacement: HIDDEN });
+    const ids = new Set([...accountIdsIn(haystack), ...customResolvers.flatMap(savedIdsOf)]);
+    const paths = customResolvers.map(pathOf).filter(path => PATH_WITH_ID.test(path));
+    const hidePaths = createReplacer(paths, haystack, { replacement: `/${HIDDEN}` });
+    const hideIds = text => hidePaths(text).replace(WORD, word => (ids.has(word.toLowerCase()) ? HIDDEN : word));
     if (!subject || subject.isPreset) return mapText(report, hideIds);
 
     const useName = createReplacer(addressesOf(subject), haystack, { prefix: SUBDOMAINS, replacement: `[${subject.name}]` });
