@@ -1,6 +1,7 @@
 import { providerOf, PROVIDERS } from '~/dns/providers';
+import { isUnder } from '~/dns/rules/exceptions';
 
-import { addressesIn, isUnder, isZeroAddress } from './support/dns';
+import { addressesIn, isZeroAddress } from './support/dns';
 
 /** The Extended DNS Errors "blocked", "censored" and "filtered" (RFC 8914). */
 const BLOCKING_CODES = [15, 16, 17];

@@ -18,7 +18,7 @@ export const HOSTS = {
     portalProbe: {
         host: 'cp.cloudflare.com',
         operator: 'Cloudflare',
-        when: 'Hijack Detector asks it for an empty page, unencrypted, to find a captive portal.',
+        when: 'Hijack Detector asks it for an empty page, unencrypted, to find a captive portal. “Pause and sign in” opens it in the browser.',
     },
     networkDns: {
         host: 'The network’s own DNS server',

@@ -19,14 +19,16 @@ import { TOOLS } from './table';
  * @property {import('~/tools/lookupClient').LookupClient} lookupClient
  * @property {import('~/services/networkMonitor').Network} network
  * @property {{ now(): number }} clock
+ * @property {number} builtAt When this app was built.
  * @property {{ bytes(count: number): Uint8Array }} random
  * @property {Resolver} resolver The selected resolver.
  * @property {import('~/dns/resolver').Endpoint} endpoint The way that this phone reaches it.
  * @property {Resolver | null} resolverInUse The resolver that the phone's own lookups go to on this network.
+ * @property {string[]} exceptedDomains Those that the phone sends to the network's DNS instead.
  * @property {Resolver[]} resolvers
  * @property {Resolver[]} tickedResolvers Those that Benchmark times.
  * @property {(resolver: Resolver) => import('~/dns/resolver').Endpoint} endpointFor
- * @property {() => Promise<object>} checkProtection Runs Home's check afresh.
+ * @property {() => Promise<import('~/dns/status/describe').Status>} checkProtection Runs Home's check afresh.
  * @property {(partial: Pick<import('./report/result').Result, 'sections'>) => void} onProgress
  * @property {(atMostMs?: number) => import('~/services/transport').Limits} timeLeft The limits for the next request.
  */
@@ -35,7 +37,8 @@ export const TOOL_TIMEOUT_MS = 10_000;
 
 const readNetwork = networkMonitor =>
     withDeadline({ timeoutMs: TOOL_TIMEOUT_MS }, () => networkMonitor.current()).catch(error => {
-        throw failureFrom(error, 'unconfirmed');
+        // Every error from native code has a code, so one without is a bug.
+        throw error.code ? failureFrom(error, 'unconfirmed') : error;
     });
 
 /** A run that loses its network learns nothing: what fails then is no fault of the server that was being asked. */

@@ -1,11 +1,11 @@
-import { isUnder } from './support/dns';
+import { isUnder, LOCAL_DOMAINS } from '~/dns/rules/exceptions';
 
 /** @typedef {'phone' | 'network' | string} Source Whom a lookup asks: the phone, the network's DNS, or a resolver's id. */
 
 export const PHONE = 'phone';
 export const NETWORK = 'network';
 
-const LOCAL_DOMAINS = 'corp fritz.box home home.arpa internal intranet lan local localdomain localhost private'.split(' ');
+const PRIVATE_DOMAINS = [...LOCAL_DOMAINS, ...'corp fritz.box home intranet local localdomain localhost private'.split(' ')];
 
 /** The reverse zones of private, loopback, link-local and carrier-grade NAT addresses (RFC 6303, RFC 7793). */
 const PRIVATE_IPV4_ZONE =
@@ -19,7 +19,7 @@ const ZONE_TYPES = ['NS', 'SOA', 'DS', 'DNSKEY'];
 export function isLocalName(name, type) {
     if (!name.includes('.') && !ZONE_TYPES.includes(type)) return true;
     return (
-        LOCAL_DOMAINS.some(domain => isUnder(name, domain)) || PRIVATE_IPV4_ZONE.test(name) || PRIVATE_IPV6_ZONE.test(name)
+        PRIVATE_DOMAINS.some(domain => isUnder(name, domain)) || PRIVATE_IPV4_ZONE.test(name) || PRIVATE_IPV6_ZONE.test(name)
     );
 }
 

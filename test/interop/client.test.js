@@ -90,7 +90,8 @@ describe.each(['doh', 'dot'])('over %s', protocol => {
 });
 
 describe('a plain query', () => {
-    const ask = (name, type) => queryPlain(lab.transport, { addresses: [NETWORK_DNS], id: 0xbeef }, name, type, LIMITS);
+    const ask = (name, type) =>
+        queryPlain(lab.transport, { addresses: [NETWORK_DNS], random: { bytes: () => [0xbe, 0xef] } }, name, type, LIMITS);
 
     test('is one datagram, which the network can read', async () => {
         expect(await ask('canary.any.lab.test', 'A')).toMatchObject({ id: 0xbeef, answers: [{ text: '192.0.2.2' }] });

@@ -31,6 +31,7 @@ async function run(tool, { endpoint = endpointOf(resolver, 'dot'), dnsServer = N
             lookupClient: createLookupClient(lab.transport),
             networkMonitor: { current: async () => network, onChange: () => () => {} },
             clock: Date,
+            builtAt: 0,
             random: { bytes: count => crypto.getRandomValues(new Uint8Array(count)) },
             resolver,
             endpoint,

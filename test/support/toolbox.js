@@ -3,7 +3,7 @@ import { PRESETS } from '~/dns/presets';
 import { chooseResolver, setProtection } from '~/store/actions/protection';
 import { saveResolver } from '~/store/actions/resolvers';
 import { runTool } from '~/store/actions/tools';
-import { selectCustomResolvers } from '~/store/selectors';
+import { selectCustomResolvers, selectStatus } from '~/store/selectors';
 
 import { createPhone } from '../standIns/phone';
 import { outcomeOf } from './scriptedTransport';
@@ -46,7 +46,9 @@ export async function openToolbox({ using = PRESETS[0].name, on = true, ...optio
         traffic,
         dispatch,
         addResolver,
+        getState: app.getState,
         transport: phone.services.transport,
+        status: () => selectStatus(app.getState()),
         history: () => app.getState().history,
         /** Resolves with the tool's Result. */
         run: async (tool, text, type, source) => (await dispatch(runTool({ tool, text, type, source }))).report.result,

@@ -31,13 +31,14 @@ async function overTcp(transport, address, query, limits) {
  * Asks the network's own DNS servers, unencrypted, to see what they would say. It never stands in for a resolver.
  *
  * @param {import('~/services/transport').Transport} transport
- * @param {{ addresses: string[], id: number }} servers `id` is 16 random bits.
+ * @param {{ addresses: string[], random: { bytes(count: number): Uint8Array } }} options `random` makes the query's id.
  * @returns {Promise<import('../codec/decode').Message>}
  */
-export async function queryPlain(transport, { addresses, id }, name, type, limits) {
+export async function queryPlain(transport, { addresses, random }, name, type, limits) {
     if (addresses.length === 0)
         throw new Failure('refused', 'The phone cannot tell which DNS server is this network’s own.');
-    const query = encodeQuery({ id, name, type });
+    const [high, low] = random.bytes(2);
+    const query = encodeQuery({ id: (high << 8) | low, name, type });
     return firstToAnswer(addresses, limits, async (address, shared) => {
         const datagram = await overUdp(transport, address, query, shared);
         return isTruncated(datagram) ? overTcp(transport, address, query, shared) : readReply(query, datagram);

@@ -49,8 +49,7 @@ export async function readCertificate({ transport, clock }, endpoint, limits) {
 async function locate({ transport, random, inputs: { network } }, host, limits) {
     // Around a VPN, the query would reach a network that the OS has told nothing.
     if (network.vpn) return null;
-    const [high, low] = random.bytes(2);
-    const servers = { addresses: network.dnsServers, id: (high << 8) | low };
+    const servers = { addresses: network.dnsServers, random };
     const ask = type => queryPlain(transport, servers, host, type, limits).catch(nullOnFailure);
 
     for (const type of ['A', 'AAAA']) {

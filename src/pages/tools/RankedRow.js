@@ -3,14 +3,14 @@ import { useSelector } from 'react-redux';
 
 import Badge from '~/components/Badge';
 import { colors, radius, space, type } from '~/global/theme';
-import { selectAppliedResolver } from '~/store/actions/tools';
+import { selectMarkedResolverId } from '~/store/actions/tools';
 import { answeredMost, bestFirst } from '~/tools/report/ranking';
 import { describeFailures, describeRanked, formatMs } from '~/tools/report/wording';
 
 /** One resolver in a benchmark. Bars are scaled to the slowest that answered, so that a dead one does not flatten the rest. */
 export default function RankedRow({ row, index, rows }) {
     const { resolverId, name, medianMs } = row;
-    const active = useSelector(state => selectAppliedResolver(state)?.id === resolverId);
+    const active = useSelector(state => selectMarkedResolverId(state) === resolverId);
     const answered = answeredMost(row);
     const share = answered ? medianMs / (rows.findLast(answeredMost).medianMs || 1) : 1;
     const failures = describeFailures(row);

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 
 import Screen from '~/components/Screen';
+import Touchable from '~/components/Touchable';
 import { colors, radius, space, type } from '~/global/theme';
 import { domainEntered } from '~/store/reducers/tools';
 import { TOOLS } from '~/tools/table';
@@ -18,7 +18,7 @@ function ToolCard({ tool, onPress }) {
     const { name, summary } = TOOLS[tool];
     const Icon = TOOL_ICONS[tool];
     return (
-        <TouchableRipple
+        <Touchable
             role="button"
             borderless
             style={[styles.card, fontScale > LARGEST_TEXT_FOR_TWO_COLUMNS && styles.wide]}
@@ -29,7 +29,7 @@ function ToolCard({ tool, onPress }) {
                 <Text style={styles.name}>{name}</Text>
                 <Text style={type.note}>{summary}</Text>
             </View>
-        </TouchableRipple>
+        </Touchable>
     );
 }
 

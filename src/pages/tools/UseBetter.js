@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useNavigation } from '@react-navigation/native';
+import { useSelector, useStore } from 'react-redux';
 
 import Button from '~/components/Button';
 import ConfirmDialog from '~/components/ConfirmDialog';
@@ -7,7 +8,7 @@ import { hasFilter, unsupportedReason } from '~/dns/resolver';
 import { toastFailure } from '~/global/toast';
 import StatusLine from '~/pages/home/StatusLine';
 import { chooseResolver } from '~/store/actions/protection';
-import { selectActiveResolver, selectCapabilities, selectResolvers } from '~/store/selectors';
+import { selectActiveResolver, selectCapabilities, selectResolvers, selectWaitsOnUser } from '~/store/selectors';
 import { betterResolvers, keepsFilter } from '~/tools/recommendation';
 
 function describeFilterChange(from, to) {
@@ -20,7 +21,8 @@ function describeFilterChange(from, to) {
  * all, and asks first. After a choice it shows the status, since the phone may not have taken the change.
  */
 export default function UseBetter({ result }) {
-    const dispatch = useDispatch();
+    const { dispatch, getState } = useStore();
+    const { navigate } = useNavigation();
     const selected = useSelector(selectActiveResolver);
     const resolvers = useSelector(selectResolvers);
     const { protocols } = useSelector(selectCapabilities);
@@ -33,9 +35,10 @@ export default function UseBetter({ result }) {
     const offered = alike ?? better[0];
     if (!offered) return null;
 
-    function choose() {
+    async function choose() {
         setStep('chosen');
-        dispatch(chooseResolver(offered.id)).catch(toastFailure);
+        await dispatch(chooseResolver(offered.id)).catch(toastFailure);
+        if (selectWaitsOnUser(getState())) navigate('Setup');
     }
 
     if (alike) return <Button onPress={choose}>Use {offered.name}</Button>;

@@ -1,12 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { dequal } from 'dequal';
 import { useDispatch } from 'react-redux';
 
 import { toastFailure } from '~/global/toast';
 import { runTool } from '~/store/actions/tools';
-
-// A run can be over between the two taps of a double tap.
-const DOUBLE_TAP_MS = 500;
 
 /**
  * One tool's latest `run`: `{ running, partial? }`, then `{ report, concealed }` or `{ failure }`. Starting another, clearing
@@ -19,20 +15,13 @@ export default function useToolRun(firstRequest) {
     const [run, setRun] = useState({});
     const latest = useRef(null);
 
-    const cancel = useCallback(() => {
-        latest.current?.controller.abort();
-        latest.current = null;
-    }, []);
+    const cancel = useCallback(() => latest.current?.abort(), []);
 
     const start = useCallback(
         async request => {
-            const startedAt = performance.now();
-            const repeated = dequal(request, latest.current?.request);
-            if (repeated && startedAt - latest.current.startedAt < DOUBLE_TAP_MS) return;
-
             cancel();
-            latest.current = { request, startedAt, controller: new AbortController() };
-            const { signal } = latest.current.controller;
+            latest.current = new AbortController();
+            const { signal } = latest.current;
             const show = next => signal.aborted || setRun(next);
 
             show({ running: true });

@@ -2,6 +2,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { endpointFor } from '~/dns/resolver';
+import { exceptedDomainsOf } from '~/dns/rules/exceptions';
+import { CAUSES } from '~/dns/status/wording';
 import { conceal } from '~/tools/report/conceal';
 import { toToolRun } from '~/tools/report/toolRun';
 import { runDiagnostic } from '~/tools/run';
@@ -13,10 +15,12 @@ import {
     selectActiveEndpoint,
     selectActiveResolver,
     selectCapabilities,
-    selectCheck,
     selectCustomResolvers,
+    selectOs,
+    selectResolver,
     selectResolvers,
     selectSettings,
+    selectStatus,
 } from '../selectors';
 import { recordRun } from './history';
 import { checkNow } from './protection';
@@ -28,11 +32,17 @@ export const selectTickedResolvers = createSelector(
     (resolvers, active, ticks) => resolvers.filter(({ id, isPreset }) => ticks[id] ?? (isPreset || id === active.id)),
 );
 
-/** The selected resolver, or null if the phone has not taken it. */
-export const selectAppliedResolver = state =>
-    selectCheck(state).errorCode === 'disabled_by_os' ? null : selectActiveResolver(state);
+/** The resolver that Benchmark marks as active: the selected one, unless the phone has failed to take it. */
+export function selectMarkedResolverId(state) {
+    const { cause, inUse } = selectOs(state);
+    return CAUSES[cause].state === 'error' ? inUse?.id : selectActiveResolver(state).id;
+}
 
-const selectResolverInUse = state => (selectCheck(state).state === 'off' ? null : selectAppliedResolver(state));
+/** The one of Sotto's resolvers that the phone's lookups go to on this network, or null. */
+export function selectResolverInUse(state) {
+    if (!selectStatus(state).resolverInUse) return null;
+    return selectResolver(state, selectOs(state).inUse.id) ?? null;
+}
 
 export const tickResolver = (id, ticked) =>
     save(({ settings }) => settingsChanged({ benchmarkTicks: { ...settings.benchmarkTicks, [id]: ticked } }));
@@ -46,7 +56,7 @@ export const tickResolver = (id, ticked) =>
  */
 export const runTool =
     (request, { signal, onProgress = () => {} } = {}) =>
-    async (dispatch, getState, { transport, networkMonitor, clock, random, tasks }) => {
+    async (dispatch, getState, { transport, networkMonitor, clock, application, random, tasks }) => {
         // Required here so that a launch does not evaluate axios, and kept because it holds IANA's list of registries.
         tasks.lookupClient ??= require('~/tools/lookupClient').createLookupClient(transport);
         const { field, describesResolver } = TOOLS[request.tool];
@@ -55,18 +65,22 @@ export const runTool =
 
         const state = getState();
         const resolver = selectActiveResolver(state);
+        const settings = selectSettings(state);
+        const { protocols, takesExceptions } = selectCapabilities(state);
         const report = await runDiagnostic(request, {
             transport,
             lookupClient: tasks.lookupClient,
             networkMonitor,
             clock,
+            builtAt: application.builtAt,
             random,
             resolver,
             endpoint: selectActiveEndpoint(state),
             resolverInUse: selectResolverInUse(state),
+            exceptedDomains: takesExceptions ? exceptedDomainsOf(settings) : [],
             resolvers: selectResolvers(state),
             tickedResolvers: selectTickedResolvers(state),
-            endpointFor: each => endpointFor(each, selectSettings(state), selectCapabilities(state).protocols),
+            endpointFor: each => endpointFor(each, settings, protocols),
             checkProtection: () => dispatch(checkNow()),
             onProgress,
             signal,

@@ -98,3 +98,20 @@ test.each([
 ])('whether *.Example.org covers %s: %s', (host, expected) =>
     expect(covers({ names: ['*.Example.org'] }, host)).toBe(expected),
 );
+
+describe.each(['1970-01-01', '2099-01-01'])('with the clock at %s', date => {
+    test.each([
+        { kind: 'iphone' },
+        { kind: 'android' },
+        { kind: 'iphone', using: 'dns.example.net' },
+        { kind: 'android', using: 'dns.example.net', on: false },
+    ])('every certificate tool and the Hijack Detector blame the clock alone: %j', async options => {
+        const { run, phone } = await openToolbox(options);
+        phone.setClock(date);
+        for (const tool of ['domainCertificate', 'certInspector', 'hijackDetector']) {
+            const result = await run(tool, 'example.org');
+            expect(result.headline).toBe('Check the date and time');
+            expect(JSON.stringify(result)).not.toMatch(/posing|intercept|Expired|left/);
+        }
+    });
+});

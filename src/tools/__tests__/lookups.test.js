@@ -53,6 +53,15 @@ describe.each(['httpHeaders', 'domainCertificate'])('%s', tool => {
     });
 });
 
+test.each(['nonexistent.lan', 'nonexistent.3gppnetwork.org'])(
+    'the app never asks the resolver why %s is missing',
+    async host => {
+        const { run, traffic } = await openToolbox();
+        await expect(run('httpHeaders', host)).rejects.toThrow('found no address');
+        expect(traffic.filter(({ by }) => by === 'app')).toEqual([]);
+    },
+);
+
 describe('HTTP Headers', () => {
     test.each([
         ['example.org', 'HTTP 200 · Success'],

@@ -79,6 +79,7 @@ describe('whom a lookup asks', () => {
     test.each([
         [undefined, 'Blocked by AdGuard DNS', 'AdGuard DNS over DoT', ['app', 'dns.adguard-dns.com', null]],
         [presetNamed('Quad9').id, '1 A record', 'Quad9 over DoT', ['app', 'dns.quad9.net', null]],
+        ['phone', 'Blocked by this phone’s DNS', 'looked it up, encrypted', ['system', 'dns.adguard-dns.com', null]],
         ['network', '1 A record', 'unencrypted', ['app', '192.168.1.1', 'ads.example.org']],
     ])('%s gives "%s", and the selection stays', async (source, headline, route, contact) => {
         const { run, traffic, phone } = await openToolbox({ kind: 'android', using: 'AdGuard DNS' });
@@ -95,6 +96,14 @@ describe('whom a lookup asks', () => {
         const { run, traffic } = await openToolbox();
         expect((await run(tool, text)).sections[0].rows).toMatchObject([{ value }]);
         expect(traffic).toMatchObject([{ host: '192.168.1.1' }]);
+    });
+
+    test('this phone gives any type with its TTL, and an empty answer proves nothing', async () => {
+        const { run } = await openToolbox();
+        const { sections } = await run('dnsLookup', 'example.org', 'MX', 'phone');
+        expect(sections[0].rows[0]).toEqual({ label: 'MX', value: 'mail1.example.org', note: 'Priority 10 · TTL 3600 s' });
+        expect((await run('dnsLookup', 'example.org', 'MX', 'phone')).detail).toContain('from its cache');
+        expect((await run('dnsLookup', 'nonexistent.example.org', 'A', 'phone')).headline).toBe('This phone found nothing');
     });
 
     test('a local name goes nowhere if the network’s DNS is not known, and to a resolver only by choice', async () => {

@@ -1,10 +1,11 @@
 import { sleep } from '~/dns/deadline';
 import { Failure } from '~/dns/failure';
 import { PROBE_TIMEOUT_MS } from '~/dns/probe';
+import { CAUSES } from '~/dns/status/wording';
 
 import { steps } from '../report/result';
 import { describeWrongClock } from '../support/clock';
-import { attempt, onFailure } from '../support/failures';
+import { onFailure } from '../support/failures';
 import {
     askForMissingNames,
     checkKnownCertificate,
@@ -30,7 +31,7 @@ const summary = (outcome, headline, detail) => () => ({ outcome, headline, detai
 
 /** The first of these that a step has found gives the headline. */
 const FINDINGS = {
-    portal: summary('fail', 'This Wi-Fi needs a sign-in', 'Once you sign in, run the checks again.'),
+    portal: summary('fail', CAUSES.portal.headline, 'Once you sign in, run the checks again.'),
     wrong_clock: describeWrongClock,
     interception: summary(
         'fail',
@@ -39,14 +40,14 @@ const FINDINGS = {
     ),
     tampering: summary('fail', 'This network tampers with DNS', 'Its own DNS gives false answers. Use protection here.'),
     bad_resolver: summary('fail', 'Your resolver’s certificate is not valid', 'Cert Inspector shows what was sent.'),
-    port_blocked: summary('warn', 'This network blocks port 853', 'Your resolver is up, but DoT cannot get through.'),
+    port_blocked: summary('warn', CAUSES.port_blocked.headline, 'Your resolver is up, but DoT cannot get through.'),
 };
 
 const BEHIND_PORTAL = warn('This cannot be judged until you have signed in to the network.');
 
 function summarize(results, context) {
     const finding = Object.keys(FINDINGS).find(key => results.some(result => result.finding === key));
-    if (finding) return FINDINGS[finding](context);
+    if (finding) return { ...FINDINGS[finding](context), finding };
     return results.every(({ outcome }) => outcome === 'pass')
         ? { outcome: 'ok', headline: 'No tampering found', detail: 'All five checks passed.' }
         : { outcome: 'warn', headline: 'Some checks were inconclusive', detail: 'Sotto cannot vouch for this network.' };
@@ -65,7 +66,7 @@ function createStepDeadline({ timeLeft }) {
         noteAnswer() {
             const elapsedMs = performance.now() - startedAt;
             const allowedMs = Math.max(PROBE_TIMEOUT_MS, elapsedMs * SLOWEST_TO_FASTEST);
-            attempt(sleep(allowedMs - elapsedMs, timeLeft().signal).then(expire));
+            sleep(allowedMs - elapsedMs, timeLeft().signal).then(expire);
         },
     };
 }

@@ -6,6 +6,7 @@
  * @property {string} [detail]
  * @property {Section[]} sections
  * @property {import('../sources').Source} [source] Whom a lookup asked, if the user chose.
+ * @property {string} [finding] What the Hijack Detector's headline is about.
  * @property {string} [redirect] The URL that HTTP Headers can follow.
  * @property {true} [cut] History had no room for all of it.
  *
@@ -30,7 +31,7 @@
  * @property {string} resolverId
  * @property {string} name
  * @property {import('~/dns/resolver').Resolver['filtering']} filtering
- * @property {true} [ownFilter] It is a hosted profile whose kind of filter the user has not given.
+ * @property {string} [filterName] Absent from runs that were stored in format 1.
  * @property {number[]} samplesMs
  * @property {number} medianMs
  * @property {number} failures

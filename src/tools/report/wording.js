@@ -19,7 +19,7 @@ export function describeFailures({ failures, timeouts }) {
 }
 
 /** A benchmark row's filter, and its protocol if that is not the one that the phone would use. */
-export const describeRanked = ({ filtering, ownFilter, protocol }) => [
-    ownFilter ? 'Your own filter' : FILTERING_NAMES[filtering],
+export const describeRanked = ({ filtering, filterName, protocol }) => [
+    filterName ?? FILTERING_NAMES[filtering],
     ...(protocol ? [`Over ${PROTOCOL_NAMES[protocol]}`] : []),
 ];

@@ -69,12 +69,15 @@ export async function fetchChain({ transport, clock, timeLeft }, peer, addresses
 
 /**
  * A resolver with a bad certificate takes the phone's DNS down with it, just when its chain is wanted. So one that has no
- * bootstrap IPs and cannot be reached by name is then found as the OS finds it, through the network's own DNS.
+ * bootstrap IPs and cannot be reached by name is then found as the OS finds it, through the network's own DNS. Around
+ * a VPN it is not, since that would tell the network a name that the OS keeps from it.
  */
 export function fetchResolverChain(context) {
-    const { endpoint } = context;
+    const { endpoint, network } = context;
     const peer = peerOf(endpoint);
-    if (endpoint.bootstrapIps.length > 0 || parseIp(peer.host)) return fetchChain(context, peer, endpoint.bootstrapIps);
+    if (endpoint.bootstrapIps.length > 0 || parseIp(peer.host) || network.vpn) {
+        return fetchChain(context, peer, endpoint.bootstrapIps);
+    }
 
     const byName = fetchChain({ ...context, timeLeft: () => context.timeLeft(BY_NAME_TIMEOUT_MS) }, peer);
     return byName.catch(onFailure(async () => fetchChain(context, peer, await locate(context, peer.host))));

@@ -1,25 +1,23 @@
-import { covers } from '~/dns/certificate';
 import { PRESETS } from '~/dns/presets';
 import { PROBE_TIMEOUT_MS } from '~/dns/probe';
-import { endpointOf, peerOf } from '~/dns/resolver';
+import { endpointOf } from '~/dns/resolver';
+import { readCertificate } from '~/dns/status/diagnose';
+import { CAUSES } from '~/dns/status/wording';
 
 import { formatUtc } from '../report/wording';
-import { fetchChain } from './chain';
 import { certificateSections } from './chainReport';
-import { attempt } from './failures';
 
 const DATE_ERRORS = ['expired', 'not_yet_valid', 'expired_issuer'];
 
 export const isOutsideItsDates = chain => DATE_ERRORS.includes(chain.error?.code);
 
-/** A preset's certificate is always in date, so if the phone finds that it is not, the phone's clock is wrong. */
+/** Whether the phone's date is before this build, or outside the dates of a preset's certificate, which is always in date. */
 export async function isClockWrong(context) {
-    const { resolver, timeLeft } = context;
+    const { resolver, clock, builtAt, timeLeft } = context;
+    if (clock.now() < builtAt) return true;
     const endpoint = endpointOf(resolver.isPreset ? resolver : PRESETS[0], 'doh');
-    const peer = peerOf(endpoint);
-    const quickly = { ...context, timeLeft: () => timeLeft(PROBE_TIMEOUT_MS) };
-    const { value: chain } = await attempt(fetchChain(quickly, peer, endpoint.bootstrapIps));
-    return Boolean(chain) && isOutsideItsDates(chain) && covers(chain.certificates[0], peer.host);
+    const certificate = await readCertificate(context, endpoint, timeLeft(PROBE_TIMEOUT_MS));
+    return Boolean(certificate?.outsideDates) && !certificate.otherHost;
 }
 
 /**
@@ -28,7 +26,7 @@ export async function isClockWrong(context) {
  */
 export const describeWrongClock = ({ clock }, chain) => ({
     outcome: 'fail',
-    headline: 'Check the date and time',
+    headline: CAUSES.wrong_clock.headline,
     detail: `This phone’s clock says ${formatUtc(clock.now())}. Until it is right, no certificate can be verified.`,
     sections: certificateSections(chain?.certificates ?? []),
 });

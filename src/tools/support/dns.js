@@ -7,7 +7,5 @@ export const isZeroAddress = address => address === '0.0.0.0' || address === '::
 
 export const realAddressesIn = reply => addressesIn(reply).filter(address => !isZeroAddress(address));
 
-export const isUnder = (name, domain) => name === domain || name.endsWith(`.${domain}`);
-
 /** Twenty letters that nobody has registered and no cache holds. */
 export const randomLabel = random => String.fromCharCode(...random.bytes(20).map(byte => 97 + (byte % 26)));

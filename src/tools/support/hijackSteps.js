@@ -1,9 +1,9 @@
 import ipaddr from 'ipaddr.js';
 
 import { firstToAnswer, queryOnce } from '~/dns/client';
-import { endpointOf, peerOf } from '~/dns/resolver';
+import { endpointOf, isPublicResolver, peerOf } from '~/dns/resolver';
 
-import { HOSTS } from '../hosts';
+import { HOSTS, PORTAL_PROBE_URL } from '../hosts';
 import { fetchChain, fetchResolverChain } from './chain';
 import { isClockWrong, isOutsideItsDates } from './clock';
 import { addressesIn, randomLabel, realAddressesIn } from './dns';
@@ -26,7 +26,7 @@ export const CANARY = { name: 'a.root-servers.net', address: '198.41.0.4' };
 /** Some networks rewrite only names that look like web sites, and only under some endings. */
 export const madeUpNames = random => ['com', 'net'].map(tld => `www.${randomLabel(random)}.${tld}`);
 export const PORTAL_PROBE = {
-    url: `http://${HOSTS.portalProbe.host}/generate_204`,
+    url: PORTAL_PROBE_URL,
     method: 'GET',
     headers: {},
     maxBytes: 1,
@@ -136,8 +136,10 @@ export async function checkResolverCertificate(context) {
 
     if (!chain.error) return pass(`The certificate of ${resolver.name} is valid and matches its name.`);
     if (isOutsideItsDates(chain) && (await isClockWrong(context))) return WRONG_CLOCK;
-    // Someone who runs a resolver may well run its CA too. No preset has such a certificate.
-    return chain.trusted && !resolver.isPreset ? warn(chain.error.detail) : fail(chain.error.detail, 'bad_resolver');
+    // Someone who runs a resolver may well run its CA too. No public one has such a certificate.
+    return chain.trusted && !isPublicResolver(resolver)
+        ? warn(chain.error.detail)
+        : fail(chain.error.detail, 'bad_resolver');
 }
 
 export async function checkKnownCertificate(context) {

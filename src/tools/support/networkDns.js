@@ -7,10 +7,8 @@ import { onFailure } from './failures';
 const LOCATE_TIMEOUT_MS = 5000;
 
 /** Asks the network's own DNS, unencrypted. */
-export function askNetwork({ transport, network, random, timeLeft }, name, type, atMostMs) {
-    const [high, low] = random.bytes(2);
-    return queryPlain(transport, { addresses: network.dnsServers, id: (high << 8) | low }, name, type, timeLeft(atMostMs));
-}
+export const askNetwork = ({ transport, network, random, timeLeft }, name, type, atMostMs) =>
+    queryPlain(transport, { addresses: network.dnsServers, random }, name, type, timeLeft(atMostMs));
 
 /** Finds a host while the phone's encrypted DNS is dead, as it is behind a portal. Gives no addresses if that fails too. */
 export const locate = (context, host) =>

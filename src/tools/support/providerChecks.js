@@ -26,8 +26,11 @@ function arrivalOver(protocol) {
 const statement = ({ name }, claim, random) => `${randomLabel(random)}.is-${claim}.${name}`;
 const freshHost = ({ name, separator }, random) => randomLabel(random) + separator + name;
 
-/** The protocol's name comes as a text or as an alias. */
-const readRecord = ({ answers }) => (answers.length > 0 ? arrivalOver(answers[0].text.replace(/"/g, '')) : 'none');
+/** The protocol's name comes as a text or as an alias. The name is fixed, so a cached answer may be from another resolver. */
+function readRecord({ answers, transport }) {
+    if (transport === 'cached') return 'unknown';
+    return answers.length > 0 ? arrivalOver(answers[0].text.replace(/"/g, '')) : 'none';
+}
 
 /** By the kind of check. `control` asks the resolver directly whether the check name works, and `run` makes the check. */
 const CHECKS = {

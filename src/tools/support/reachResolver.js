@@ -1,6 +1,6 @@
 import { Failure } from '~/dns/failure';
 import { parseIp } from '~/dns/input/ip';
-import { PROBE_TIMEOUT_MS } from '~/dns/probe';
+import { dialsByAddress, PROBE_TIMEOUT_MS } from '~/dns/probe';
 import { endpointOf, peerOf } from '~/dns/resolver';
 
 import { isBlocked } from '../blocking';
@@ -17,10 +17,7 @@ export class ResolverNotFound extends Failure {
     }
 }
 
-function needsPhoneDns({ dialsHttps }, endpoint) {
-    const dialsAddresses = endpoint.bootstrapIps.length > 0 && (endpoint.protocol === 'dot' || dialsHttps);
-    return !dialsAddresses && !parseIp(peerOf(endpoint).host);
-}
+const needsPhoneDns = (transport, endpoint) => !dialsByAddress(transport, endpoint) && !parseIp(peerOf(endpoint).host);
 
 /**
  * Awaits a query to an endpoint.

@@ -26,7 +26,7 @@ export function withCache(ask, scope) {
         if (entry && Date.now() < entry.until) return { ...entry.lookup, roundTripMs: 0, cached: true };
 
         const lookup = ask(name, type);
-        if (!lookup.fault && ['NOERROR', 'NXDOMAIN'].includes(lookup.answer.rcode)) {
+        if (!lookup.errorCode && ['NOERROR', 'NXDOMAIN'].includes(lookup.answer.rcode)) {
             entries.set(key, { lookup, until: Date.now() + lifetimeMs(name, lookup.answer) });
         }
         return lookup;

@@ -32,21 +32,23 @@ const CHECKS = [
         operator: 'AdGuard',
         matches: name => /^[\w-]{4,}-dnscheck\.adguard-dns\.com$/.test(name),
         answer: addressOnly,
-        page: (path, protocol) => (protocol && path === '/dnscheck/test' ? json({ protocol }) : notFound()),
+        page: (path, { protocol, profile = '' }) =>
+            protocol && path === '/dnscheck/test' ? json({ protocol, profile_id: profile }) : notFound(),
     },
     {
         operator: 'Control D',
         matches: name => isUnder(name, 'verify.controld.com'),
         answer: aliasOf('api.controld.com', '147.185.34.1'),
-        page: (path, protocol) => (protocol && path === '/detect' ? json({ body: { uid: 'p0', protocol } }) : notFound()),
+        page: (path, { protocol }) =>
+            protocol && path === '/detect' ? json({ body: { uid: 'p0', protocol } }) : notFound(),
     },
     {
         operator: 'NextDNS',
         matches: name => isUnder(name, 'test.nextdns.io'),
         answer: addressOnly,
         elsewhere: addressOnly,
-        page: (path, protocol) =>
-            json(protocol ? { status: 'ok', protocol: protocol.toUpperCase() } : { status: 'unconfigured' }),
+        page: (path, { protocol, profile }) =>
+            json(profile ? { status: 'ok', protocol: protocol.toUpperCase(), profile } : { status: 'unconfigured' }),
     },
 ];
 
@@ -56,13 +58,13 @@ const checkAt = name => CHECKS.find(({ matches }) => matches(name));
 export function createCheckNames() {
     const askedOver = new Map();
     return {
-        answer(name, type, { operator, protocol }) {
+        answer(name, type, { operator, protocol, profile }) {
             const check = checkAt(name);
             if (!check) return undefined;
             if (check.operator !== operator) return (check.elsewhere ?? noSuchName)(name, type);
-            askedOver.set(name, protocol);
+            askedOver.set(name, { protocol, profile });
             return check.answer(name, type, protocol);
         },
-        page: ({ host, path }) => checkAt(host)?.page?.(path, askedOver.get(host)),
+        page: ({ host, path }) => checkAt(host)?.page?.(path, askedOver.get(host) ?? {}),
     };
 }

@@ -1,4 +1,4 @@
-import { firstLabel } from './names';
+import { firstLabel, hashOf } from './names';
 import { RELAY_ADDRESS } from './networks';
 import { providerNamed } from './providers';
 import { found, lookUp, record } from './zones';
@@ -10,18 +10,23 @@ function providerAddresses(name, type) {
     return addresses?.length > 0 ? found(...addresses.map(address => record(name, type, address))) : undefined;
 }
 
-function resolverOf(checkNames, { operator, filters = [] }, protocol) {
+function resolverOf(checkNames, { operator, filters = [], profile }, protocol) {
     return (name, type) =>
-        checkNames.answer(name, type, { operator, protocol }) ??
+        checkNames.answer(name, type, { operator, protocol, profile }) ??
         filters.map(filter => filter(name, type)).find(Boolean) ??
         providerAddresses(name, type) ??
         lookUp(name, type);
 }
 
 /** The resolver at the far end of a DoH or DoT connection. One that belongs to no known provider filters nothing. */
-export function encryptedResolver(checkNames, { host, provider = {} }, protocol) {
+export function encryptedResolver(checkNames, { host, path = '', provider = {} }, protocol) {
     if (firstLabel(host) === 'refusing') return () => ({ rcode: 'REFUSED', answers: [], ede: 18, recursive: false });
-    return resolverOf(checkNames, provider, protocol);
+    if (provider.addresses?.length !== 0) return resolverOf(checkNames, provider, protocol);
+
+    // A hosted filter answers without a known profile too, and then filters nothing.
+    const id = provider.hosts.includes(host) ? path.replace('/dns-query', '').split('/')[1] : firstLabel(host);
+    const profile = id && id !== 'deleted' ? `fp${hashOf(id)}` : undefined;
+    return resolverOf(checkNames, { ...provider, profile, filters: profile ? provider.filters : [] }, protocol);
 }
 
 /** The one device that only the network's own resolver knows. */

@@ -10,7 +10,7 @@ import { providerAt, providerNamed } from './providers';
  *
  * @typedef {object} Link Where packets to a peer end up.
  * @property {string} host
- * @property {'timeout' | 'refused' | null} fault Why no connection comes about.
+ * @property {'timeout' | 'refused' | null} errorCode Why no connection comes about.
  * @property {number} roundTripMs
  * @property {import('./providers').Provider} [provider]
  * @property {Identity} identity
@@ -19,7 +19,7 @@ import { providerAt, providerNamed } from './providers';
 const ORDINARY_ROUND_TRIP_MS = 36;
 const SLOW_ROUND_TRIP_MS = 1500;
 
-function faultOf({ host, address, port }, provider, traits) {
+function errorCodeOf({ host, address, port }, provider, traits) {
     const label = firstLabel(host);
     const dropped =
         label === 'silent' ||
@@ -68,7 +68,7 @@ export function route(peer, traits) {
     return {
         ...peer,
         provider,
-        fault: faultOf(peer, provider, traits),
+        errorCode: errorCodeOf(peer, provider, traits),
         roundTripMs: (provider?.roundTripMs ?? ownMs) + traits.delayMs,
         identity: identityOf(peer, provider, traits),
     };

@@ -13,10 +13,10 @@ export function createSockets(latency) {
         const timers = [];
         const after = ms => new Promise(resolve => timers.push(setTimeout(resolve, ms)));
 
-        async function travel({ fault, roundTripMs }, roundTrips = 1) {
-            if (fault === 'timeout' || !open.has(timers)) await new Promise(() => {});
-            if (latency > 0) await after(roundTripMs * (fault ? 1 : roundTrips) * latency);
-            if (fault) throw new Failure(fault);
+        async function travel({ errorCode, roundTripMs }, roundTrips = 1) {
+            if (errorCode === 'timeout' || !open.has(timers)) await new Promise(() => {});
+            if (latency > 0) await after(roundTripMs * (errorCode ? 1 : roundTrips) * latency);
+            if (errorCode) throw new Failure(errorCode);
         }
 
         let cancel;

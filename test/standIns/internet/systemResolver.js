@@ -9,39 +9,39 @@ export const addressesIn = ({ answers }) => answers.filter(({ type }) => type ==
  * The OS's own resolver. Like both real ones it fails closed: if its encrypted server cannot be used, nothing is looked up.
  *
  * @returns {(name: string, type: string) =>
- *     { fault: 'timeout' | 'refused' | null, roundTripMs: number, answer?: import('./zones').Answer, encrypted?: boolean,
+ *     { errorCode: 'timeout' | 'refused' | null, roundTripMs: number, answer?: import('./zones').Answer, encrypted?: boolean,
  *     cached?: boolean }}
  */
 export function createSystemResolver({ phone, traits, serverFor, checkNames, onTraffic }) {
     const { kind } = phone;
-    const failed = { fault: 'refused', roundTripMs: 0 };
+    const failed = { errorCode: 'refused', roundTripMs: 0 };
 
     function askPlain(name, type) {
         const [address] = traits().dnsServers;
         if (!address) return failed;
         onTraffic({ by: 'system', host: address, port: 53, readable: name });
-        const { fault, roundTripMs } = route({ host: address, address, port: 53 }, traits());
-        return { fault, roundTripMs, answer: plainResolver(checkNames, traits())(name, type), encrypted: false };
+        const { errorCode, roundTripMs } = route({ host: address, address, port: 53 }, traits());
+        return { errorCode, roundTripMs, answer: plainResolver(checkNames, traits())(name, type), encrypted: false };
     }
 
     /** Android takes no bootstrap IPs. Without them, the server's name is looked up in the clear. */
     function addressesOf(host, bootstrapIps) {
         if (kind === 'iphone' && bootstrapIps.length > 0) return bootstrapIps;
         if (isAddress(host)) return [host];
-        const { fault, answer } = askPlain(host, 'A');
-        return fault ? [] : addressesIn(answer);
+        const { errorCode, answer } = askPlain(host, 'A');
+        return errorCode ? [] : addressesIn(answer);
     }
 
     function askEncrypted({ protocol, url, serverName, bootstrapIps }, name, type) {
-        const { host, port } = protocol === 'doh' ? parseUrl(url) : { host: serverName, port: 853 };
+        const { host, port, path } = protocol === 'doh' ? parseUrl(url) : { host: serverName, port: 853 };
         const links = addressesOf(host, bootstrapIps).map(address => route({ host, address, port }, traits()));
         if (links.length === 0) return failed;
 
         onTraffic({ by: 'system', host, port, readable: null });
-        const link = links.find(each => !each.fault && judge(each, phone, traits()).trusted);
-        if (!link || firstLabel(host) === 'app-only') return { ...failed, fault: links[0].fault ?? 'refused' };
-        const answer = encryptedResolver(checkNames, link, protocol)(name, type);
-        return { fault: null, roundTripMs: link.roundTripMs, answer, encrypted: true };
+        const link = links.find(each => !each.errorCode && judge(each, phone, traits()).trusted);
+        if (!link || firstLabel(host) === 'app-only') return { ...failed, errorCode: links[0].errorCode ?? 'refused' };
+        const answer = encryptedResolver(checkNames, { ...link, path }, protocol)(name, type);
+        return { errorCode: null, roundTripMs: link.roundTripMs, answer, encrypted: true };
     }
 
     // A VPN's DNS takes over on iOS. On Android, strict Private DNS wins.

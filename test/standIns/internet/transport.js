@@ -170,8 +170,8 @@ export function createTransport({
                 checkNames,
                 onTraffic: () => {},
             });
-            const { fault, answer, encrypted } = unseen(name, 'A');
-            if (fault || !['NOERROR', 'NXDOMAIN'].includes(answer.rcode)) return 'failed';
+            const { errorCode, answer, encrypted } = unseen(name, 'A');
+            if (errorCode || !['NOERROR', 'NXDOMAIN'].includes(answer.rcode)) return 'failed';
             return encrypted ? 'encrypted' : 'plain';
         },
     };

@@ -60,7 +60,7 @@ export function serve(request, link, { traits, checkNames }) {
     return (
         servePortal(request, traits) ??
         ODD_SERVERS.get(firstLabel(request.host))?.(request) ??
-        serveDoh(request, encryptedResolver(checkNames, link, 'doh')) ??
+        serveDoh(request, encryptedResolver(checkNames, { ...link, path: request.path }, 'doh')) ??
         checkNames.page(request) ??
         serveGeoJs(request, traits) ??
         serveRdap(request) ??

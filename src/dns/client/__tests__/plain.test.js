@@ -12,7 +12,9 @@ beforeEach(() => (transport = scriptedTransport()));
 afterEach(() => expect(jest.getTimerCount()).toBe(0));
 
 const ask = (addresses = [ROUTER]) =>
-    outcomeOf(queryPlain(transport, { addresses, id: 0xbeef }, 'a.test', 'A', { timeoutMs: 10_000 }));
+    outcomeOf(
+        queryPlain(transport, { addresses, random: { bytes: () => [0xbe, 0xef] } }, 'a.test', 'A', { timeoutMs: 10_000 }),
+    );
 
 test('sends one unpadded datagram to port 53', async () => {
     expect(await ask()).toMatchObject(ANSWERED);

@@ -147,7 +147,10 @@ describe('networks', () => {
         [{ rewritesNxdomain: true }, ['198.41.0.4'], ['10.66.0.66']],
     ])('%j tampers with plain DNS only as its traits say', async (network, canary, madeUp) => {
         goOnline({ network });
-        const askPlain = name => outcome(queryPlain(transport, { addresses: ['192.168.1.1'], id: 7 }, name, 'A', LIMITS));
+        const askPlain = name =>
+            outcome(
+                queryPlain(transport, { addresses: ['192.168.1.1'], random: { bytes: () => [0, 7] } }, name, 'A', LIMITS),
+            );
         expect(texts(await askPlain('a.root-servers.net'))).toEqual(canary);
         expect(texts(await askPlain('www.qpwoeirutyalskdjfhgz.com'))).toEqual(madeUp);
     });
