@@ -5,6 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { transport } from '~/services/transport';
 
 import { freePorts, listen, LOOPBACK } from '../../interop/lab/loopback';
+import { describeOnPhone } from './phone';
 
 const ROUTES = {
     '/echo': async (request, response) => response.setHeader('X-Kind', 'Echo').end(await buffer(request)),
@@ -16,7 +17,7 @@ const ROUTES = {
     '/silent': () => {},
 };
 
-describe('an HTTP request', () => {
+describeOnPhone('an HTTP request', () => {
     let http, server, seen;
 
     beforeEach(async () => {

@@ -1,20 +1,32 @@
 import { EventEmitter, once } from 'node:events';
-import { mkdirSync, mkdtempSync } from 'node:fs';
+import { mkdtempSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-/** iOS's DNS preferences. A test sets `selected`, queues `errors` for the next saves, or holds saves back with `hold`. */
-function createPreferences() {
-    const os = { saved: null, selected: true, errors: [], hold: null };
-    const answers = {
-        load: () => ({ saved: os.saved, selected: os.saved !== null && os.selected }),
-        remove: () => void (os.saved = null),
-        async save(configuration) {
-            await os.hold;
-            return os.errors.shift() ?? void (os.saved = configuration);
-        },
+/** Put it in `os.errors` for a call that iOS never answers. */
+export const NO_ANSWER = new Promise(() => {});
+
+/**
+ * The iOS that the routine waits for. `errors` holds, by call, what its next uses give in place of working: an error's
+ * `{ domain, code }`, a promise that holds the call back, or undefined.
+ */
+function createOs() {
+    const os = {
+        saved: null,
+        onDemandRules: null,
+        selected: true,
+        network: { type: 'wifi', ssid: 'Cafe' },
+        reminder: null,
+        errors: {},
     };
-    return { os, answers };
+    const calls = {
+        load: () => ({ saved: os.saved, onDemandRules: os.onDemandRules, selected: os.selected }),
+        save: saved => void Object.assign(os, { saved, onDemandRules: null }),
+        remove: () => void (os.saved = null),
+        readLink: () => ({ network: os.network }),
+        setReminder: reminder => void (os.reminder = reminder),
+    };
+    return { os, answer: async (name, value) => (await os.errors[name]?.shift()) ?? calls[name](value) ?? {} };
 }
 
 let child;
@@ -22,24 +34,24 @@ let messages;
 let lastId = 0;
 
 /**
- * main.swift, running on a fresh install. Once started it has the `shared` folder, the `os` that it saves to, and the
- * `events` that it has reported, in order.
+ * The harness in `workspace`, running on real files. Once started it has the `shared` folder, the `os` that it talks to, and
+ * the `events` that it has reported, in order.
  */
 export const phone = {
-    start(workspace) {
-        const appGroup = mkdtempSync(join(workspace.folder, 'group-'));
-        const { os, answers } = createPreferences();
+    start(appGroup = mkdtempSync(join(phone.workspace.folder, 'group-')), { os, answer } = createOs()) {
         Object.assign(phone, { os, shared: join(appGroup, 'Shared'), events: [] });
-        mkdirSync(phone.shared);
+        phone.restart = () => phone.stop().then(() => phone.start(appGroup, { os, answer }));
 
         messages = new EventEmitter();
-        child = workspace.start('./harness', basename(appGroup));
-        createInterface(child.stdout).on('line', async line => {
-            const { id, event, value, code } = JSON.parse(line);
+        child = phone.workspace.start(['./harness', basename(appGroup)], ['pipe', 'pipe', 'inherit']);
+        const { stdin, stdout } = child;
+        createInterface(stdout).on('line', async line => {
+            const { id, event, question, value, code } = JSON.parse(line);
             if (event) phone.events.push(event);
             messages.emit(event ?? id, { value, code });
-            if (event in answers)
-                await phone.call('answer', JSON.stringify((await answers[event](JSON.parse(value))) ?? {}));
+            if (question === undefined) return;
+            const reply = await answer(event, JSON.parse(value));
+            if (stdin.writable) phone.call('answer', question, JSON.stringify(reply));
         });
     },
 
@@ -62,7 +74,18 @@ export const phone = {
     read: async (name, ...args) => JSON.parse(await phone.call(name, ...args)),
 
     next: event => once(messages, event),
+
+    profileCalls: () => phone.events.filter(event => ['load', 'save', 'remove'].includes(event)),
 };
+
+/** Like `describe`, with a fresh install for each test. */
+export function describeOnPhone(name, declare) {
+    describe(name, () => {
+        beforeEach(() => phone.start());
+        afterEach(() => phone.stop());
+        declare();
+    });
+}
 
 const bind = name => phone.call.bind(null, name);
 

@@ -1,4 +1,4 @@
-import { phone } from './phone';
+import { describeOnPhone, phone } from './phone';
 
 const LONG_MS = 600_000;
 const SILENT = '';
@@ -7,7 +7,7 @@ const open = (id, script, { timeoutMs = LONG_MS, keep = false } = {}) => phone.c
 const use = (id, script, timeoutMs = LONG_MS) => phone.call('use', id, timeoutMs, script);
 const codeOf = call => call.then(null, error => error.code);
 
-describe('a call on a socket', () => {
+describeOnPhone('a call on a socket', () => {
     test.each([
         ['first second refused', 'first'],
         ['tls first', 'tls'],
@@ -47,5 +47,35 @@ describe('a call on a socket', () => {
         expect(await codeOf(use(1, SILENT, 1))).toBe('timeout');
         expect(await codeOf(use(1, 'bytes'))).toBe('refused');
         expect(await use(2, 'bytes')).toBe('bytes');
+    });
+});
+
+describeOnPhone('the Local Network permission', () => {
+    test('is named, ahead of the timeout, if a socket still waits for it', async () => {
+        expect(await codeOf(open(1, 'prompt', { timeoutMs: 1000 }))).toBe('local_network_denied');
+        expect(phone.events).toEqual(['started', 'freed']);
+    });
+
+    test.each([
+        ['works', ['answer'], 'answer'],
+        ['fails in another way', ['tls'], 'tls'],
+        ['is made while really offline', ['offline', 'timeout'], 'refused'],
+        ['is allowed at the prompt', ['offline offline', 'ready refused', 'answer'], 'answer'],
+        ['fails again once it is allowed', ['offline', 'ready', 'offline'], 'refused'],
+        ['is not allowed', ['offline', 'prompt'], 'local_network_denied'],
+    ])('settles an HTTP request that %s, and frees each socket once', async (_, scripts, outcome) => {
+        const timeoutMs = scripts.includes('prompt') ? 2000 : LONG_MS;
+        expect(await codeOf(phone.call('retry', 1, timeoutMs, ...scripts))).toBe(outcome);
+        expect(phone.events).toEqual(scripts.flatMap(() => ['started', 'freed']));
+    });
+
+    test.each([
+        ['https://nas.example.net/dns-query', 'nas.example.net 443'],
+        ['https://[2001:db8::1]:8443/', '2001:db8::1 8443'],
+        ['http://nas.example.net/', '192.0.2.1 80'],
+        ['https://nas.example.net:70000/', null],
+    ])('is asked about for the host that %s connects to', async (url, peer) => {
+        const request = { url, address: '192.0.2.1', method: 'GET', headers: {}, maxBytes: 0, timeoutMs: 1 };
+        expect(await phone.read('peerOf', JSON.stringify(request))).toBe(peer);
     });
 });

@@ -23,16 +23,16 @@ export function createWorkspace(paths) {
     const folder = mkdtempSync(join(SWIFT_ROOT ? join(SWIFT_ROOT, 'tmp') : tmpdir(), 'sotto-swift-'));
     for (const path of paths) cpSync(join(PROJECT, path), join(folder, path), { recursive: true });
 
-    function start(command, stderr) {
+    function start(command, stdio) {
         const [program, ...args] = SWIFT_ROOT ? [...insideRoot(folder), ...command] : command;
         const env = SWIFT_ROOT ? { PATH: '/usr/bin:/bin', HOME: '/tmp' } : process.env;
-        return spawn(program, args, { cwd: folder, env: { ...env, TZ: 'UTC' }, stdio: ['pipe', 'pipe', stderr] });
+        return spawn(program, args, { cwd: folder, env: { ...env, TZ: 'UTC' }, stdio });
     }
 
     return {
         folder,
         swiftFiles: readdirSync(folder, { recursive: true }).filter(file => file.endsWith('.swift')),
-        start: (...command) => start(command, 'inherit'),
+        start,
 
         /** Resolves with all that the program printed, or rejects with it if the program fails. */
         async run(...command) {
