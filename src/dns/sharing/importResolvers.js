@@ -1,9 +1,9 @@
 import { dequal } from 'dequal';
 
+import { addressKey, formatAddress } from '../input/address';
 import { PRESETS } from '../presets';
 import { endpointOf, nameKey } from '../resolver';
 import { MAX_NAME_LENGTH, MAX_RESOLVERS } from '../schema';
-import { addressKey } from '../sync/addressKey';
 
 /**
  * @typedef {object} ImportedResolver What importing does with one resolver of a set-up.
@@ -55,11 +55,12 @@ export function importResolvers(setup, custom) {
         ...PRESETS.flatMap(preset => ['doh', 'dot'].map(protocol => [addressKey(endpointOf(preset, protocol)), preset])),
         ...custom.map(resolver => [addressKey(resolver), resolver]),
     ]);
+    const byExactAddress = new Map(custom.map(resolver => [formatAddress(resolver), resolver]));
     const freeName = createNamer([...PRESETS, ...custom]);
-    const sharedByAddress = new Map(setup.resolvers.map(shared => [addressKey(shared), shared]));
+    const sharedByAddress = new Map(setup.resolvers.map(shared => [formatAddress(shared), shared]));
 
     const items = Array.from(sharedByAddress, ([address, shared]) => {
-        const existing = byAddress.get(address);
+        const existing = byExactAddress.get(address) ?? byAddress.get(addressKey(shared));
         if (!existing) {
             const resolver = { ...shared, name: freeName(shared.name) };
             return { outcome: 'add', resolver, sharedName: shared.name, change: resolver };

@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 
 import { endpointOf, nameKey, unsupportedReason } from '../resolver';
 import { MAX_RESOLVERS } from '../schema';
-import { addressKey } from '../sync/addressKey';
+import { createResolverMap } from './duplicates';
 import { liveIds } from './merge';
 import { cloudIdOf, profileOf } from './record';
 
@@ -25,13 +25,13 @@ const resolverOf = (id, cloudId, { profile, updatedAt }) => ({
 
 const unsyncedCopy = (resolver, elsewhere) => ({ ...resolver, synced: false, elsewhere });
 
-/** The resolvers that follow each live record. One whose own record is gone follows any record with its address. */
+/** The resolvers that follow each live record. One whose own record is gone follows that of its duplicate. */
 function findFollowers(resolvers, records) {
     const ids = liveIds(records);
-    const idByAddress = new Map(ids.map(id => [addressKey(records[id].profile), id]));
+    const idOfDuplicate = createResolverMap(ids.map(id => [records[id].profile, id]));
     const followers = new Map(ids.map(id => [id, []]));
     for (const resolver of resolvers.filter(followsCloud)) {
-        const group = followers.get(cloudIdOf(resolver)) ?? followers.get(idByAddress.get(addressKey(resolver)));
+        const group = followers.get(cloudIdOf(resolver)) ?? followers.get(idOfDuplicate.get(resolver));
         group?.push(resolver);
     }
     return followers;
@@ -67,7 +67,7 @@ function afterRemoval(local, record, isDuplicate, active) {
  * exists only on this phone is overwritten.
  *
  * @param {import('../resolver').Resolver[]} resolvers
- * @param {import('./record').SyncRecords} records No two of them may have the same address.
+ * @param {import('./record').SyncRecords} records With duplicates already merged.
  * @param {{ activeIds: string[], protocols: string[], newId: () => string }} phone
  * @returns {{ resolvers: import('../resolver').Resolver[], overLimit: boolean }} `overLimit` says that a record was left
  *     out because the list is full.
@@ -89,13 +89,13 @@ export function applyRecords(resolvers, records, { activeIds, protocols, newId }
         return afterRemoval(local, records[cloudIdOf(local)], following.has(local), isActive(local));
     });
 
-    // A record is not listed beside an unsynced resolver with its address, nor beside an active copy of itself.
-    const addresses = new Set(kept.map(addressKey));
+    // A record is not listed beside an unsynced duplicate, nor beside an active copy of itself.
+    const listed = createResolverMap(kept.map(resolver => [resolver, true]));
     const activeCloudIds = kept.filter(isActive).map(cloudIdOf);
     const arriving = followers
         .filter(([, group]) => group.length === 0)
         .map(([cloudId]) => cloudId)
-        .filter(cloudId => !addresses.has(addressKey(records[cloudId].profile)) && !activeCloudIds.includes(cloudId));
+        .filter(cloudId => !listed.get(records[cloudId].profile) && !activeCloudIds.includes(cloudId));
 
     const takenIds = new Set(kept.map(({ id }) => id));
     const added = arriving

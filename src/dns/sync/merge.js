@@ -1,4 +1,4 @@
-import { addressKey } from '../sync/addressKey';
+import { createResolverMap } from './duplicates';
 import { cloudIdOf, knownText, recordOf } from './record';
 
 /** @typedef {import('./record').SyncRecords} SyncRecords */
@@ -52,20 +52,23 @@ function combine([first, ...others]) {
 }
 
 /**
- * Leaves one record for each address: the oldest. The others are withdrawn, not deleted, so no device can lose a resolver
+ * Leaves the oldest of each set of duplicates. The others are withdrawn, not deleted, so no device can lose a resolver
  * by it. Each change is dated 1 ms after the record that it replaces, so all devices write the same and a user's edit wins.
  *
  * @returns {SyncRecords}
  */
 export function mergeDuplicates(records) {
-    const idsByAddress = new Map();
+    const groupOf = createResolverMap();
+    const groups = new Set();
     for (const id of liveIds(records)) {
-        const address = addressKey(records[id].profile);
-        idsByAddress.set(address, [...(idsByAddress.get(address) ?? []), id]);
+        const group = groupOf.get(records[id].profile) ?? [];
+        if (group.length === 0) groupOf.set(records[id].profile, group);
+        group.push(id);
+        groups.add(group);
     }
 
     const merged = { ...records };
-    for (const ids of idsByAddress.values()) {
+    for (const ids of groups) {
         merged[ids[0]] = combine(ids.map(id => records[id]));
         for (const id of ids.slice(1)) merged[id] = { updatedAt: timeAfter(records[id], 0), removed: 'withdrawn' };
     }

@@ -88,6 +88,16 @@ test('a phone that hears of the merge only after the resolver was deleted keeps 
     expect([a.names(), b.names()]).toEqual([[], ['kids']]);
 });
 
+test.each([
+    ['NextDNS', ['kids', 'NextDNS']],
+    ['NextDNS over DoT', ['kids', 'NextDNS', 'NextDNS over DoT']],
+])('a hosted profile that is also saved over DoT, as %s, gives %j', async (name, names) => {
+    await add(a, 'NextDNS', { protocol: 'doh', url: 'https://dns.nextdns.io/abc123' });
+    await add(b, name, { serverName: 'abc123.dns.nextdns.io' });
+    await reconnect(a, b);
+    expect([a.names(), b.names().sort()]).toEqual([names, [...names].sort()]);
+});
+
 test('two resolvers that share only a name both stay', async () => {
     await add(b, 'kids', { serverName: 'other.example.net' });
     await reconnect(a, b);
