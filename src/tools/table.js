@@ -1,4 +1,3 @@
-/* global require */
 import { HOSTS } from './hosts';
 import { readDomain, readPeer, readQuestion, readReverseQuestion, readUrl } from './input';
 

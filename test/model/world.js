@@ -117,6 +117,8 @@ export async function createWorld({ kind, routine, privateDns }) {
         },
         async changePrivateDns(host) {
             if (kind !== 'android') return;
+            // A user who makes by hand the very write that Android has just refused cannot be told from Sotto.
+            if (device.osRefuses) await world.fault(null);
             const { mode, specifier } = device.setting;
             phone.setPrivateDns(host);
             oracle.userChangedSetting({ hostname: specifier, opportunistic: 'automatic', off: 'off' }[mode]);

@@ -1,4 +1,3 @@
-/* global require */
 import { inspectPeer, queryPlain } from '../client';
 import { isBug } from '../failure';
 import { parseIp } from '../input/ip';

@@ -1,4 +1,3 @@
-/* global require */
 import { endpointFor } from '~/dns/resolver';
 
 import { selectCapabilities, selectCheck, selectNetwork, selectOs, selectResolver, selectSettings } from '../selectors';

@@ -1,4 +1,3 @@
-/* global require */
 import { createSelector } from '@reduxjs/toolkit';
 
 import { endpointFor } from '~/dns/resolver';
