@@ -5,11 +5,11 @@ import { colors, radius, space, tones, type } from '~/global/theme';
 import Card from './Card';
 import CopyBox from './CopyBox';
 
-/** Numbered instructions, each `{ text, note?, copy? }`. */
+/** Numbered instructions, each `{ text, note?, copy?, picture? }`. */
 export default function Steps({ steps }) {
     return (
         <Card>
-            {steps.map(({ text, note, copy }, index) => (
+            {steps.map(({ text, note, copy, picture }, index) => (
                 <View key={text} style={styles.step}>
                     <View style={styles.marker}>
                         <Text style={styles.number}>{index + 1}</Text>
@@ -17,6 +17,7 @@ export default function Steps({ steps }) {
                     <View style={styles.words}>
                         <Text style={type.body}>{text}</Text>
                         {copy && <CopyBox {...copy} />}
+                        {picture}
                         {note && <Text style={type.note}>{note}</Text>}
                     </View>
                 </View>

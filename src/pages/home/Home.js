@@ -17,6 +17,7 @@ import { PROTOCOL_NAMES } from '~/dns/resolver';
 import { needsWatcher } from '~/dns/rules/needs';
 import { networkLabel, ruleLabel } from '~/dns/rules/wording';
 import KeptResolverNotice from '~/pages/settings/KeptResolverNotice';
+import SetupDoneNotice from '~/pages/setup/SetupDoneNotice';
 import { keepChecking } from '~/store/actions/recheck';
 import {
     selectActiveEndpoint,
@@ -52,6 +53,7 @@ export default function Home({ navigation: { navigate } }) {
             <PhoneNotices />
             <KeptResolverNotice />
             <Hero status={status} />
+            <SetupDoneNotice />
             {notice && (
                 <Banner tone={notice.tone ?? status.tone} title={notice.title} message={notice.message} actions={remedies} />
             )}

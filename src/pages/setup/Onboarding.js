@@ -1,73 +1,111 @@
 import { useState } from 'react';
 import { Image, StyleSheet, Text, View } from 'react-native';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import SettingsIcon from 'lucide-react-native/icons/settings';
-import Zap from 'lucide-react-native/icons/zap';
 import { useSelector, useStore } from 'react-redux';
 
+import Banner from '~/components/Banner';
 import Button from '~/components/Button';
-import Card from '~/components/Card';
 import Dock from '~/components/Dock';
-import Row from '~/components/Row';
 import Screen from '~/components/Screen';
+import Section from '~/components/Section';
 import { colors, space, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
-import { installConfiguration } from '~/store/actions/protection';
-import { save } from '~/store/actions/storage';
-import { settingsChanged } from '~/store/reducers/settings';
-import { selectOs } from '~/store/selectors';
+import { keepResolverInUse } from '~/store/actions/keepInUse';
+import { chooseResolver, installConfiguration } from '~/store/actions/protection';
+import { finishOnboarding } from '~/store/actions/setup';
+import { selectActiveResolver, selectOs, selectResolver } from '~/store/selectors';
 
 import mark from '../../../assets/splash-icon.png';
+import { describeInUse } from './inUse';
+import PurposePicker from './PurposePicker';
+import { purposesWith } from './purposes';
 
-const PERMISSIONS = {
-    select: 'Sotto adds a DNS configuration to iOS. You select it in Settings, once.',
-    grant: 'Sotto uses Android’s Private DNS. Set it by hand, or grant a one-time permission.',
-};
+const describePermission = ({ needsGrant }) =>
+    needsGrant
+        ? 'Sotto uses Android’s Private DNS. Set it by hand, or give Sotto a one-time permission.'
+        : 'Sotto adds a DNS configuration to iOS. You select it in Settings, once.';
+
+/** The default choice: the listed resolver that the phone is set to already, or else the selected one. */
+const selectCurrentResolver = state => selectResolver(state, selectOs(state).inUse?.id) ?? selectActiveResolver(state);
 
 export default function Onboarding({ navigation }) {
     const { dispatch, getState } = useStore();
-    const setup = useSelector(selectOs).capabilities.needsGrant ? 'grant' : 'select';
-    const [installing, setInstalling] = useState(false);
+    const os = useSelector(selectOs);
+    const current = useSelector(selectCurrentResolver);
+    const [pickedId, setPickedId] = useState(null);
+    const [pressed, setPressed] = useState(null);
+
+    const purposes = purposesWith(current);
+    const chosen = purposes.find(({ resolver }) => resolver.id === pickedId)?.resolver ?? current;
+    const attempt = thunk => dispatch(thunk).catch(toastFailure);
 
     async function leaveFor(...names) {
-        await dispatch(save(settingsChanged({ onboarded: true }))).catch(toastFailure);
+        await attempt(finishOnboarding());
         navigation.reset({ index: names.length - 1, routes: names.map(name => ({ name })) });
     }
 
-    async function install() {
-        setInstalling(true);
-        await dispatch(installConfiguration()).catch(toastFailure);
-        await (!selectOs(getState()).setupDone ? leaveFor('Home', 'Setup') : leaveFor('Home'));
+    async function selectChosen() {
+        if (chosen.id !== selectActiveResolver(getState()).id) await attempt(chooseResolver(chosen.id));
     }
+
+    async function install() {
+        await selectChosen();
+        await attempt(installConfiguration());
+        await (selectOs(getState()).setupDone ? leaveFor('Home') : leaveFor('Home', 'Setup'));
+    }
+
+    async function skip() {
+        await selectChosen();
+        await leaveFor('Home');
+    }
+
+    async function keep() {
+        await attempt(keepResolverInUse());
+        await leaveFor('Home');
+    }
+
+    /** Each of the buttons leaves this screen, so the first press disables them all. */
+    const buttonProps = (name, action) => ({
+        loading: pressed === name,
+        disabled: pressed !== null,
+        onPress() {
+            setPressed(name);
+            action();
+        },
+    });
 
     return (
         <>
             <Screen>
                 <View style={styles.welcome}>
-                    <Image source={mark} alt="" style={styles.mark} />
-                    <Text role="heading" style={styles.title}>
-                        Welcome to Sotto
-                    </Text>
-                    <Text style={styles.lead}>
-                        One tap encrypts this phone’s DNS, so networks can’t read what you look up.
+                    <View style={styles.masthead}>
+                        <Image source={mark} alt="" style={styles.mark} />
+                        <Text role="heading" style={styles.title}>
+                            Welcome to Sotto
+                        </Text>
+                    </View>
+                    <Text style={type.body}>
+                        DNS is how your phone looks up each site by name. Sotto encrypts those lookups, with no VPN.{' '}
+                        <Text style={styles.limit}>
+                            The network still sees the addresses you connect to, and often the site’s name.
+                        </Text>
                     </Text>
                 </View>
-                <Card>
-                    <Row
-                        icon={Zap}
-                        title="No VPN"
-                        subtitle="Lookups go straight to the resolver you choose, never through the app."
+                {os.inUse && (
+                    <Banner
+                        {...describeInUse(os, chosen)}
+                        actions={[{ label: 'Keep it', kind: 'tonal', ...buttonProps('keep', keep) }]}
                     />
-                    <Row icon={EyeOff} title="Nothing collected" subtitle="No account, no analytics, no servers." />
-                    <Row icon={SettingsIcon} title="One system setting" subtitle={PERMISSIONS[setup]} />
-                </Card>
+                )}
+                <PurposePicker purposes={purposes} value={chosen.id} onChange={setPickedId} />
+                <Section
+                    title="One system setting"
+                    note={`${describePermission(os.capabilities)} Sotto collects no data.`}
+                />
             </Screen>
             <Dock>
                 <View style={styles.buttons}>
-                    <Button loading={installing} onPress={install}>
-                        Install DNS configuration
-                    </Button>
-                    <Button kind="text" disabled={installing} onPress={() => leaveFor('Home')}>
+                    <Button {...buttonProps('install', install)}>Install DNS configuration</Button>
+                    <Button kind="text" {...buttonProps('skip', skip)}>
                         Not now
                     </Button>
                 </View>
@@ -77,9 +115,10 @@ export default function Onboarding({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-    welcome: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, paddingVertical: space.sm },
-    mark: { width: 104, height: 104, marginBottom: space.sm },
-    title: { ...type.display, textAlign: 'center' },
-    lead: { ...type.body, color: colors.muted, textAlign: 'center', maxWidth: 320 },
+    welcome: { gap: space.md },
+    masthead: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+    mark: { width: 48, height: 48 },
+    title: { ...type.display, flexShrink: 1 },
+    limit: { color: colors.muted },
     buttons: { gap: space.xs },
 });

@@ -1,90 +1,80 @@
-import { useEffect, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { useSelector, useStore } from 'react-redux';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '~/components/Button';
 import Choices from '~/components/Choices';
+import Dock from '~/components/Dock';
 import Screen from '~/components/Screen';
 import Steps from '~/components/Steps';
-import { colors, space, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
-import { openSettings } from '~/store/actions/permissions';
-import { installConfiguration, reconcile, setProtection } from '~/store/actions/protection';
-import {
-    selectActiveEndpoint,
-    selectActiveResolver,
-    selectApplication,
-    selectOs,
-    selectWaitsOnUser,
-} from '~/store/selectors';
+import { keepChecking } from '~/store/actions/recheck';
+import { selectOs, selectWaitsOnUser } from '~/store/selectors';
 
-import { grantOverAdb, selectInSettings, turnOffByHand, turnOnByHand } from './setupGuides';
+import GrantSteps from './GrantSteps';
+import Intro from './Intro';
+import InUseNotice from './InUseNotice';
+import useSettingsGuide from './useSettingsGuide';
 
 const ANDROID_ROUTES = [
     { value: 'hand', label: 'By hand' },
     { value: 'grant', label: 'One tap' },
 ];
 
-function firstRoute({ capabilities, cause }) {
-    if (!capabilities.needsGrant) return 'select';
-    return cause === 'on' ? 'grant' : 'hand';
+/** What the user has come to do. On a phone that is on its resolver already, only the grant is left. */
+function goalOf({ cause, desired }, waitsOnUser) {
+    if (cause === 'on') return 'grant';
+    return waitsOnUser && !desired.enabled ? 'off' : 'on';
 }
 
-/** The steps that only the user can take. The screen closes by itself once the OS shows that they were taken. */
+/**
+ * The steps that only the user can take. The screen closes by itself once the OS shows that they were taken. With the
+ * parameter `route: 'grant'`, it opens on Android's grant.
+ */
 export default function Setup({ navigation, route: { params } }) {
-    const { dispatch, getState } = useStore();
+    const dispatch = useDispatch();
     const os = useSelector(selectOs);
     const waitsOnUser = useSelector(selectWaitsOnUser);
-    const { name } = useSelector(selectActiveResolver);
-    const { serverName } = useSelector(selectActiveEndpoint);
-    const application = useSelector(selectApplication);
-    const [route, setRoute] = useState(() => params?.route ?? firstRoute(os));
-    const [turningOff] = useState(!os.desired.enabled && waitsOnUser);
+    const [goal] = useState(goalOf(os, waitsOnUser));
+    const [route, setRoute] = useState(goal === 'grant' ? 'grant' : (params?.route ?? 'hand'));
+    const guide = useSettingsGuide(goal === 'off');
+    const scrollView = useRef(null);
 
-    const setByHand = turningOff ? !waitsOnUser : os.cause === 'on';
-    const [alreadySet] = useState(setByHand);
-    const done = os.setupDone || (setByHand && !alreadySet);
+    const done = os.setupDone || (goal === 'on' && os.cause === 'on') || (goal === 'off' && !waitsOnUser);
     useEffect(() => {
         if (done) navigation.goBack();
     }, [done, navigation]);
 
-    async function openDnsSettings() {
-        if (route === 'hand' && !turningOff) await dispatch(setProtection(true));
-        if (route === 'select' && !os.config) await dispatch(installConfiguration());
-        await dispatch(openSettings('dns'));
-    }
+    useFocusEffect(useCallback(() => dispatch(keepChecking()), [dispatch]));
 
-    // The grant arrives while the app stays in front, and Android announces nothing.
-    async function checkGrant() {
-        await dispatch(reconcile());
-        if (!selectOs(getState()).setupDone) toastFailure({ message: 'Sotto does not have the permission yet.' });
-    }
+    // The user comes back from Settings to the last step, and a wrong hostname is reported at the top.
+    const hostInUse = os.inUse?.host;
+    useEffect(() => {
+        scrollView.current.scrollTo({ y: 0, animated: false });
+    }, [hostInUse]);
 
-    const { title, lead, steps } = {
-        select: selectInSettings,
-        hand: turningOff ? turnOffByHand : turnOnByHand(name, serverName),
-        grant: grantOverAdb(application.id),
-    }[route];
-    const [label, act] = route === 'grant' ? ['I have run the command', checkGrant] : ['Open Settings', openDnsSettings];
+    const { needsGrant } = os.capabilities;
+    const showsGrant = needsGrant && route === 'grant';
+    const footer = !showsGrant && (
+        <Dock>
+            <Button onPress={() => guide.open().catch(toastFailure)}>{guide.label}</Button>
+        </Dock>
+    );
 
     return (
-        <Screen>
-            {route !== 'select' && (
+        <Screen ref={scrollView} footer={footer}>
+            <InUseNotice turningOff={goal === 'off'} />
+            {needsGrant && goal !== 'grant' && (
                 <Choices label="How to switch" options={ANDROID_ROUTES} value={route} onChange={setRoute} />
             )}
-            <View style={styles.intro}>
-                <Text role="heading" aria-level={2} style={type.title}>
-                    {title}
-                </Text>
-                <Text style={styles.lead}>{lead}</Text>
-            </View>
-            <Steps steps={steps} />
-            <Button onPress={() => act().catch(toastFailure)}>{label}</Button>
+            {showsGrant ? (
+                <GrantSteps />
+            ) : (
+                <>
+                    <Intro title={guide.title} lead={guide.lead} />
+                    <Steps steps={guide.steps} />
+                </>
+            )}
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    intro: { gap: space.sm },
-    lead: { ...type.body, color: colors.muted },
-});
