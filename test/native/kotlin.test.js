@@ -1,12 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 
-import { ANDROID_MAIN, harness, run, SOURCES } from './kotlin/harness';
+import { describeModel } from '../model/run';
+import { describeScenarios } from '../scenarios/run';
+import { ANDROID_MAIN, harness, routine, run, SOURCES } from './kotlin/harness';
 // The suites share this file so that they share one compilation.
 import './kotlin/switch.suite';
-import './kotlin/watcher.suite';
-import './kotlin/actions.suite';
-import './kotlin/app.suite';
+import './kotlin/files.suite';
+import './kotlin/unit.suite';
 import './kotlin/sockets.suite';
 
 const TOOL_TIMEOUT_MS = 600_000;
@@ -15,12 +16,21 @@ jest.setTimeout(60_000);
 beforeAll(harness.start, TOOL_TIMEOUT_MS);
 afterAll(harness.stop);
 
+describeScenarios('android', routine);
+describeModel({ kind: 'android', count: 100, seed: 2120, routine });
+
 const filesIn = (folder, ending) =>
     readdirSync(folder, { recursive: true })
         .filter(path => path.endsWith(ending))
         .map(path => ({ path, text: readFileSync(join(folder, path), 'utf8') }));
 
 const matchesIn = (text, pattern) => Array.from(text.matchAll(pattern), ([, ...groups]) => groups.join('.'));
+
+test('CI installs the version of Kotlin that React Native builds the app with', () => {
+    const read = path => readFileSync(join(__dirname, '../..', path), 'utf8');
+    const [version] = matchesIn(read('node_modules/react-native/gradle/libs.versions.toml'), /^kotlin = "(.+)"/gm);
+    expect(read('.ci/run')).toContain(`local version=${version}\n`);
+});
 
 describe('the Kotlin sources, with those that only the SDK can compile', () => {
     const sources = filesIn(SOURCES, '.kt');
@@ -29,14 +39,16 @@ describe('the Kotlin sources, with those that only the SDK can compile', () => {
     test(
         'parse, and pass ktlint',
         () => {
-            expect(() => run('ktlint', ['modules/sotto-dns/android/src/**/*.kt', 'test/native/kotlin/*.kt'])).not.toThrow();
+            expect(() =>
+                run('ktlint', ['modules/sotto-dns/android/src/**/*.kt', 'test/native/kotlin/**/*.kt']),
+            ).not.toThrow();
         },
         TOOL_TIMEOUT_MS,
     );
 
     test('import nothing from each other that is not declared', () => {
         const declared = sources.flatMap(({ text }) => {
-            const names = matchesIn(text, /^(?!private)(?:\w+ )?(?:class|interface|fun|val) (?:\w+\.)?(\w+)/gm);
+            const names = matchesIn(text, /^(?!private)(?:\w+ )?(?:class|interface|fun|val) (?:<T> )?(?:\w+\.)?(\w+)/gm);
             return names.map(name => `${matchesIn(text, /^package (.+)/g)}.${name}`);
         });
         const imported = used(/^import (expo\.modules\.sottodns\.(?!R$).+)/gm);

@@ -2,17 +2,28 @@ package harness
 
 import com.google.gson.JsonArray
 import com.google.gson.JsonObject
+import expo.modules.sottodns.core.Backup
+import expo.modules.sottodns.core.DiskFolder
 import expo.modules.sottodns.core.Failure
+import expo.modules.sottodns.core.Link
+import expo.modules.sottodns.core.LinkDns
+import expo.modules.sottodns.core.Log
 import expo.modules.sottodns.core.Rules
+import expo.modules.sottodns.core.boolean
+import expo.modules.sottodns.core.child
+import expo.modules.sottodns.core.children
+import expo.modules.sottodns.core.enum
 import expo.modules.sottodns.core.jsonOf
-import expo.modules.sottodns.core.optional
 import expo.modules.sottodns.core.parseObject
 import expo.modules.sottodns.core.parseSsid
+import expo.modules.sottodns.core.stringOrNull
 import expo.modules.sottodns.core.transportBetween
-import expo.modules.sottodns.sockets.Lines
+import expo.modules.sottodns.sockets.CallScopes
 import expo.modules.sottodns.sockets.Sockets
 import expo.modules.sottodns.sockets.Tls
+import expo.modules.sottodns.sockets.connectTimeoutMs
 import expo.modules.sottodns.sockets.httpResponse
+import harness.unit.runTest
 import java.io.File
 import java.io.PrintStream
 import java.security.KeyStore
@@ -22,7 +33,16 @@ import kotlin.system.exitProcess
 
 private val HEADERS = listOf("Set-Cookie" to "a=1", "Set-Cookie" to "b=2")
 
+val output = PrintStream(System.out, true, "UTF-8")
+
 fun JsonArray.text(index: Int): String? = get(index).takeUnless { it.isJsonNull }?.asString
+
+private fun JsonArray.linkDns(index: Int) =
+    (get(index) as? JsonObject)?.let { LinkDns(it.stringOrNull("host"), it.boolean("active")) }
+
+private fun matchRule(case: JsonObject) = with(case.child("network")) {
+    Rules.from(case.children("rules")).match(Link(enum("type")) { stringOrNull("ssid") })
+}
 
 private fun storeOf(vararg roots: Pair<String, File>) = KeyStore.getInstance("PKCS12").apply {
     load(null, null)
@@ -31,25 +51,24 @@ private fun storeOf(vararg roots: Pair<String, File>) = KeyStore.getInstance("PK
     }
 }
 
-/** Lets the JavaScript tests call the Kotlin that needs no SDK. Each call and each answer is one line of JSON. */
+/** Lets the JavaScript tests call the sockets and the parts of core/. Each call and each answer is one line of JSON. */
 class Harness(systemRoot: File, userRoot: File) {
-    private val out = PrintStream(System.out, true, "UTF-8")
-    private val lines = Lines()
+    private val log = Log {}
+    private val scopes = CallScopes(log)
     private val tls = Tls(storeOf("system:1" to systemRoot)) { storeOf("system:1" to systemRoot, "user:1" to userRoot) }
-    private val sockets = Sockets(lines, tls) { check(!it.isConnected) }
+    private val sockets = Sockets(scopes, tls) { check(!it.isConnected) }
 
     fun serve(call: JsonObject) {
-        val phone = call.optional("phone")?.asJsonObject
         val name = call["name"].asString
         val args = call.getAsJsonArray("args")
 
         fun answer(value: Any?, error: Throwable?) {
             val code = error?.let { (it as? Failure)?.code ?: it.toString() }
             val given = value.takeUnless { it == Unit }
-            out.println(jsonOf("id" to call["id"], "value" to given, "code" to code, "phone" to phone))
+            output.println(jsonOf("id" to call["id"], "value" to given, "code" to code))
         }
         try {
-            val result = if (phone == null) run(name, args) else TestPhone(phone).run(name, args)
+            val result = run(name, args)
             if (result is CompletableFuture<*>) result.whenComplete(::answer) else answer(result, null)
         } catch (error: Exception) {
             answer(null, error)
@@ -62,14 +81,22 @@ class Harness(systemRoot: File, userRoot: File) {
         "read" -> sockets.read(args[0].asInt, args[1].asInt)
         "exchange" -> sockets.exchange(args[0].asInt, parseObject(args[1].asString))
         "inspect" -> sockets.inspect(args[0].asInt, parseObject(args[1].asString))
-        "close" -> lines.close(args[0].asInt)
-        "closeAll" -> lines.closeAll()
-        "hang" -> lines.once(args[0].asInt, args[1].asJsonObject) { CompletableFuture<JsonObject>().join() }
+        "close" -> scopes.close(args[0].asInt)
+        "closeAll" -> scopes.closeAll()
+        "hang" -> scopes.once(args[0].asInt, args[1].asJsonObject) { CompletableFuture<JsonObject>().join() }
         "httpResponse" -> httpResponse(200, HEADERS, args[0].asString.byteInputStream(), args[1].asInt)
-        "connectOn" -> Rules(args[0].asJsonArray.map { it.asJsonObject }).connectOn(args[1].asString) { args.text(2) }
+        "connectTimeoutMs" -> connectTimeoutMs(args[0].asJsonObject)
+        "matchRule" -> matchRule(args[0].asJsonObject)
         "parseSsid" -> parseSsid(args.text(0))
-        "transportBetween" -> transportBetween(linkDnsOf(args[0]), linkDnsOf(args[1]))
+        "transportBetween" -> transportBetween(args.linkDns(0), args.linkDns(1))
+        "readCloud" -> backupIn(args[0].asString).read()
+        "writeCloud" -> backupIn(args[0].asString).write(args[1].asString, args[2].asString)
+        "runTest" -> runTest(args[0].asString, args[1].asString)
         else -> error("There is no call named $name")
+    }
+
+    private fun backupIn(folder: String) = Backup(DiskFolder(File(folder)), log) {
+        File(folder, "requested").createNewFile()
     }
 }
 

@@ -6,6 +6,7 @@ import { delimiter, join } from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { createAuthority } from '../../interop/lab/authority';
+import { createCompiledRoutine } from '../compiledRoutine';
 
 const ROOT = join(__dirname, '../../..');
 const GSON = process.env.GSON_JAR ?? '/usr/share/java/gson.jar';
@@ -34,6 +35,11 @@ const waiting = new Map();
 let lastId = 0;
 let jvm;
 
+const compiled = createCompiledRoutine();
+
+/** The Kotlin switch, which RoutineHarness.kt runs once the harness has started. */
+export const { routine } = compiled;
+
 /** Harness.kt, running. Once started it has a scratch `folder`, and two `authorities`: the system's and a user's. */
 export const harness = {
     async start() {
@@ -47,13 +53,9 @@ export const harness = {
         harness.authorities = { system, user };
 
         const properties = [`-Djdk.net.hosts.file=${hosts}`, '-Djava.net.preferIPv6Addresses=true'];
-        const program = [
-            '-classpath',
-            jar + delimiter + GSON,
-            'harness.HarnessKt',
-            system.root.certFile,
-            user.root.certFile,
-        ];
+        const classpath = ['-classpath', jar + delimiter + GSON];
+        compiled.start(stdio => spawn('java', [...classpath, 'harness.RoutineHarnessKt'], { stdio }));
+        const program = [...classpath, 'harness.HarnessKt', system.root.certFile, user.root.certFile];
         jvm = spawn('java', [...properties, ...program], { stdio: ['pipe', 'pipe', 'inherit'] });
         createInterface(jvm.stdout).on('line', line => {
             const answer = JSON.parse(line);
@@ -63,23 +65,23 @@ export const harness = {
     },
 
     async stop() {
+        compiled.stop();
         jvm?.stdin.end();
         if (jvm?.exitCode === null) await once(jvm, 'close');
         rmSync(harness.folder, { recursive: true });
     },
 
-    /** Rejects as the bridge does, with an error that has a `code`. A `phone` is changed in place. */
-    async call(name, args, phone) {
+    /** Rejects as the bridge does, with an error that has a `code`. */
+    async call(name, args) {
         const id = ++lastId;
-        jvm.stdin.write(`${JSON.stringify({ id, name, args, phone })}\n`);
+        jvm.stdin.write(`${JSON.stringify({ id, name, args })}\n`);
         const answer = await new Promise(resolve => waiting.set(id, resolve));
-        if (phone) Object.assign(phone, answer.phone);
         if (answer.code) throw Object.assign(new Error(answer.code), { code: answer.code });
         return answer.value;
     },
 };
 
-/** The calls that need no phone, as functions. */
+/** The harness's calls, as functions. */
 export const kotlin = new Proxy(
     {},
     {

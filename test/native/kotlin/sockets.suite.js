@@ -70,8 +70,8 @@ describe('certificates', () => {
 
     test('a good chain is shown as it was sent, each time', async () => {
         const peer = await serveTls(await issue([HOST]));
-        const { chain, ...verdict } = await transport.inspect(peer);
-        expect(verdict).toEqual({ trusted: true, userRoot: false });
+        const { chain, ...trust } = await transport.inspect(peer);
+        expect(trust).toEqual({ trusted: true, userRoot: false });
         expect(chain.map(der => new X509Certificate(der).subject)).toEqual([
             `CN=${HOST}`,
             'O=System\nCN=System Intermediate',
@@ -89,8 +89,8 @@ describe('certificates', () => {
         const accepted = jest.fn();
         const peer = await serveTls(await make(), accepted);
         await failsWith('tls', transport.connect(peer));
-        const { chain, ...verdict } = await transport.inspect(peer);
-        expect({ length: chain.length, ...verdict }).toEqual({ length, trusted: false, userRoot });
+        const { chain, ...trust } = await transport.inspect(peer);
+        expect({ length: chain.length, ...trust }).toEqual({ length, trusted: false, userRoot });
         expect(accepted).not.toHaveBeenCalled();
     });
 });
@@ -162,6 +162,14 @@ test.each([
 ])('an HTTP body read with maxBytes %i is %p', async (maxBytes, text, truncated) => {
     const headers = ['a=1', 'b=2'].map(value => ['set-cookie', value]);
     expect(await kotlin.httpResponse('hello', maxBytes)).toEqual({ status: 200, headers, body: btoa(text), truncated });
+});
+
+test.each([
+    [{ timeoutMs: 3000 }, 1500],
+    [{ timeoutMs: 3000, address: LOOPBACK }, 3000],
+    [{ timeoutMs: 1 }, 1],
+])('with %j, one address has %i ms to connect', async (options, expected) => {
+    expect(await kotlin.connectTimeoutMs(options)).toBe(expected);
 });
 
 test('a system lookup counts as encrypted only if the link was strict throughout', async () => {

@@ -1,201 +1,232 @@
-import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { DEFAULT_WORDING } from '~/dns/status/nativeWording';
 
-import { ALWAYS, CLOUDFLARE, createPhone, FOREIGN, NEVER, NOT_AT_HOME, planWith, QUAD9, setting, strict } from './phone';
+import released from '../../fixtures/nativeFormat1.json';
+import ruleCases from '../../fixtures/ruleCases.json';
+import {
+    action,
+    broadcast,
+    CAFE,
+    CELLULAR,
+    changeInSettings,
+    checked,
+    CLOUDFLARE,
+    custom,
+    FOREIGN,
+    HOME,
+    join,
+    kill,
+    MINUTE,
+    openApp,
+    pause,
+    QUAD9,
+    reboot,
+    reconcile,
+    select,
+    set,
+    setFile,
+    stopWatcher,
+    TOKEN,
+    TRUST_HOME,
+    turnOff,
+    turnOn,
+    wait,
+} from '../../scenarios/steps';
+import { AUTOMATIC, strict } from '../../standIns/phone/device';
+import { kotlin } from './harness';
+import { createPhone } from './phone';
 
-const DISABLED = { code: 'disabled_by_os' };
+// What the table of scenarios cannot say, because only the Kotlin has it.
 
-describe('writing Private DNS', () => {
-    test('on never wakes a hostname that was lying in Settings, and off puts that back', async () => {
-        const phone = await createPhone({ settings: setting('off', FOREIGN) });
-        await phone.apply(QUAD9, ALWAYS);
-        await phone.apply(QUAD9, NEVER);
-        expect(phone.effects()).toEqual(['off', QUAD9, 'off', 'off']);
-        expect(phone.settings).toEqual(setting('off', FOREIGN));
+const status = phone => phone.call('status');
+const observe = phone => phone.call('observe');
+
+describe('rules', () => {
+    test.each(ruleCases)('$name', async ruleCase => {
+        expect(await kotlin.matchRule(ruleCase)).toMatchObject({ action: ruleCase.action });
     });
 
-    test('a change of resolver is one write, and a repeat is none', async () => {
-        const phone = await createPhone({ settings: strict(QUAD9) });
-        await phone.apply(CLOUDFLARE, ALWAYS);
-        await phone.apply(CLOUDFLARE, ALWAYS);
-        expect(phone.effects()).toEqual([CLOUDFLARE]);
+    test.each([
+        ['"Up, Stairs"', 'Up, Stairs'],
+        ['"Cafe "', 'Cafe '],
+        ['""quoted""', '"quoted"'],
+        ['<unknown ssid>', null],
+        ['c3e9ff', null],
+        ['""', null],
+        [null, null],
+    ])('Android’s %p is the name %p', async (reported, name) => {
+        expect(await kotlin.parseSsid(reported)).toBe(name);
     });
 
-    test.each(['', '9.9.9.9', '2620:fe::fe', 'https://dns.quad9.net/', 'dns.quad9.net:853', 'a b.net', undefined])(
+    test.each([
+        ['always', [openApp(), turnOn], false],
+        ['Wi-Fi only', [openApp({ ruleMode: 'wifi' }), turnOn], false],
+        ['a pause on this Wi-Fi', [openApp(), turnOn, pause('network')], false],
+        ['a trusted network, while off', [openApp(TRUST_HOME)], false],
+        ['a trusted network, on cellular', [join(CELLULAR), openApp(TRUST_HOME), turnOn], false],
+        ['a trusted network, on Wi-Fi', [openApp(TRUST_HOME), turnOn], true],
+    ])('location is used only as far as "%s" needs', (_, steps, usesLocation) => {
+        const { run, device } = createPhone({ nameReads: 0 });
+        run(...steps, observe, status);
+        expect(device.nameReads > 0).toBe(usesLocation);
+    });
+
+    test('names are read back exactly', () => {
+        const excludeSsids = ['Up, "Stairs" ', 'Café ☕', '<&\\\u2028>'];
+        expect(createPhone().run(openApp({ excludeSsids }), kill, status).desired.rules[0].ssids).toEqual(excludeSsids);
+    });
+
+    test('a running watcher protects the next network though no file can be read', () => {
+        const { run, device } = createPhone({ links: [HOME] });
+        run(openApp(TRUST_HOME), turnOn);
+        run(set({ unreadableFiles: Object.keys(device.files) }), join(CELLULAR));
+        expect(device.setting).toEqual(strict(CLOUDFLARE));
+    });
+});
+
+describe('the setting', () => {
+    test.each([null, 'smart'])('the mode %p counts as Automatic', mode => {
+        const { run, device } = createPhone({ setting: { mode, specifier: null } });
+        run(openApp(), turnOn, turnOff);
+        expect(device.setting).toEqual(AUTOMATIC);
+    });
+
+    test.each(['9.9.9.9', '2620:fe::fe', 'https://dns.quad9.net/', 'dns.quad9.net:853', 'a b.net'])(
         'the host %p is never written',
-        async host => {
-            const phone = await createPhone();
-            await expect(phone.apply(host, ALWAYS)).rejects.toMatchObject(DISABLED);
-            expect(phone.history).toEqual([]);
+        serverName => {
+            const { run, device } = createPhone();
+            run(openApp({ resolvers: [custom('bad', 'Bad', { serverName })] }), action('setResolver', 'Bad'));
+            expect(() => run(turnOn)).toThrow('disabled_by_os');
+            expect(device.setting).toEqual(AUTOMATIC);
         },
     );
 
-    test.each([{ granted: false }, { ignoresWrites: true }])('with %j nothing counts as applied', async fields => {
-        const phone = await createPhone(fields);
-        await expect(phone.apply(QUAD9, NOT_AT_HOME)).rejects.toMatchObject(DISABLED);
-        expect(await phone.status()).toMatchObject({ lastApplied: null, overridden: false, watcher: 'unneeded' });
-        expect(phone.watching).toBe(false);
-    });
-
-    test('a refused change leaves the last order and its watcher in force', async () => {
-        const phone = await createPhone();
-        await phone.apply(QUAD9, NOT_AT_HOME);
-        const before = await phone.status();
-        phone.ignoresWrites = true;
-        await expect(phone.apply(CLOUDFLARE, ALWAYS)).rejects.toMatchObject(DISABLED);
-        expect(await phone.status()).toEqual(before);
-    });
-
-    test('the user’s setting is not replaced unless it could be noted first', async () => {
-        const phone = await createPhone({ settings: strict(FOREIGN) });
-        mkdirSync(join(phone.folder, 'ledger.json.draft'));
-        await expect(phone.apply(QUAD9, ALWAYS)).rejects.toThrow();
-        expect(phone.effect()).toBe(FOREIGN);
-    });
-
-    test.each([1, 2])('being killed after write %i loses nothing of the user’s setting', async killedAtWrite => {
-        const phone = await createPhone({ settings: setting('off', FOREIGN), killedAtWrite });
-        await expect(phone.apply(QUAD9, ALWAYS)).rejects.toThrow('killed');
-        await phone.apply(QUAD9, ALWAYS);
-        await phone.apply(QUAD9, NEVER);
-        expect(phone.settings).toEqual(setting('off', FOREIGN));
+    test('an off that Android refused while no state could be read is still off in the next process', () => {
+        const { run } = createPhone();
+        run(openApp(), turnOn, kill, set({ unreadableFiles: ['desired-state.json', 'desired-state.json.off'] }));
+        run(set({ osRefuses: true }), action('turnOff'), kill);
+        expect(run(status)).toMatchObject({ cause: 'still_on', desired: { enabled: false } });
     });
 });
 
-describe.each([
-    ['turning off', phone => phone.apply(QUAD9, NEVER)],
-    ['removing', phone => phone.call('remove')],
-])('%s', (_, leave) => {
-    test.each([
-        ['an unset mode', {}, 'opportunistic'],
-        ['a vendor’s own mode', setting('smart'), 'opportunistic'],
-        ['Automatic', setting('opportunistic'), 'opportunistic'],
-        ['Off', setting('off'), 'off'],
-        ['another provider', strict(FOREIGN), FOREIGN],
-        ['one of Sotto’s resolvers', strict('DNS.Quad9.net'), 'opportunistic'],
-    ])('goes back from any number of switches, having found %s', async (found, settings, effect) => {
-        const phone = await createPhone({ settings });
-        await phone.apply(CLOUDFLARE, ALWAYS);
-        await phone.apply(QUAD9, ALWAYS);
-        await leave(phone);
-        expect(phone.effect()).toBe(effect);
+describe('on a phone that hides the setting’s keys', () => {
+    const linkTakesUp = host => phone => phone.run(set({ linkDns: { host } }), observe);
+
+    test('the link shows a host that was typed in without the grant', () => {
+        const { run } = createPhone({ hidesKeys: true, granted: false, linkDns: { host: 'DNS.Quad9.net' } });
+        expect(run(openApp())).toMatchObject({ cause: 'on', settled: true, inUse: { name: 'Quad9', host: QUAD9 } });
     });
 
-    test('goes back to the setting that Sotto replaced most recently', async () => {
-        const phone = await createPhone({ settings: setting('off') });
-        await phone.apply(QUAD9, ALWAYS);
-        phone.settings = strict(FOREIGN);
-        await phone.apply(QUAD9, ALWAYS);
-        await leave(phone);
-        expect(phone.effect()).toBe(FOREIGN);
+    test('a link that lags behind Sotto’s own write is not taken for a change in Settings', () => {
+        const { run, device } = createPhone({ hidesKeys: true, setting: strict(FOREIGN), linkDns: { host: FOREIGN } });
+        expect(run(openApp(TRUST_HOME), turnOn, observe, status)).toMatchObject({ cause: 'on', settled: false });
+        expect(run(linkTakesUp(CLOUDFLARE), join(HOME), observe, status).cause).toBe('trusted_network');
+        run(linkTakesUp(FOREIGN), wait(MINUTE), join(CAFE));
+        expect(device.setting).toEqual(strict(CLOUDFLARE));
+        run(turnOff);
+        expect(device.setting).toEqual(strict(FOREIGN));
     });
 
-    test('still goes back after the user has switched Private DNS off and on again in Settings', async () => {
-        const phone = await createPhone({ settings: strict(FOREIGN) });
-        await phone.apply(QUAD9, NOT_AT_HOME);
-        await phone.undergo({ settings: setting('off', QUAD9) });
-        await phone.undergo({ settings: strict(QUAD9) });
-        await leave(phone);
-        expect(phone.effect()).toBe(FOREIGN);
+    test('with no link, the setting is taken to be as Sotto left it, and off works', () => {
+        const { run, device } = createPhone({ hidesKeys: true, linkDns: { host: null } });
+        expect(run(openApp(), turnOn, kill, set({ links: [], linkDns: null }), reconcile).cause).toBe('on');
+        run(turnOff);
+        expect(device.setting).toEqual(AUTOMATIC);
     });
 
-    test('gives a setting back only once', async () => {
-        const phone = await createPhone({ settings: strict(FOREIGN) });
-        await phone.apply(QUAD9, ALWAYS);
-        await leave(phone);
-        phone.settings = strict(CLOUDFLARE);
-        await leave(phone);
-        expect(phone.effect()).toBe('opportunistic');
-    });
-
-    test('never goes back to a resolver that was typed in before the grant, and deleted since', async () => {
-        const plan = planWith();
-        const phone = await createPhone({ plan, settings: strict(CLOUDFLARE) });
-        await phone.apply(QUAD9, ALWAYS);
-        await phone.call('writePlan', { ...plan, resolvers: plan.resolvers.slice(1) });
-        await leave(phone);
-        expect(phone.effect()).toBe('opportunistic');
-    });
-
-    test('leaves a provider that the user has set since', async () => {
-        const phone = await createPhone();
-        await phone.apply(QUAD9, ALWAYS);
-        phone.settings = strict(FOREIGN);
-        await leave(phone);
-        await leave(phone);
-        expect(phone.effect()).toBe(FOREIGN);
-    });
-
-    test('ends one of Sotto’s resolvers that the user typed in', async () => {
-        const phone = await createPhone({ settings: strict('One.One.One.One') });
-        await leave(phone);
-        expect(phone.effect()).toBe('opportunistic');
-    });
-
-    test('ends a resolver that has left the plan, and wipes its name', async () => {
-        const phone = await createPhone();
-        await phone.apply('account-7.example.net', NOT_AT_HOME);
-        await leave(phone);
-        expect(phone).toMatchObject({ settings: setting('opportunistic'), watching: false });
-    });
-
-    test('needs the grant', async () => {
-        await expect(leave(await createPhone({ granted: false, settings: strict(QUAD9) }))).rejects.toMatchObject(DISABLED);
+    test('a change in Settings is seen once the link has it', () => {
+        const { run } = createPhone({ hidesKeys: true, linkDns: { host: null } });
+        expect(run(openApp(), turnOn, wait(MINUTE), linkTakesUp(FOREIGN), status).cause).toBe('changed_outside');
     });
 });
 
-describe('status', () => {
-    const FRESH = {
-        protocols: ['dot'],
-        setup: 'grant',
-        canWrite: true,
-        config: null,
-        selected: false,
-        rules: null,
-        lastApplied: null,
-        overridden: false,
-        settled: true,
-        watcher: 'unneeded',
-    };
-    const ON_QUAD9 = { config: { protocol: 'dot', serverName: QUAD9, bootstrapIps: [] }, selected: true };
-
-    test('gives back exactly what was applied, until it is removed', async () => {
-        const plan = planWith({ excludeSsids: ['Up, "Stairs" ', 'Café ☕'] });
-        const order = { config: plan.resolvers[0].config, rules: plan.onRules };
-        const phone = await createPhone({ plan });
-        expect(await phone.status()).toEqual(FRESH);
-        await phone.call('apply', order);
-        expect((await phone.status()).lastApplied).toStrictEqual(order);
-        await phone.call('remove');
-        expect(await phone.status()).toEqual(FRESH);
+describe('surfaces', () => {
+    test('the app is told, and the widgets are drawn, only when there is something new for them', () => {
+        const { run, call, device } = createPhone({ linkDns: { host: null } });
+        run(openApp(), turnOn, set({ announcements: 0, draws: 0 }), observe, openApp(), turnOn, action('getStatus'));
+        expect(device).toMatchObject({ announcements: 0, draws: 0 });
+        run(set({ linkDns: { host: CLOUDFLARE } }), observe);
+        expect(device).toMatchObject({ announcements: 1, draws: 0 });
+        run(checked());
+        call('reconcile');
+        expect(device).toMatchObject({ announcements: 1, draws: 2 });
     });
 
-    test('reports the link, and is unsettled until that has caught up', async () => {
-        const phone = await createPhone({ linkDns: { host: null, active: true } });
-        await phone.apply(QUAD9, ALWAYS);
-        expect(await phone.status()).toMatchObject({ config: null, selected: false, settled: false });
-        phone.linkDns = { host: QUAD9, active: true };
-        expect(await phone.status()).toMatchObject({ ...ON_QUAD9, settled: true });
+    test('one that throws fails no change, and is drawn by the next run', () => {
+        const { run, device } = createPhone({ surfacesFail: true });
+        expect(run(openApp(), turnOn).cause).toBe('on');
+        run(set({ surfacesFail: false }), observe);
+        expect(device.widget.headline).toBe('On');
     });
 
-    test.each([false, true])('sees a host typed in without the grant (keys hidden: %p)', async hidesKeys => {
-        const host = 'DNS.Quad9.net';
-        const phone = await createPhone({
-            granted: false,
-            hidesKeys,
-            settings: strict(host),
-            linkDns: { host, active: true },
-        });
-        expect(await phone.status()).toEqual({ ...FRESH, ...ON_QUAD9, canWrite: false });
+    test('the launcher gets four shortcuts that switch', () => {
+        const { run, device } = createPhone();
+        run(openApp({ resolvers: [custom('kids', 'Kids'), custom('odd', 'Odd', { port: 8853 })] }));
+        expect(device.shortcuts).toEqual([
+            ['TURN_ON', 'Turn on', 'app.sotto.action.TURN_ON'],
+            ['TURN_OFF', 'Turn off', 'app.sotto.action.TURN_OFF'],
+            ['PAUSE', 'Pause 15 minutes', 'app.sotto.action.PAUSE'],
+            ['kids', 'Use Kids', 'app.sotto.action.SET_RESOLVER', 'Kids'],
+        ]);
+        run(select('Kids'));
+        expect(device.shortcuts[3]).toContain('Use Cloudflare');
     });
 
-    test('is overridden from a change in Settings until the next apply', async () => {
-        const phone = await createPhone();
-        await phone.apply(QUAD9, ALWAYS);
-        phone.settings = setting('off', QUAD9);
-        await phone.call('resume');
-        expect(await phone.status()).toMatchObject({ config: null, overridden: true });
-        await phone.apply(QUAD9, ALWAYS);
-        expect(await phone.status()).toMatchObject({ ...ON_QUAD9, overridden: false });
+    test('the config’s wording is used, and the default stands in for what it lacks', () => {
+        const { run, device } = createPhone();
+        run(openApp(), kill);
+        const wording = { statuses: { on: { ...DEFAULT_WORDING.statuses.on, headline: 'Ein' } }, messages: {} };
+        run(setFile('config.json', JSON.stringify({ ...JSON.parse(device.files['config.json']), wording })), turnOn);
+        expect(device.widget).toMatchObject({ headline: 'Ein', buttonLabel: 'Turn off' });
     });
+
+    test('a check does not outlast a restart, after which another Wi-Fi can have the same id', () => {
+        const { run, device } = createPhone();
+        run(openApp(), turnOn, checked(), reboot);
+        expect(device.widget.headline).toBe('On');
+    });
+
+    test('an alert that was swiped away stays away on a full disk', () => {
+        const { run, device } = createPhone();
+        run(openApp(), turnOn, set({ diskFull: true }), changeInSettings(AUTOMATIC));
+        expect(device.alert).not.toBeNull();
+        run(set({ alert: null }), observe);
+        expect(device.alert).toBeNull();
+    });
+
+    test('shutting down turns protection on with no alert, and a watcher that then cannot return gets one', () => {
+        const { run, call, device } = createPhone({ links: [HOME] });
+        run(openApp(TRUST_HOME), turnOn, () => call('muteAlerts'), stopWatcher);
+        expect(device).toMatchObject({ setting: strict(CLOUDFLARE), alert: null });
+        run(set({ watcherAllowed: false }), reboot);
+        expect(device.alert.title).toBe(DEFAULT_WORDING.messages.watcher_stopped_title);
+    });
+
+    test('another app gets a reply only with the token', () => {
+        const { run, device } = createPhone({ reply: null });
+        run(openApp({ automationToken: '' }), broadcast('getStatus', ''));
+        run(openApp({ automationToken: TOKEN }), broadcast('getStatus', 'null'));
+        expect(device.reply).toBeNull();
+        expect(run(broadcast('getStatus', TOKEN))).toEqual(device.reply);
+    });
+});
+
+test('the log follows a tap, and gives an error’s cause and place', () => {
+    const { run, device } = createPhone();
+    run(openApp(), set({ log: [] }), action('turnOn'), set({ diskFull: true }), action('setResolver', 'Kids'));
+    expect(device.log).toEqual([
+        'native: Action TURN_ON',
+        'native: Set Private DNS to hostname',
+        'native: Switch: on, watcher unneeded, link wifi',
+        'native: Action SET_RESOLVER',
+        expect.stringMatching(
+            /^native: Could not record the change: Failure storage, caused by IOException in \w+#\w+:\d+ < /,
+        ),
+        'native: The action was refused: storage',
+    ]);
+});
+
+test('an updated phone whose switch was never touched can be turned on before the app is opened', () => {
+    const { run, device } = createPhone({ files: { 'plan.json': released.android.files['plan.json'] } });
+    expect(run(reconcile, kill, action('turnOn')).ok).toBe(true);
+    expect(device).toMatchObject({ setting: strict(CLOUDFLARE), watcherRunning: true });
 });
