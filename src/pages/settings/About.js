@@ -1,5 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileText from 'lucide-react-native/icons/file-text';
 import Route from 'lucide-react-native/icons/route';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useSelector } from 'react-redux';
@@ -9,10 +10,13 @@ import Row from '~/components/Row';
 import Screen from '~/components/Screen';
 import Section from '~/components/Section';
 import { PRESETS } from '~/dns/presets';
+import { PROBE_NAME } from '~/dns/probe';
 import { endpointOf, peerOf } from '~/dns/resolver';
 import { space, type } from '~/global/theme';
 import { selectApplication, selectCapabilities } from '~/store/selectors';
 import { HOSTS } from '~/tools/hosts';
+
+import NetworkSees from './NetworkSees';
 
 const PROMISES = [
     { icon: EyeOff, title: 'Sotto collects no data', subtitle: 'It has no server, account, analytics or advertising.' },
@@ -23,14 +27,29 @@ const PROMISES = [
     },
     {
         icon: Smartphone,
-        title: 'History and Wi-Fi names stay on this phone',
-        subtitle: 'Only the custom resolvers that you choose go to your own cloud account.',
+        title: 'Your settings, History and log stay on this phone',
+        subtitle: 'They leave it only if you sync, share or copy them.',
+    },
+];
+
+const CHECKS = [
+    {
+        title: 'Your resolver',
+        subtitle: `While protection is on, Sotto asks it for ${PROBE_NAME}: after each change, and every 30 seconds on Home. After an error it asks every 5 seconds, over both DoH and DoT.`,
+    },
+    {
+        title: 'The phone’s own DNS',
+        subtitle: `To see how lookups travel, Sotto has the phone look up test names under ${PROBE_NAME} and root-servers.net.`,
+    },
+    {
+        title: 'The network’s DNS, if lookups fail',
+        subtitle: 'Sotto repeats the unencrypted query by which the phone finds your resolver’s address.',
     },
 ];
 
 const hostsOf = (preset, protocols) => [...new Set(protocols.map(protocol => peerOf(endpointOf(preset, protocol)).host))];
 
-export default function About() {
+export default function About({ navigation }) {
     const { version } = useSelector(selectApplication);
     const { protocols } = useSelector(selectCapabilities);
 
@@ -44,13 +63,14 @@ export default function About() {
                 {PROMISES.map(promise => (
                     <Row key={promise.title} {...promise} />
                 ))}
+                <Row icon={FileText} title="Privacy policy" onPress={() => navigation.navigate('PrivacyPolicy')} />
             </Card>
-            <Section title="Contacted automatically">
+            <NetworkSees />
+            <Section title="Contacted automatically" note="Only while Sotto is open.">
                 <Card>
-                    <Row
-                        title="Your resolver, and nobody else"
-                        subtitle="While protection is on, Sotto checks it by looking up two test names: when you open the app, change a setting or join a network."
-                    />
+                    {CHECKS.map(check => (
+                        <Row key={check.title} {...check} />
+                    ))}
                 </Card>
             </Section>
             <Section title="Contacted when you run a tool">

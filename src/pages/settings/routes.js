@@ -1,6 +1,7 @@
 import About from './About';
 import Automation from './Automation';
 import ImportSetup from './ImportSetup';
+import PrivacyPolicy from './PrivacyPolicy';
 import Settings from './Settings';
 import ShareSetup from './ShareSetup';
 
@@ -10,4 +11,5 @@ export const routes = [
     { name: 'ImportSetup', component: ImportSetup, options: { title: 'Import set-up' } },
     { name: 'Automation', component: Automation },
     { name: 'About', component: About },
+    { name: 'PrivacyPolicy', component: PrivacyPolicy, options: { title: 'Privacy policy' } },
 ];
