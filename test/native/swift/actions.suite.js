@@ -31,6 +31,22 @@ describeOnPhone('an action', () => {
         expect(phone.os.saved.rules).toEqual(OFF);
     });
 
+    test('shows the reminder again, with the reason, if Resume fails', async () => {
+        await runAction('pause');
+        phone.os.errors.save = [osError(2)];
+        const { message } = await runAction('resume');
+        expect(message).toBe('The phone did not accept the DNS configuration.');
+        expect(phone.os.reminder).toMatchObject({ body: message, button: 'Resume' });
+
+        await runAction('resume');
+        expect(phone.os).toMatchObject({ saved: { rules: ON }, reminder: null });
+    });
+
+    test('is logged without the name that was typed', async () => {
+        await runAction('setResolver', 'dns.example.org');
+        expect(await phone.call('readLog')).toMatch(/native: Action: setResolver$/);
+    });
+
     test('pauses even if iOS will not take the reminder', async () => {
         phone.os.errors.setReminder = [osError(1, 'UNErrorDomain')];
         expect(await runAction('pause')).toMatchObject({ ok: true, message: expect.stringMatching(/^Paused\./) });

@@ -7,8 +7,8 @@ const ENDLESS_MS = 3_600_000;
 /** For a limit that one wait must pass and the others must not, even on a busy machine. */
 const AMPLE_MS = 3000;
 
-const setTimeouts = ({ call = ENDLESS_MS, answer = ENDLESS_MS, optional = ENDLESS_MS }) =>
-    phone.call('setTimeouts', call, answer, optional);
+const setTimeouts = ({ call = ENDLESS_MS, answer = ENDLESS_MS, link = ENDLESS_MS }) =>
+    phone.call('setTimeouts', call, answer, link);
 
 describeOnPhone('the routine’s queue', () => {
     test('runs calls in the order they were made, and never loads between another call’s load and its save', async () => {
@@ -45,8 +45,11 @@ describeOnPhone('the routine’s queue', () => {
         expect(phone.os.saved.rules).toEqual(OFF);
     });
 
-    test.each(['readLink', 'setReminder'])('answers a call whose %s never returns', async wait => {
-        await setTimeouts({ optional: 1 });
+    test.each([
+        ['readLink', { link: 1 }],
+        ['setReminder', { answer: AMPLE_MS }],
+    ])('answers a call whose %s never returns', async (wait, timeouts) => {
+        await setTimeouts(timeouts);
         phone.os.errors[wait] = [NO_ANSWER];
         expect(await turnOn()).toMatchObject({ cause: 'on' });
     });

@@ -41,6 +41,14 @@ describeOnPhone('the system resolver’s records', () => {
         },
     );
 
+    test.each([
+        ['A', [record(1, '\xc0\x00\x02\x01')], 'cached'],
+        ['A', [ABSENT], 'unknown'],
+        ['CNAME', [CNAME], 'unknown'],
+    ])('never pass for a fresh address without iOS’s report (%#)', async (type, records, transport) => {
+        expect(await gather(type, records)).toMatchObject({ transport });
+    });
+
     test('are no answer while there is only a CNAME', async () => {
         expect(await gather('A', [CNAME])).toBeNull();
     });
@@ -99,6 +107,7 @@ describeOnPhone('the network', () => {
         ['on Ethernet', { ...NO_WIFI, interfaces: ['other'] }, { type: 'other', ssid: null }, { type: 'other' }],
         ['offline', { ...NO_WIFI, interfaces: [] }, { type: 'none', ssid: null, dnsServers: [] }, { type: 'none' }],
         ['at a portal, with cellular preferred', { interfaces: ['cellular'] }, { ...CELLULAR, dnsServers: [] }, WIFI],
+        ['with Wi-Fi calling', { proxyScopes: ['en0', 'ipsec0'] }, WIFI, WIFI],
         ['with a tunnel in the path', { interfaces: [TUNNEL, 'wifi'] }, { ...WIFI, ...BEHIND_VPN }, WIFI],
         ['with only a tunnel in the path', { interfaces: [TUNNEL] }, { ...WIFI, ...BEHIND_VPN }, WIFI],
         ['with a tunnel in the proxy settings', { proxyScopes: ['en0', 'utun4'] }, { ...WIFI, ...BEHIND_VPN }, WIFI],

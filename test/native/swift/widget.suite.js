@@ -36,6 +36,11 @@ describeOnPhone('the widgets', () => {
         ]);
     });
 
+    test('leave the check off the control, where it could never expire', async () => {
+        await check();
+        expect(await phone.read('readControl')).toMatchObject({ headline: 'On', switchOn: true });
+    });
+
     test.each([
         ['after its hour', HOUR_MS],
         ['once the clock is set back', -1000],
