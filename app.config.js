@@ -19,6 +19,8 @@ const ios = {
     appleTeamId: APPLE_TEAM_ID,
     buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
+    // For export compliance: all of Sotto's encryption is the TLS that iOS provides.
+    config: { usesNonExemptEncryption: false },
     entitlements: {
         'com.apple.developer.networking.networkextension': ['dns-settings'],
         'com.apple.developer.networking.wifi-info': true,

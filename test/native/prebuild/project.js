@@ -18,6 +18,9 @@ async function expo(program, ...args) {
     return (await promisify(execFile)(process.execPath, [script, ...args], { cwd: folder, env })).stdout;
 }
 
+const autolink = async (command, platform) =>
+    JSON.parse(await expo('autolinking', command, '--platform', platform, '--json'));
+
 /** A scratch copy of the app, with the native projects that `expo prebuild` makes of it. */
 export const project = {
     async prebuild() {
@@ -37,7 +40,16 @@ export const project = {
 
     /** Sotto's module, as CocoaPods or Gradle will be told of it. */
     async linkedModule(platform) {
-        const { modules } = JSON.parse(await expo('autolinking', 'resolve', '--platform', platform, '--json'));
+        const { modules } = await autolink('resolve', platform);
         return modules.find(({ packageName }) => packageName === 'sotto-dns');
+    },
+
+    /** Every package that CocoaPods will be told of, as an Expo module or as a React Native one. */
+    async iosPackages() {
+        const [{ modules }, { dependencies }] = await Promise.all([
+            autolink('resolve', 'apple'),
+            autolink('react-native-config', 'ios'),
+        ]);
+        return [...modules.map(({ packageName }) => packageName), ...Object.keys(dependencies)];
     },
 };
