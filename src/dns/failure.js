@@ -28,3 +28,6 @@ export const failureFrom = (cause, code) => new Failure(code, MESSAGES[code], { 
 
 /** Whether an error is one that no code expected, such as a TypeError. */
 export const isBug = error => error instanceof Error && !(error instanceof Failure);
+
+/** The code with which native code reports an error that it did not expect. */
+export const NATIVE_BUG = 'bug';

@@ -133,14 +133,20 @@ export async function createWorld({ kind, routine, privateDns }) {
         },
         failCall: name => faults.set(name, 'fail'),
         async damage(name) {
-            world.leave('forceStop');
+            // Only one thing is broken at a time here. The table of scenarios has the combinations.
+            await world.fault(null);
+            if (!user.on && memory.permission === 'missing') return;
             const folder = name.startsWith('sotto/') ? memory.storage : device.files;
             if (!(name in folder)) return;
+            const wasInEffect = ['on', 'on_by_rules'].includes((await phone.services.dnsApplier.status()).cause);
+            world.leave('forceStop');
             folder[name] = '{';
             if (name === 'ownership.json') oracle.earlierSettingLost();
             await open();
-            // While Sotto is off, Android's setting holds no clue to the selection, so Home asks the user to check it.
-            if (name === 'desired-state.json' && !user.on) user.resolver = selectActiveResolver(app.getState()).name;
+            // A choice that had not reached the OS is lost with the file, so Home asks the user to check it.
+            if (name === 'desired-state.json' && !wasInEffect) {
+                user.resolver = selectActiveResolver(app.getState()).name;
+            }
         },
         stopWatcher: () => kind === 'android' && !memory.forceStopped && phone.stopWatcher(),
         leave(how) {

@@ -143,6 +143,32 @@ export const failures = [
         ],
     },
     {
+        name: 'a turn on that iOS does not answer is finished by the next run',
+        on: 'iphone',
+        steps: [
+            openApp(),
+            apply({ install: true }),
+            set({ profileUnreadable: true }),
+            turnOn,
+            { error: 'disabled_by_os' },
+            set({ profileUnreadable: false }),
+            reconcile,
+            { cause: 'on' },
+        ],
+    },
+    {
+        name: 'an off that the OS refused while no state could be read is still off in the next process',
+        steps: [
+            openApp(),
+            turnOn,
+            kill,
+            set({ unreadableFiles: [DESIRED, `${DESIRED}.off`], osRefuses: true }),
+            action('turnOff'),
+            kill,
+            { cause: 'still_on', enabled: false },
+        ],
+    },
+    {
         name: 'a host that would leave the phone without DNS is never written',
         on: 'android',
         steps: [

@@ -78,6 +78,25 @@ const onBothPhones = Object.entries(PHONES).flatMap(([on, { device, dnsWhileOff 
                 { dns: dnsWhileOff, resolver: 'Kids', files: ['config.json', 'desired-state.json', 'snapshot.json'] },
             ],
         },
+        {
+            name: 'an updated phone whose switch was never touched can be turned on before the app is opened',
+            given: { files: { 'plan.json': device.files['plan.json'] }, setting: strict(FOREIGN), profile: null },
+            steps: [
+                reconcile,
+                kill,
+                action('turnOn'),
+                { ok: true, resolver: 'Cloudflare', inUse: 'Cloudflare' },
+                join(HOME),
+                { dns: dnsWhileOff },
+            ],
+        },
+        {
+            name: 'an updated phone stays protected though all its files but one are damaged',
+            given: {
+                files: { ...device.files, 'plan.json': '{', [on === 'android' ? 'ledger.json' : 'lastApplied.json']: '{' },
+            },
+            steps: [reconcile, { dns: KIDS, enabled: true }, turnOff, { dns: 'automatic' }],
+        },
         ...['wish.json', 'plan.json'].map(file => ({
             name: `an updated phone whose ${file} is damaged stays protected, and can turn off`,
             given: { files: { ...device.files, [file]: '{' } },

@@ -91,6 +91,10 @@ const onBothPhones = [
         ],
     },
     {
+        name: 'Resume after the deadline works on a full disk',
+        steps: [pause('timed'), set({ diskFull: true }), wait(16 * MINUTE), pause('end'), RESUMED],
+    },
+    {
         name: 'actions pause, but only while protection is on',
         steps: [
             action('pause'),

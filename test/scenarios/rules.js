@@ -66,6 +66,7 @@ const watcher = [
         'reading the link throws': [set({ linksUnreadable: true }), join(CELLULAR)],
         'a second Wi-Fi is joined before the trusted one is lost': [join(HOME, CAFE)],
         'the disk is full': [set({ diskFull: true }), join(CELLULAR)],
+        'no file can be read': [set({ unreadableFiles: ['desired-state.json', 'ownership.json'] }), join(CELLULAR)],
         'the watcher is stopped': [stopWatcher],
     }).map(([event, steps]) => ({
         name: `after a trusted Wi-Fi, protection comes on when ${event}`,

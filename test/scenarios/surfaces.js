@@ -1,12 +1,15 @@
+import { AUTOMATIC } from '../standIns/phone/device';
 import {
     action,
     CELLULAR,
+    changeInSettings,
     checked,
     dropCheck,
     join,
     kill,
     MINUTE,
     openApp,
+    reboot,
     reconcile,
     select,
     set,
@@ -74,6 +77,25 @@ export const surfaces = [
         name: 'the widgets are redrawn when a check expires',
         on: 'android',
         steps: [openApp(), turnOn, checked(), wait(60 * MINUTE), { widget: UNCHECKED, wakeAt: null }],
+    },
+    {
+        name: 'a check does not outlast a restart, after which another Wi-Fi can have the same id',
+        on: 'android',
+        steps: [openApp(), turnOn, checked(), reboot, { widget: UNCHECKED }],
+    },
+    {
+        name: 'an alert that was swiped away stays away on a full disk',
+        on: 'android',
+        steps: [
+            openApp(),
+            turnOn,
+            set({ diskFull: true }),
+            changeInSettings(AUTOMATIC),
+            { alert: { title: expect.any(String) } },
+            set({ alert: null }),
+            reconcile,
+            { alert: null },
+        ],
     },
     ...Object.entries({
         'another resolver is selected': [select('Quad9')],

@@ -27,8 +27,14 @@ export const CustomResolverId = v.pipe(
     v.notValues(PRESETS.map(({ id }) => id)),
 );
 
-export const ResolverName = v.pipe(
+/** Text with half an emoji in it cannot cross to Swift, whose JSON decoder rejects all that comes with it. */
+export const WholeText = v.pipe(
     v.string(),
+    v.check(text => !/\p{Cs}/u.test(text), 'That has a broken character. Type it again.'),
+);
+
+export const ResolverName = v.pipe(
+    WholeText,
     v.check(name => name.trim() !== '', 'Give this resolver a name.'),
     v.check(name => [...name].length <= MAX_NAME_LENGTH, `A name can be ${MAX_NAME_LENGTH} characters at most.`),
 );

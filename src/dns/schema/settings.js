@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { parseWebHost } from '../input/hostname';
-import { Protocol } from './resolver';
+import { Protocol, WholeText } from './resolver';
 
 export const MAX_WIFI_NAMES = 100;
 export const MAX_WIFI_NAME_BYTES = 32;
@@ -17,7 +17,7 @@ const noRepeats = v.checkItems(
 
 /** Exactly as the OS matches it: case, spaces and commas count. */
 export const WifiName = v.pipe(
-    v.string(),
+    WholeText,
     v.check(name => name.trim() !== '' && name !== ANDROID_NO_NAME, 'Enter the name of a Wi-Fi network.'),
     v.maxBytes(
         MAX_WIFI_NAME_BYTES,

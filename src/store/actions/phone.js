@@ -1,5 +1,5 @@
 import { withDeadline } from '~/dns/deadline';
-import { failureFrom } from '~/dns/failure';
+import { failureFrom, NATIVE_BUG } from '~/dns/failure';
 
 /** Longer than native code waits for the OS, so that its own error arrives first. */
 const CALL_TIMEOUT_MS = 10_000;
@@ -22,7 +22,7 @@ const UNREADABLE_NETWORK = {
 export const callPhone = (code, call, timeoutMs = CALL_TIMEOUT_MS) =>
     withDeadline({ timeoutMs }, call).catch(error => {
         // Every error that crosses the bridge has a code, so one without is a bug in the app.
-        if (!error.code) throw error;
+        if (!error.code || error.code === NATIVE_BUG) throw error;
         throw failureFrom(error, NATIVE_CODES.includes(error.code) ? error.code : code);
     });
 

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {
     BootstrapIps,
     DEFAULT_SETTINGS,
@@ -66,4 +68,9 @@ test('a resolver keeps only the fields of its own protocol', () => {
 test('a missing setting takes its default', () => {
     expect(validate(Settings, { ruleMode: 'wifi' })).toEqual({ value: { ...DEFAULT_SETTINGS, ruleMode: 'wifi' } });
     expect(DEFAULT_SETTINGS).toMatchObject({ exceptCarrier: true, exceptLocal: false, exceptedDomains: [] });
+});
+
+test('half an emoji is refused in a name, and a whole one is not', () => {
+    expect(['a\ud83d', 'a😀'].map(name => v.is(EnteredResolverName, name))).toEqual([false, true]);
+    expect(['a\ud83d', 'a😀'].map(name => v.is(WifiNames, [name]))).toEqual([false, true]);
 });

@@ -126,7 +126,9 @@ function createCalls(device, memory) {
             inUse,
             settled: !device.linkDns || device.linkDns.host === host,
             watcher,
-            basis: [desired.revision, cause, inUse?.name, device.granted, watcher, link?.type, link?.id].join('/'),
+            basis: [desired.revision, cause, inUse?.name, device.granted, watcher, device.bootId, link?.type, link?.id].join(
+                '/',
+            ),
         };
     }
 
@@ -140,7 +142,9 @@ function createCalls(device, memory) {
         const { snapshot, previous } = renewSnapshot({ device, ...run }, checked);
         device.widget = snapshot;
         // An alert that the user has swiped away is not shown again.
-        if (!previous || !dequal(previous.alert, snapshot.alert)) device.alert = snapshot.alert;
+        const shown = memory.snapshot ?? previous;
+        if (!shown || !dequal(shown.alert, snapshot.alert)) device.alert = snapshot.alert;
+        memory.snapshot = snapshot;
         const times = [run.status.desired.pause?.until, snapshot.expiresAt].filter(Boolean);
         device.wakeAt = times.length > 0 ? Math.min(...times) : null;
         return snapshot;

@@ -21,8 +21,12 @@ function parseText(text, schema) {
     return v.parse(schema, value);
 }
 
-/** The routine's folder. Every function throws `storage` when the disk fails it. */
-export function createFiles(device) {
+/**
+ * The routine's folder. Every function throws `storage` when the disk fails it.
+ *
+ * @param {Set<string>} known The files whose text this process has in memory, and can go on with if a read fails.
+ */
+export function createFiles(device, known = new Set()) {
     const exists = name => name in device.files;
 
     function change(entry, needsSpace) {
@@ -46,7 +50,8 @@ export function createFiles(device) {
         /** Null if there is no such file. */
         read(name, schema) {
             if (!exists(name)) return null;
-            if (device.unreadableFiles.includes(name)) throw new NativeError('storage');
+            if (device.unreadableFiles.includes(name) && !known.has(name)) throw new NativeError('storage');
+            known.add(name);
             return parse(name, schema);
         },
 
@@ -54,6 +59,7 @@ export function createFiles(device) {
         write(name, value) {
             const text = JSON.stringify(value);
             if (text !== device.files[name]) change(['file', name, text], true);
+            known.add(name);
         },
 
         rename: (from, to) => exists(from) && change(['rename', from, to]),

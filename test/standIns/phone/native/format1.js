@@ -44,8 +44,11 @@ export const createFormat1Reader = read => ({
         let resolver = applied ? unlistedResolver(applied.config, wish.resolverId) : null;
         if (listed) resolver = { id: listed.id, name: listed.name, server: listed.config };
         const rules = plan?.onRules ?? (applied && everConnects(applied.rules) ? applied.rules : null);
-        return { ...FIRST_STATE, enabled: wish.enabled && resolver !== null && rules !== null, resolver, rules };
+        const saysEnough = !wish.enabled || (resolver !== null && rules !== null);
+        return saysEnough ? { ...FIRST_STATE, enabled: wish.enabled, resolver, rules } : null;
     },
+
+    rules: () => read(FORMAT_1.plan, Plan)?.onRules ?? null,
 
     ownership() {
         const ledger = read(FORMAT_1.ledger, Ledger);

@@ -152,17 +152,18 @@ function createCalls(device, memory) {
         let { os } = opened;
         let desired = before;
 
-        // Without the profile, a state that is damaged could not be rebuilt. Off is recorded all the same.
-        if (os || change.enabled === false) {
+        // Without the profile, a state that is lost could not be rebuilt. Off is recorded all the same.
+        if (os || store.hasDesired() || change.enabled === false) {
             const link = change.enabled === undefined && (change.pause || before.pause) ? readLink() : null;
-            desired = store.record(before, change, { now: device.now, wifi: link?.ssid ?? null, bootId: null });
-            desired = endPauseIfOver(desired, link);
+            const moment = { now: device.now, wifi: link?.ssid ?? null, bootId: null };
+            desired = store.record(endPauseIfOver(before, link), change, moment);
         }
         if (os && (!store.isLocked() || change.enabled === false)) {
             const profile = change.remove ? null : profileFor(desired, os.profile, change.install);
             if (!dequal(profile, os.profile)) {
                 errors.require('save the DNS profile', () => save(profile));
-                os = load();
+                os = null;
+                errors.require('read the DNS profile back', () => (os = load()));
             }
             desired = store.finish({ ...desired, wasSelected: os.selected || (desired.wasSelected && !change.remove) });
         }

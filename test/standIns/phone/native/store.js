@@ -18,7 +18,7 @@ const OFF = '.off';
  * @param {{ unsaved?: object }} memory The process remembers a state that was carried out and could not be saved.
  */
 export function openStore(device, memory, errors) {
-    const files = createFiles(device);
+    const files = createFiles(device, (memory.knownFiles ??= new Set()));
     const damaged = new Set();
     const unreadable = new Set();
 
@@ -34,12 +34,16 @@ export function openStore(device, memory, errors) {
 
     const format1 = createFormat1Reader(read);
 
+    const stateFile = [DESIRED, DESIRED + OFF, FORMAT_1.wish, FORMAT_1.wish + OFF].find(files.exists);
+    const offIfMarked = desired => (desired && stateFile?.endsWith(OFF) ? turnedOff(desired) : desired);
+
     function readDesired() {
-        const name = [DESIRED, DESIRED + OFF, FORMAT_1.wish, FORMAT_1.wish + OFF].find(files.exists);
-        if (!name) return null;
-        const desired = name.startsWith(DESIRED) ? read(name, DesiredState) : format1.desired(name);
-        return desired && name.endsWith(OFF) ? turnedOff(desired) : desired;
+        if (!stateFile) return null;
+        return offIfMarked(stateFile.startsWith(DESIRED) ? read(stateFile, DesiredState) : format1.desired(stateFile));
     }
+
+    /** Format 1 kept the rules with the config, so they are there even if the switch was never touched. */
+    const withFormat1Rules = desired => ({ ...desired, rules: desired.rules ?? format1.rules() });
 
     let stored = readDesired();
 
@@ -53,9 +57,11 @@ export function openStore(device, memory, errors) {
         /** A file that may hold the user's choices cannot be read just now. Only turning off goes ahead. */
         isLocked: () => [...unreadable].some(name => name !== CONFIG),
 
+        hasDesired: () => Boolean(memory.unsaved ?? stored),
+
         /** @param {() => object} rebuild Works the state out from the OS, when none can be read. */
         desired(rebuild) {
-            const desired = memory.unsaved ?? stored ?? rebuild();
+            const desired = memory.unsaved ?? stored ?? offIfMarked(withFormat1Rules(rebuild()));
             return [...damaged].some(name => name !== CONFIG) ? withNotice(desired, 'state_rebuilt') : desired;
         },
 
@@ -72,7 +78,7 @@ export function openStore(device, memory, errors) {
 
         saveOwnership(ownership) {
             if (ownership) files.write(OWNERSHIP, ownership);
-            else [OWNERSHIP, FORMAT_1.ledger].forEach(files.delete);
+            else [FORMAT_1.ledger, OWNERSHIP].forEach(files.delete);
             store.ownership = ownership;
         },
 
