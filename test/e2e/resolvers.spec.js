@@ -74,7 +74,7 @@ test('an iPhone uses a preset over DoH, or DoT by choice', async ({ app }) => {
 });
 
 test('a resolver that fails says so in place, with the way back', async ({ app }) => {
-    await openResolvers(app);
+    await openResolvers(app, { network: 'cellular' });
     await addResolver(app, 'Old lab', 'closed.example.net');
     await rowOf(app, 'Old lab').click();
     await expect(app.status).toContainText('DNS error');

@@ -2,6 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { parseResolverAddress } from '~/dns/input/address';
 import { deleteResolver, saveResolver } from '~/store/actions/resolvers';
+import { save } from '~/store/actions/storage';
+import { settingsChanged } from '~/store/reducers/settings';
 import { selectCustomResolvers } from '~/store/selectors';
 import * as stores from '~/store/store';
 
@@ -67,6 +69,15 @@ test.each([
     fireEvent.changeText(screen.getByLabelText('Name'), name);
     await press('Save');
     expect(custom()).toMatchObject(resolvers);
+});
+
+test('a row says that it syncs only while sync is on', async () => {
+    const { run } = await openEdit();
+    fireEvent.press(screen.getByRole('switch', { name: /Sync this resolver/ }));
+    await press('Save');
+    expect(screen.queryByText('Synced')).toBeNull();
+    await run(save(settingsChanged({ syncEnabled: true })));
+    expect(screen.getByText('Synced')).toBeOnTheScreen();
 });
 
 test('trusting this Wi-Fi on Android says that it needs location all the time', async () => {
