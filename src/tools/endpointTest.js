@@ -13,6 +13,7 @@ import { BlockedHost, LookupFailed, withHostLookup } from './support/hostLookup'
  * @property {import('~/dns/resolver').Endpoint} endpoint
  * @property {boolean} usesBootstrapIps Whether the OS dials them. Otherwise it always looks the server's name up.
  * @property {import('~/dns/resolver').Resolver | null} resolverInUse The one that answers the phone's own lookups, if any.
+ * @property {string[]} [exceptedDomains] Those that the phone asks the network's DNS for all the same.
  * @property {(resolver: object) => import('~/dns/resolver').Endpoint} endpointFor
  * @property {{ now(): number }} clock
  * @property {AbortSignal} [signal]

@@ -1,24 +1,24 @@
 import { endpointFor } from '~/dns/resolver';
+import { exceptedDomainsOf } from '~/dns/rules/exceptions';
 
-import { selectCapabilities, selectCheck, selectNetwork, selectOs, selectResolver, selectSettings } from '../selectors';
-
-/** iOS stays set to a resolver while a rule or a pause turns it off. */
-const selectResolverInUse = state =>
-    selectCheck(state).state === 'off' ? null : (selectResolver(state, selectOs(state).inUse?.id) ?? null);
+import { selectCapabilities, selectSettings } from '../selectors';
+import { readNetwork } from './phone';
+import { selectResolverInUse } from './tools';
 
 /**
- * Tests an endpoint that need not be saved, over the protocol that this phone would use. It changes nothing, and rejects
- * only when cancelled.
+ * Tests an endpoint that need not be saved, over the protocol that this phone would use. It changes nothing.
  *
  * @returns {Promise<import('~/tools/endpointTest').TestResult>}
  */
 export const testEndpoint =
     (endpoint, signal) =>
     async (dispatch, getState, { transport, clock }) => {
-        const state = getState();
-        if (selectNetwork(state).type === 'none') return { outcome: 'fail', detail: 'No network connection.' };
+        // The store learns of a new network only after a delay.
+        const network = await dispatch(readNetwork());
+        if (network.type === 'none') return { outcome: 'fail', detail: 'No network connection.' };
 
-        const { protocols, usesBootstrapIps } = selectCapabilities(state);
+        const state = getState();
+        const { protocols, takesExceptions, usesBootstrapIps } = selectCapabilities(state);
         // Required here so that a launch does not evaluate the certificate parser.
         return require('~/tools/endpointTest').runEndpointTest({
             transport,
@@ -26,6 +26,7 @@ export const testEndpoint =
             endpoint: endpointFor(endpoint, {}, protocols),
             usesBootstrapIps,
             resolverInUse: selectResolverInUse(state),
+            exceptedDomains: takesExceptions ? exceptedDomainsOf(selectSettings(state)) : [],
             endpointFor: resolver => endpointFor(resolver, selectSettings(state), protocols),
             signal,
         });
