@@ -12,6 +12,7 @@ import { isProtected, lookUpFresh, lookUpThroughSystem } from './systemLookup';
  * @property {import('../resolver').Resolver} resolver
  * @property {import('../resolver').Endpoint} endpoint From `asOsReachesIt`.
  * @property {boolean} justChanged The OS or the network has changed since the last check, or that check was cut short.
+ * @property {boolean} anotherWorked Another resolver was Connected on this network, which rules a portal out.
  * @property {DirectChecks} [started] Those that were started while the OS was being changed.
  * @property {import('./systemLookup').Evidence} evidence
  * @property {import('~/services/transport').Transport} transport
@@ -86,11 +87,12 @@ function withDiagnosis(facts, diagnosis) {
 }
 
 async function checkWithTraffic(subject, report) {
-    const { inputs, resolver, clock, builtAt, signal } = subject;
+    const { inputs, resolver, clock, builtAt, anotherWorked, signal } = subject;
     const timeLeft = countDown({ timeoutMs: PROBE_TIMEOUT_MS, signal });
     const within = (ms, promise, otherwise) => Promise.race([promise, sleep(ms, signal).then(() => otherwise)]);
     const context = {
         ...inputs,
+        anotherWorked,
         isPreset: resolver.isPreset,
         isPublic: isPublicResolver(resolver),
         beforeBuild: clock.now() < builtAt,

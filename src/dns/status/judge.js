@@ -73,7 +73,7 @@ export function otherResolverMayBeDown({ os, network }) {
     return network.limited || CAUSES[os.cause].state === 'error';
 }
 
-function causeOfFailedProbe({ os, network, isPreset, beforeBuild }, facts) {
+function causeOfFailedProbe({ os, network, isPreset, beforeBuild, anotherWorked }, facts) {
     const { probe, lookup, remembered, certificate, alternative } = facts;
     const presetOutsideDates = isPreset && certificate?.outsideDates && !certificate.otherHost;
 
@@ -83,7 +83,7 @@ function causeOfFailedProbe({ os, network, isPreset, beforeBuild }, facts) {
     if (probe.reached || (isProtected(lookup) && !remembered)) return probe.code;
     if (alternative) return alternative.protocol === 'doh' && probe.code !== 'tls' ? 'port_blocked' : probe.code;
 
-    const looksLikePortal = certificate ? certificate.otherHost : true;
+    const looksLikePortal = !anotherWorked && (!certificate || certificate.otherHost);
     return looksLikePortal && network.type === 'wifi' && !os.capabilities.flagsPortals ? 'portal_likely' : probe.code;
 }
 
@@ -114,8 +114,8 @@ function causeFromTraffic(context, facts) {
 /**
  * The result for inputs that `judgeWithoutTraffic` left open.
  *
- * @param {StatusInputs & { isPreset: boolean, isPublic: boolean, beforeBuild: boolean }} context `beforeBuild` means that
- *     the phone's date is earlier than this app.
+ * @param {StatusInputs & { isPreset: boolean, isPublic: boolean, beforeBuild: boolean, anotherWorked: boolean }} context
+ *     `beforeBuild` means that the phone's date is earlier than this app.
  * @param {Facts} facts
  */
 export const judgeTraffic = (context, facts) =>

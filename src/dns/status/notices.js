@@ -66,7 +66,7 @@ function portal({ os }) {
         );
     }
     const message = 'Sotto pauses and opens the sign-in page. Protection resumes when you come back signed in.';
-    const otherWays = os.capabilities.flagsPortals ? [] : ['previousResolver', 'checkNetwork'];
+    const otherWays = os.capabilities.flagsPortals ? [] : ['checkNetwork'];
     return notice('Pause to sign in', message, 'signIn', ...otherWays);
 }
 

@@ -172,6 +172,7 @@ describe.each(['iphone', 'android'])('on %s', kind => {
         expect(previous()).toBeUndefined();
         await run(chooseResolver(CLOUDFLARE.id), chooseResolver(QUAD9.id));
         expect(previous()).toBe(CLOUDFLARE);
+        expect(selectStatus(app.getState()).notice.remedies).toContain('previousResolver');
 
         phone.setNetwork({ silenced: ['Quad9', 'Cloudflare'] });
         await run(chooseResolver(CLOUDFLARE.id));

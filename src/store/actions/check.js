@@ -16,6 +16,7 @@ import {
     selectDesired,
     selectNetwork,
     selectOs,
+    selectPreviousResolver,
     selectRules,
     selectSettings,
     selectStatus,
@@ -33,7 +34,19 @@ function subjectOf(state, { transport, random, clock, application, tasks }, sign
     const resolver = selectActiveResolver(state);
     const endpoint = asOsReachesIt(selectActiveEndpoint(state), resolver, inputs.os.capabilities);
     const evidence = tasks.lookupEvidence(inputs);
-    return { inputs, resolver, endpoint, evidence, transport, random, clock, builtAt: application.builtAt, signal };
+    const anotherWorked = Boolean(selectPreviousResolver(state));
+    return {
+        inputs,
+        resolver,
+        endpoint,
+        anotherWorked,
+        evidence,
+        transport,
+        random,
+        clock,
+        builtAt: application.builtAt,
+        signal,
+    };
 }
 
 /** Contacts the resolver while the OS is still switching, provided that the phone is about to use it on this network. */

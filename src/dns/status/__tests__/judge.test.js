@@ -190,6 +190,7 @@ describe('with traffic', () => {
             'portal_likely',
         ],
         ['a silent resolver on Wi-Fi', {}, failing('timeout'), 'portal_likely'],
+        ['the same where another has just worked', { context: { anotherWorked: true } }, failing('timeout'), 'timeout'],
         ['a silent resolver on cellular', CELLULAR, failing('timeout'), 'timeout'],
         ['a silent resolver where the OS flags portals', ANDROID, failing('timeout'), 'timeout'],
         [
