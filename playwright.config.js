@@ -5,17 +5,19 @@ const { launchOptions } = require('./test/support/chromium');
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
 const baseURL = `http://localhost:${port}`;
 
+const ONLY_LOCALHOST = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost';
+
 module.exports = defineConfig({
     testDir: 'test/e2e',
     fullyParallel: true,
     forbidOnly: true,
     reporter: 'list',
     timeout: 90_000,
-    expect: { timeout: 20_000 },
+    expect: { timeout: 20_000, toPass: { timeout: 20_000 } },
     use: {
         baseURL,
         actionTimeout: 30_000,
-        launchOptions,
+        launchOptions: { ...launchOptions, args: [...launchOptions.args, ONLY_LOCALHOST] },
         viewport: { width: 390, height: 844 },
         permissions: ['clipboard-read', 'clipboard-write'],
     },

@@ -1,6 +1,7 @@
 import { createCloud } from '../test/standIns/cloud';
 import { NETWORKS } from '../test/standIns/internet';
 import { createPhone } from '../test/standIns/phone';
+import { upgradeMemory } from './upgradeMemory';
 
 /** What the query string may set. The first of each is the default. */
 export const OPTIONS = {
@@ -22,7 +23,8 @@ export function openBrowserPhone(query) {
     const { phone: kind, ...start } = Object.fromEntries(chosen);
     const key = `sotto-preview/${kind}/${query.get('device') ?? 'a'}`;
 
-    const memory = { storage: {}, ...JSON.parse(localStorage.getItem(key)) };
+    const memory = upgradeMemory(kind, JSON.parse(localStorage.getItem(key)) ?? {});
+    const isNew = !memory.storage;
     // A new query string sets the scene. A reload keeps what the panel has changed since.
     if (memory.query !== query.toString()) Object.assign(memory, start, { query: query.toString() });
 
@@ -32,6 +34,7 @@ export function openBrowserPhone(query) {
 
     const traffic = [];
     const phone = createPhone({ kind, memory, cloud, onTraffic: contact => traffic.push(contact) });
+    phone.device.utcOffsetMs = new Date().getTimezoneOffset() * 60_000;
     const stopSaving = phone.onChange(() => localStorage.setItem(key, JSON.stringify(memory)));
 
     function erase() {
@@ -40,5 +43,5 @@ export function openBrowserPhone(query) {
         location.reload();
     }
 
-    return { ...phone, traffic, erase };
+    return { ...phone, isNew, traffic, erase };
 }

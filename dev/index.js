@@ -5,13 +5,15 @@ import './preview.css';
 import App from '../App';
 import { openBrowserPhone } from './browserPhone';
 import Panel from './Panel';
+import { skipOnboarding } from './skipOnboarding';
 
-const phone = openBrowserPhone(new URLSearchParams(location.search));
+const query = new URLSearchParams(location.search);
+const phone = openBrowserPhone(query);
 
 // For the browser tests, and for trying things from the console.
 window.phone = phone;
 
-registerRootComponent(function Preview() {
+function Preview() {
     return (
         <div className="preview">
             <main className="phone">
@@ -20,4 +22,11 @@ registerRootComponent(function Preview() {
             <Panel phone={phone} />
         </div>
     );
-});
+}
+
+async function start() {
+    if (phone.isNew && query.get('onboarding') === 'skip') await skipOnboarding(phone);
+    registerRootComponent(Preview);
+}
+
+start();

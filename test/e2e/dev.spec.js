@@ -1,13 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-import { expect, test } from './fixtures';
+import { test as base, expect } from './fixtures';
 
 const START_TIMEOUT_MS = 480_000;
 
 // The other tests use a production build of the preview. This one runs the command that the README gives.
-test.use({
-    baseURL: async ({ baseURL }, use) => {
+const test = base.extend({
+    devServer: async ({ baseURL }, use) => {
         const port = Number(new URL(baseURL).port) + 1;
         const env = { ...process.env, BROWSER: 'none', CI: '1' };
         const server = spawn('npm', ['run', 'dev', '--', '--port', port], { env, detached: true });
@@ -24,9 +24,10 @@ test.use({
 });
 test.describe.configure({ timeout: START_TIMEOUT_MS });
 
-test('npm run dev goes from one tap to Connected on both phones', async ({ app }) => {
+test('npm run dev goes from one tap to Connected on both phones', async ({ app, devServer }) => {
     for (const phone of ['iphone', 'android']) {
-        await app.start({ phone });
+        await app.page.goto(`${devServer}/?phone=${phone}`);
+        await app.button('Install DNS configuration').click();
         await app.turnOn();
         expect(await app.phone('resolverInUse')).not.toBeNull();
     }

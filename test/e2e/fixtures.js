@@ -1,4 +1,8 @@
-import { test as base, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
+
+import { test as base } from './sharedTab';
+
+const SKIP_STEP_MS = 1000;
 
 /** Drives one page of the preview. Its locators see the app's front screen only, never the panel or a screen beneath. */
 export function drive(page) {
@@ -8,6 +12,7 @@ export function drive(page) {
     const app = {
         page,
         screen,
+        panel: page.getByRole('complementary', exactly('Simulator')),
         toggle: screen.getByRole('switch', exactly('Protection')),
         status: screen.getByRole('status'),
         button: name => screen.getByRole('button', exactly(name)),
@@ -22,16 +27,25 @@ export function drive(page) {
         /** Opens the preview with this query string. A new phone starts at Onboarding. */
         open: (query = {}) => page.goto(`/?${new URLSearchParams(query)}`),
 
-        /** Opens a new phone and goes through Onboarding to Home, with protection off. */
+        /** Opens a new phone that is past Onboarding, at Home with protection off. */
         async start(query = {}) {
-            await app.open(query);
-            await app.button(query.permission === 'missing' ? 'Not now' : 'Install DNS configuration').click();
+            await app.open({ ...query, onboarding: 'skip' });
             await expect(app.status).toContainText('Off');
         },
 
+        /** Runs the page's clock ahead until this is visible. For whatever waits on a timeout, such as a silent resolver. */
+        skipUntil: locator =>
+            expect(async () => {
+                if (!(await locator.isVisible())) await page.clock.runFor(SKIP_STEP_MS);
+                expect(await locator.isVisible(), `${locator} is visible`).toBe(true);
+            }).toPass({ intervals: [20] }),
+
+        /** Runs the page's clock ahead until the status has this text. */
+        expectStatus: text => app.skipUntil(app.status.filter({ hasText: text })),
+
         async turnOn() {
             await app.toggle.click();
-            await expect(app.status).toContainText('Connected');
+            await app.expectStatus(/Connected/);
         },
 
         /** From Home, opens Resolvers, Rules, Tools or Settings. */
@@ -52,21 +66,18 @@ export function drive(page) {
 
 /** Every test gets `app`, and fails if the page throws or reaches for anything but the preview's own server. */
 export const test = base.extend({
-    app: async ({ page, context, baseURL }, use) => {
-        const faults = [];
-        context.on('weberror', fault => faults.push(fault.error().stack));
-        await context.route(
-            url => url.origin !== baseURL,
-            route => {
-                faults.push(`Request to ${route.request().url()}`);
-                return route.abort();
-            },
-        );
-        // Metro's sockets would reload the page whenever a file is saved during a run.
-        await context.routeWebSocket(/.*/, () => {});
+    app: async ({ page, context }, use) => {
+        const problems = [];
+        const onError = webError => problems.push(webError.error().stack);
+        function onRequest(request) {
+            const { protocol, hostname, href } = new URL(request.url());
+            if (protocol !== 'data:' && hostname !== 'localhost') problems.push(`Request to ${href}`);
+        }
 
+        context.on('weberror', onError).on('request', onRequest);
         await use(drive(page));
-        expect(faults).toEqual([]);
+        context.off('weberror', onError).off('request', onRequest);
+        expect(problems).toEqual([]);
     },
 });
 

@@ -20,20 +20,23 @@ export function createCloud({ shelf = {}, account: firstAccount = 'first' } = {}
         return Object.fromEntries(paths.map(path => [path.slice(folder.length), shelf[path]]));
     }
 
-    /** One phone's `SyncStore`, with controls for what can happen to it. */
-    function connect() {
+    /**
+     * One phone's `SyncStore`, with controls for what can happen to it.
+     *
+     * @param {{ copy?: object, unsent?: object }} [local] What the phone keeps on its disk. While it is cut off it works on
+     *     the copy that it last had, and its writes wait.
+     */
+    function connect(local = {}) {
         const ownChanges = createEmitter();
         let account = firstAccount;
         let driveOn = false;
         let errorCode = null;
         let nextDelay = {};
-        // While the phone is cut off it works on the copy that it last had, and its writes wait.
-        let copy = null;
-        const unsent = new Map();
+        const unsent = (local.unsent ??= {});
 
         function send(key) {
-            shelf[`${PREFIX}${account}/${key}`] = unsent.get(key);
-            unsent.delete(key);
+            shelf[`${PREFIX}${account}/${key}`] = unsent[key];
+            delete unsent[key];
             changes.emit();
         }
 
@@ -47,17 +50,20 @@ export function createCloud({ shelf = {}, account: firstAccount = 'first' } = {}
             async read() {
                 await waitIfDelayed('read');
                 if (errorCode === 'unavailable') throw cloudError(errorCode);
-                return { account: driveOn ? `${account}:identity` : account, entries: { ...(copy ?? entriesOf(account)) } };
+                return {
+                    account: driveOn ? `${account}:identity` : account,
+                    entries: { ...(local.copy ?? entriesOf(account)) },
+                };
             },
             async write(key, value) {
                 await waitIfDelayed('write');
                 if (errorCode) throw cloudError(errorCode);
-                unsent.set(key, value);
-                if (copy) copy[key] = value;
+                unsent[key] = value;
+                if (local.copy) local.copy[key] = value;
                 else send(key);
             },
             onChange(listener) {
-                const stops = [changes.subscribe(() => copy || listener()), ownChanges.subscribe(listener)];
+                const stops = [changes.subscribe(() => local.copy || listener()), ownChanges.subscribe(listener)];
                 return () => stops.forEach(stop => stop());
             },
 
@@ -74,12 +80,15 @@ export function createCloud({ shelf = {}, account: firstAccount = 'first' } = {}
                 account = next;
                 ownChanges.emit();
             },
-            cutOff: () => void (copy ??= entriesOf(account)),
+            cutOff: () => void (local.copy ??= entriesOf(account)),
             /** Lets one of the waiting writes through, ahead of the others. */
-            deliver: index => void (unsent.size > 0 && send([...unsent.keys()][index % unsent.size])),
+            deliver(index) {
+                const keys = Object.keys(unsent);
+                if (keys.length > 0) send(keys[index % keys.length]);
+            },
             reconnect() {
-                copy = null;
-                [...unsent.keys()].forEach(send);
+                delete local.copy;
+                Object.keys(unsent).forEach(send);
                 ownChanges.emit();
             },
         };

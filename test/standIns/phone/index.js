@@ -15,6 +15,7 @@ const NEW_PHONE = {
     network: 'wifi',
     linkId: 1,
     clockOffsetMs: 0,
+    skippedMs: 0,
     notifications: 'undetermined',
     batteryExempt: false,
     localNetwork: true,
@@ -25,6 +26,11 @@ const NEW_PHONE = {
 function visibleTraits(network) {
     const { type, ssid, dnsServers, vpn, vpnDetected, portal } = traitsOf(network);
     return { link: [type, ssid], dnsServers, vpn: vpn && vpnDetected, portal };
+}
+
+function reachesInternet(network) {
+    const { type, portal } = traitsOf(network);
+    return type !== 'none' && portal === null;
 }
 
 /**
@@ -48,7 +54,7 @@ export function createPhone({
     onTraffic,
     ...start
 } = {}) {
-    Object.assign(memory, { ...NEW_PHONE, storage: {}, ...start, ...memory, appState: 'active' });
+    Object.assign(memory, { ...NEW_PHONE, storage: {}, cloud: {}, ...start, ...memory, appState: 'active' });
     const events = { dns: createEmitter(), network: createEmitter(), foreground: createEmitter() };
     const anyChange = createEmitter();
     const announce = (...names) => [anyChange, ...names.map(name => events[name])].forEach(({ emit }) => emit());
@@ -66,9 +72,15 @@ export function createPhone({
         latency,
     });
 
+    const syncStore = cloud.connect(memory.cloud);
+    const updateCloudLink = () => (reachesInternet(memory.network) ? syncStore.reconnect() : syncStore.cutOff());
+    updateCloudLink();
+
     function setSurroundings(change) {
         const before = { ...visibleTraits(memory.network), location: memory.location };
+        const wasOnline = reachesInternet(memory.network);
         Object.assign(memory, change);
+        if (wasOnline !== reachesInternet(memory.network)) updateCloudLink();
         const now = { ...visibleTraits(memory.network), location: memory.location };
         if (!dequal(before.link, now.link)) memory.linkId++;
         if (dequal(before, now)) return announce();
@@ -81,12 +93,15 @@ export function createPhone({
         announce('foreground');
     }
 
-    /** For what is done in system Settings, from where the user comes back to the app if it was open. */
+    function returnToAppIfOpen() {
+        if (memory.appState === 'closed') announce();
+        else foreground();
+    }
+
     function changeInSettings(change) {
         Object.assign(memory, change);
         device.selected = memory.permission === 'granted';
-        if (memory.appState === 'closed') announce();
-        else foreground();
+        returnToAppIfOpen();
     }
 
     const announcing =
@@ -105,7 +120,7 @@ export function createPhone({
         kind,
         memory,
         device,
-        services: createServices({ kind, memory, os, transport, cloud, events, announce, after, setSurroundings }),
+        services: createServices({ kind, memory, os, transport, syncStore, events, announce, after, setSurroundings }),
 
         /** The truth that every surface is judged against: where the OS sends lookups now, or null for plain DNS. */
         resolverInUse: os.resolverInUse,
@@ -114,10 +129,20 @@ export function createPhone({
         widget: os.widget,
 
         setNetwork: network => setSurroundings({ network }),
+        /** The user signs in on the portal's page. The phone stays on the same Wi-Fi. */
+        signInAtPortal() {
+            setSurroundings({ network: { ...traitsOf(memory.network), label: 'Portal, signed in', portal: null } });
+            returnToAppIfOpen();
+        },
         setLocation: location => setSurroundings({ location }),
         setPermission: permission => changeInSettings({ permission }),
         /** @param {string | null} date Null puts the clock right. */
         setClock: date => changeInSettings({ clockOffsetMs: date ? Date.parse(date) - Date.now() : 0 }),
+        /** Unlike with `setClock`, the phone's clock stays right. */
+        passTime(ms) {
+            os.passTime(ms);
+            returnToAppIfOpen();
+        },
         /** Sets `notifications`, `batteryExempt`, `localNetwork` or `shizuku`. */
         changeInSettings,
         /** What the user does in Android's Settings: types a hostname, or picks Automatic with null or Off with 'off'. */
@@ -149,8 +174,9 @@ export function createPhone({
         /** Android stops the watcher, and with `forGood` will not let it start again. */
         stopWatcher: announcing((forGood = false) => {
             Object.assign(device, { watcherRunning: false, watcherAllowed: !forGood });
-            os.call('observe');
+            if (!memory.forceStopped) os.call('observe');
         }),
+        allowWatcher: announcing(() => void (device.watcherAllowed = true)),
 
         onChange: anyChange.subscribe,
         listenerCount: () => Object.values(events).reduce((sum, event) => sum + event.listenerCount(), 0),

@@ -21,9 +21,10 @@ const hostOf = ({ mode, specifier }) => (mode === 'hostname' && specifier.toLowe
  */
 export function createOs({ kind, memory, routine, after, onDnsChange }) {
     const isAndroid = kind === 'android';
-    const device = (memory.device ??= createDevice({ selected: memory.permission === 'granted' }));
+    const { processId, ...stored } = memory.device ?? {};
+    const device = (memory.device = createDevice({ ...stored, selected: memory.permission === 'granted' }));
     const traits = () => traitsOf(memory.network);
-    const now = () => Date.now() + memory.clockOffsetMs;
+    const now = () => Date.now() + memory.skippedMs + memory.clockOffsetMs;
     let linkHost = hostOf(device.setting);
     let alarm;
 
@@ -52,6 +53,13 @@ export function createOs({ kind, memory, routine, after, onDnsChange }) {
 
     const linkDns = () => (traits().type === 'none' ? null : { host: linkHost });
 
+    /** Wakes the routine at the end of a pause. A check's expiry needs no timer, since `widget` looks at the time. */
+    function setAlarm() {
+        clearTimeout(alarm);
+        const pauseEnds = device.wakeAt !== null && device.widget.cause.startsWith('paused');
+        if (pauseEnds && !memory.forceStopped) alarm = setTimeout(() => call('observe'), device.wakeAt - now());
+    }
+
     function call(name, ...args) {
         const { setting, profile, widget } = device;
         Object.assign(device, {
@@ -67,10 +75,7 @@ export function createOs({ kind, memory, routine, after, onDnsChange }) {
             device.log = device.log.slice(-300);
             if (!isAndroid && !device.selected) memory.permission = 'missing';
             noteSettingChange(setting);
-            clearTimeout(alarm);
-            // A check's expiry needs no timer here, since `widget` looks at the time.
-            const pauseEnds = device.wakeAt !== null && device.widget.cause.startsWith('paused');
-            if (pauseEnds) alarm = setTimeout(() => call('observe'), device.wakeAt - now());
+            setAlarm();
             if (!dequal([setting, profile, widget?.basis], [device.setting, device.profile, device.widget?.basis]))
                 onDnsChange();
         }
@@ -108,15 +113,21 @@ export function createOs({ kind, memory, routine, after, onDnsChange }) {
         widget: () =>
             device.widget?.expiresAt && device.widget.expiresAt <= now() ? device.widget.afterExpiry : device.widget,
 
+        passTime(ms) {
+            memory.skippedMs += ms;
+            setAlarm();
+        },
+
+        /** Android also cancels the app's alarms and notifications, and starts it for nothing until the user does. */
         forceStop() {
             clearTimeout(alarm);
-            endProcess(device);
+            endProcess(device).alert = null;
             memory.forceStopped = true;
         },
 
         reboot() {
             endProcess(device).bootId++;
-            if (isAndroid) call('runAction', 'getStatus', null);
+            if (isAndroid && !memory.forceStopped) call('runAction', 'getStatus', null);
         },
     };
 }

@@ -24,7 +24,7 @@ const overBridge = value => value && JSON.parse(JSON.stringify(value));
 const nativeError = code => Object.assign(new Error(code), { code });
 
 /** @returns {import('~/services/device').Services} */
-export function createServices({ kind, memory, os, transport, cloud, events, announce, after, setSurroundings }) {
+export function createServices({ kind, memory, os, transport, syncStore, events, announce, after, setSurroundings }) {
     const { device } = os;
     const isAndroid = kind === 'android';
 
@@ -112,7 +112,7 @@ export function createServices({ kind, memory, os, transport, cloud, events, ann
         },
         shareSheet: { share: writing(text => void (memory.sharedText = text)) },
         clock: { now: os.now },
-        syncStore: cloud.connect(),
+        syncStore,
         transport,
         random: { uuid: () => crypto.randomUUID(), bytes: count => crypto.getRandomValues(new Uint8Array(count)) },
         application: {
