@@ -38,7 +38,10 @@ export const pathOf = name => join(phone.shared, name);
 
 export const readJson = name => JSON.parse(readFileSync(pathOf(name), 'utf8'));
 
+/** A file whose text is null is left out. */
 export function writeFiles(files) {
     mkdirSync(phone.shared, { recursive: true });
-    for (const [name, text] of Object.entries(files)) writeFileSync(pathOf(name), text);
+    for (const [name, text] of Object.entries(files)) {
+        if (text !== null) writeFileSync(pathOf(name), text);
+    }
 }

@@ -76,6 +76,7 @@ describeOnPhone('the widgets', () => {
         ['on_by_rules', true, edited('snapshot.json', { state: 'off' })],
         ['on', true, edited('plan.json', { onRules: ON })],
         ['off', false, { ...edited('snapshot.json', { state: 'off' }), ...edited('wish.json', { enabled: false }) }],
+        ['off', false, { ...edited('snapshot.json', { state: 'off' }), 'wish.json': null }],
         ['os_silent', true, edited('snapshot.json', { state: 'error', errorCode: 'timeout' })],
     ])('word format 1 as the app words %s, until the app has run (%#)', async (cause, switchOn, changed) => {
         writeFiles({ ...files, ...changed });
