@@ -26,6 +26,7 @@ describe('DNS Lookup', () => {
 
     test.each([
         ['Cloudflare', 'nonexistent.example.org', 'A', 'warn', 'No such name'],
+        ['Cloudflare', 'dns.quad9.ne', 'A', 'warn', 'No such name'],
         ['Quad9', 'nonexistent.example.org', 'A', 'warn', 'No such name'],
         ['Cloudflare', 'example.org', 'SRV', 'warn', 'No SRV record'],
         ['Cloudflare', 'www.example.org', 'SRV', 'warn', 'No SRV record'],

@@ -1,6 +1,6 @@
 import { Failure } from '~/dns/failure';
 
-import { freePorts } from './loopback';
+import { freePorts, LOOPBACK } from './loopback';
 import { openRelay } from './relay';
 
 /**
@@ -53,6 +53,11 @@ export function createNetwork(relayTo = openRelay) {
             const key = JSON.stringify([peer, target]);
             if (!relays.has(key)) relays.set(key, relayTo({ udp, target, tap: tap(peer) }));
             return (await relays.get(key)).port;
+        },
+
+        /** Where one of the app's TCP connections really goes. */
+        async addressFor({ host, port }) {
+            return { host: LOOPBACK, port: await this.portFor({ by: 'app', host, port }) };
         },
 
         close: () => Promise.all([...relays.values()].map(async relay => (await relay).close())),

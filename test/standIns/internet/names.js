@@ -17,3 +17,12 @@ export const hashOf = name => [...name].reduce((hash, char) => (hash * 31 + char
 const isMadeUp = label => /^nonexistent$|^[a-z]{20}$|[^aeiouy\d_-]{7}/.test(label);
 
 export const exists = name => name.includes('.') && !/\.(invalid|local)$/.test(name) && !name.split('.').some(isMadeUp);
+
+const withOneDropped = name => [name, ...Array.from(name, (_, at) => name.slice(0, at) + name.slice(at + 1))];
+
+/** One character added, dropped, changed or moved. */
+export function isOneTypoFrom(name, intended) {
+    if (Math.abs(name.length - intended.length) > 1) return false;
+    const shortened = withOneDropped(intended);
+    return withOneDropped(name).some(each => shortened.includes(each));
+}

@@ -1,5 +1,5 @@
 import { bareNxdomain, blockPage, safeSearch, zeroAddress } from './filters';
-import { covers } from './names';
+import { covers, isOneTypoFrom } from './names';
 
 /**
  * @typedef {object} Provider
@@ -102,5 +102,9 @@ const PROVIDERS = [
 ];
 
 export const providerNamed = host => PROVIDERS.find(({ hosts }) => covers(hosts, host));
+
+/** Whether a name is one typo away from a provider's host. */
+export const isMistypedProvider = name =>
+    !providerNamed(name) && PROVIDERS.some(({ hosts }) => hosts.some(host => isOneTypoFrom(name, host)));
 
 export const providerAt = address => PROVIDERS.find(({ addresses }) => addresses.includes(address));

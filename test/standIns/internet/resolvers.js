@@ -1,11 +1,12 @@
 import { firstLabel, hashOf } from './names';
 import { RELAY_ADDRESS } from './networks';
-import { providerNamed } from './providers';
-import { found, lookUp, record } from './zones';
+import { isMistypedProvider, providerNamed } from './providers';
+import { found, lookUp, noSuchName, record } from './zones';
 
 // A resolver is `(name, type) => Answer`.
 
 function providerAddresses(name, type) {
+    if (isMistypedProvider(name)) return noSuchName(name);
     const addresses = providerNamed(name)?.addresses.filter(address => type === (address.includes(':') ? 'AAAA' : 'A'));
     return addresses?.length > 0 ? found(...addresses.map(address => record(name, type, address))) : undefined;
 }

@@ -13,10 +13,12 @@ const chainFrom = certificate => (certificate ? [certificate, ...chainFrom(certi
  * The app's Transport on Node's sockets. It also has `openSockets()`, which leaves out the HTTP/2 connections kept for
  * reuse, and `closeIdle()`, which drops those.
  *
+ * @param {{ system: string, user?: string }} options.roots PEM: the roots that the phone came with, and an installed one.
  * @returns {import('~/services/transport').Transport}
  */
 export function createNodeTransport({ network, system, roots, dialsHttps }) {
-    const sockets = createSockets(network, [roots.system, roots.user]);
+    const sockets = createSockets(network, Object.values(roots));
+    const userRoot = roots.user && new X509Certificate(roots.user);
     const http = createHttp(sockets, dialsHttps);
     const limited = work => options => call(options, signal => work(options, signal));
 
@@ -40,7 +42,7 @@ export function createNodeTransport({ network, system, roots, dialsHttps }) {
             return {
                 chain: chain.map(({ raw }) => Uint8Array.from(raw)),
                 trusted: socket.authorized,
-                userRoot: socket.authorized && chain.at(-1).checkIssued(new X509Certificate(roots.user)),
+                userRoot: Boolean(socket.authorized && userRoot && chain.at(-1).checkIssued(userRoot)),
             };
         }),
 

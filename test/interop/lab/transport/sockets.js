@@ -28,7 +28,7 @@ export function createSockets(network, roots) {
 
         /** `tls` is false, or options for Node's TLS. */
         async dial({ host, port, address = host }, tls, signal) {
-            const route = { host: LOOPBACK, port: await network.portFor({ by: 'app', host: address, port }) };
+            const route = await network.addressFor({ host: address, port });
             const identity = {
                 servername: isIP(host) ? '' : host,
                 checkServerIdentity: (_, cert) => checkServerIdentity(host, cert),
