@@ -5,7 +5,7 @@ import { PRESETS } from '~/dns/presets';
 import { probe, probeByAddress } from '~/dns/probe';
 import { endpointOf, peerOf } from '~/dns/resolver';
 
-import { FAULTS, silentServer } from './faults';
+import { BROKEN_RESOLVERS, silentServer } from './brokenResolvers';
 import { CLOSED, hostsOf, startLab } from './lab';
 
 const LIMITS = { timeoutMs: 3000 };
@@ -55,7 +55,7 @@ describe.each(['doh', 'dot'])('a probe over %s', protocol => {
     const endpoint = endpointOf(PRESETS[0], protocol);
     const { host, port } = peerOf(endpoint);
 
-    test.each(FAULTS)('gives $code for $fault', async ({ inflict, code }) => {
+    test.each(BROKEN_RESOLVERS)('gives $code for $problem', async ({ inflict, code }) => {
         await inflict(lab, endpoint);
         expect(await probe(lab.transport, endpoint)).toMatchObject({ ok: false, code });
         expect(new Set(lab.network.contacts.map(contact => contact.host))).toEqual(new Set(endpoint.bootstrapIps));
@@ -102,7 +102,7 @@ describe('DoH', () => {
             return lab.createTransport({ dialsHttps: false });
         }
 
-        test.each(FAULTS)('still gives $code for $fault', async ({ inflict, code }) => {
+        test.each(BROKEN_RESOLVERS)('still gives $code for $problem', async ({ inflict, code }) => {
             await inflict(lab, endpoint);
             expect(await probeByAddress(loseHost(), endpoint, LIMITS)).toMatchObject({ ok: false, code });
         });

@@ -5,7 +5,7 @@ import { chooseResolver, setProtection } from '~/store/actions/protection';
 import { saveRules } from '~/store/actions/rules';
 
 import { startApp } from '../support/startApp';
-import { FAULTS } from './faults';
+import { BROKEN_RESOLVERS } from './brokenResolvers';
 import { hostsOf, NETWORK_DNS, startLab } from './lab';
 import { createLabPhone } from './lab/phone';
 import { APEX } from './lab/zones';
@@ -160,17 +160,20 @@ describe.each(['iphone', 'android'])('the switch on an %s, with stubby as its re
         lab.network.route([NETWORK_DNS], 53, ports.plain);
     }
 
-    test.each(FAULTS)('$fault gives $code, and lookups fail rather than go in the clear', async ({ inflict, code }) => {
-        await letNetworkFind(CLOUDFLARE);
-        await inflict(lab, endpointOf(CLOUDFLARE, 'dot'));
-        expect(await act(setProtection(true))).toMatchObject({ state: 'error', errorCode: code });
-        expect(await lookUpSecret()).toBeNull();
-        expect([SECRET, 'example', 'root-servers'].flatMap(lab.network.revealing)).toEqual([]);
+    test.each(BROKEN_RESOLVERS)(
+        '$problem gives $code, and lookups fail rather than go in the clear',
+        async ({ inflict, code }) => {
+            await letNetworkFind(CLOUDFLARE);
+            await inflict(lab, endpointOf(CLOUDFLARE, 'dot'));
+            expect(await act(setProtection(true))).toMatchObject({ state: 'error', errorCode: code });
+            expect(await lookUpSecret()).toBeNull();
+            expect([SECRET, 'example', 'root-servers'].flatMap(lab.network.revealing)).toEqual([]);
 
-        // To name the cause, the app tries the same resolver over DoH, and repeats Android's own lookup of its name.
-        const itsHosts = [...dotHostsOf(CLOUDFLARE), ...hostsOf(endpointOf(CLOUDFLARE, 'doh'))];
-        const lookupsOfItsName = lab.network.revealing(inWireFormat(CLOUDFLARE.serverName));
-        const elsewhere = lab.network.contacts.filter(({ host }) => !itsHosts.includes(host));
-        expect(elsewhere).toEqual(kind === 'android' ? lookupsOfItsName : []);
-    });
+            // To name the cause, the app tries the same resolver over DoH, and repeats Android's own lookup of its name.
+            const itsHosts = [...dotHostsOf(CLOUDFLARE), ...hostsOf(endpointOf(CLOUDFLARE, 'doh'))];
+            const lookupsOfItsName = lab.network.revealing(inWireFormat(CLOUDFLARE.serverName));
+            const elsewhere = lab.network.contacts.filter(({ host }) => !itsHosts.includes(host));
+            expect(elsewhere).toEqual(kind === 'android' ? lookupsOfItsName : []);
+        },
+    );
 });

@@ -11,29 +11,29 @@ const servingCertificate = issue => async (lab, endpoint) => {
 };
 
 /** Ways for a resolver to be broken. `inflict(lab, endpoint)` breaks it at its name and at each of its addresses. */
-export const FAULTS = [
+export const BROKEN_RESOLVERS = [
     {
-        fault: 'a certificate for another name',
+        problem: 'a certificate for another name',
         code: 'tls',
         inflict: servingCertificate(ca => ca.issue(['other.lab.test'])),
     },
     {
-        fault: 'an expired certificate',
+        problem: 'an expired certificate',
         code: 'tls',
         inflict: servingCertificate((ca, host) => ca.issue([host], { daysLeft: -1 })),
     },
     {
-        fault: 'a self-signed certificate',
+        problem: 'a self-signed certificate',
         code: 'tls',
         inflict: servingCertificate((ca, host) => ca.issue([host], { selfSigned: true })),
     },
     {
-        fault: 'a closed port',
+        problem: 'a closed port',
         code: 'refused',
         inflict: (lab, endpoint) => lab.network.route(hostsOf(endpoint), peerOf(endpoint).port, CLOSED),
     },
     {
-        fault: 'a silent port',
+        problem: 'a silent port',
         code: 'timeout',
         inflict: (lab, endpoint) => lab.serve(hostsOf(endpoint), peerOf(endpoint).port, silentServer()),
     },
