@@ -4,7 +4,7 @@ import { createPhone } from '../test/standIns/phone';
 import { upgradeMemory } from './upgradeMemory';
 
 /** What the query string may set. The first of each is the default. */
-export const OPTIONS = {
+const OPTIONS = {
     phone: ['iphone', 'android'],
     permission: ['granted', 'missing'],
     location: ['granted', 'denied', 'undetermined'],
@@ -34,6 +34,7 @@ export function openBrowserPhone(query) {
 
     const traffic = [];
     const phone = createPhone({ kind, memory, cloud, onTraffic: contact => traffic.push(contact) });
+    phone.device.localTime = true;
     phone.device.utcOffsetMs = new Date().getTimezoneOffset() * 60_000;
     const stopSaving = phone.onChange(() => localStorage.setItem(key, JSON.stringify(memory)));
 
@@ -43,5 +44,11 @@ export function openBrowserPhone(query) {
         location.reload();
     }
 
-    return { ...phone, isNew, traffic, erase };
+    /** A phone does this with the link sotto://home. A browser has no such link, so the app is started afresh. */
+    function openHome() {
+        phone.closeApp();
+        phone.foreground();
+    }
+
+    return { ...phone, isNew, traffic, erase, openHome };
 }

@@ -1,10 +1,7 @@
 import { registerRootComponent } from 'expo';
 
-import './preview.css';
-
-import App from '../App';
 import { openBrowserPhone } from './browserPhone';
-import Panel from './Panel';
+import Preview from './Preview';
 import { skipOnboarding } from './skipOnboarding';
 
 const query = new URLSearchParams(location.search);
@@ -13,20 +10,9 @@ const phone = openBrowserPhone(query);
 // For the browser tests, and for trying things from the console.
 window.phone = phone;
 
-function Preview() {
-    return (
-        <div className="preview">
-            <main className="phone">
-                <App services={phone.services} />
-            </main>
-            <Panel phone={phone} />
-        </div>
-    );
-}
-
 async function start() {
     if (phone.isNew && query.get('onboarding') === 'skip') await skipOnboarding(phone);
-    registerRootComponent(Preview);
+    registerRootComponent(() => <Preview phone={phone} />);
 }
 
 start();

@@ -60,6 +60,8 @@ export function createPhone({
     const announce = (...names) => [anyChange, ...names.map(name => events[name])].forEach(({ emit }) => emit());
     const after = (ms, act) => setTimeout(act, ms * latency);
 
+    let closeCount = 0;
+
     const os = createOs({ kind, memory, routine, after, onDnsChange: () => announce('dns') });
     const { device } = os;
     const transport = createTransport({
@@ -113,6 +115,7 @@ export function createPhone({
 
     function closeApp() {
         memory.appState = 'closed';
+        closeCount++;
         if (!device.watcherRunning) endProcess(device);
     }
 
@@ -127,6 +130,11 @@ export function createPhone({
         lookupPath: transport.lookupPath,
         /** The snapshot that the widgets and the tile show now, or null. */
         widget: os.widget,
+        /** Those that are showing now, each as `{ id, title, body, button? }`. A button runs the action `turnOn`. */
+        notifications: os.notifications,
+        dismissNotification: announcing(os.dismissNotification),
+        /** Null while the app is closed, and another number each time it is opened. */
+        appRunId: () => (memory.appState === 'closed' ? null : closeCount),
 
         setNetwork: network => setSurroundings({ network }),
         /** The user signs in on the portal's page. The phone stays on the same Wi-Fi. */

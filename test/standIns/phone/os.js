@@ -81,6 +81,9 @@ export function createOs({ kind, memory, routine, after, onDnsChange }) {
         }
     }
 
+    const widget = () =>
+        device.widget?.expiresAt && device.widget.expiresAt <= now() ? device.widget.afterExpiry : device.widget;
+
     /** Android tells the routine of a change, provided that it has a process. */
     function observeSoon(hasProcess = () => device.watcherRunning || memory.appState !== 'closed') {
         if (isAndroid) after(OBSERVER_LAG_MS, () => hasProcess() && call('observe'));
@@ -91,6 +94,7 @@ export function createOs({ kind, memory, routine, after, onDnsChange }) {
         call,
         now,
         observeSoon,
+        widget,
 
         /** Where the OS sends this lookup now, or null for the network's plain DNS. On iOS a VPN takes over. */
         resolverInUse(name = '') {
@@ -110,8 +114,23 @@ export function createOs({ kind, memory, routine, after, onDnsChange }) {
             observeSoon(() => !memory.forceStopped);
         },
 
-        widget: () =>
-            device.widget?.expiresAt && device.widget.expiresAt <= now() ? device.widget.afterExpiry : device.widget,
+        notifications() {
+            if (memory.notifications !== 'granted') return [];
+            const showing = [];
+            if (device.reminder && device.reminder.at <= now()) showing.push({ id: 'reminder', ...device.reminder });
+            if (device.alert) showing.push({ id: 'alert', ...device.alert });
+            if (device.watcherRunning) {
+                const { cause, headline, summary, buttonLabel } = widget();
+                const button = cause.startsWith('paused') ? buttonLabel : undefined;
+                showing.push({ id: 'watcher', title: headline, body: summary, button });
+            }
+            return showing;
+        },
+
+        /** The watcher's notification stays for as long as the watcher runs. */
+        dismissNotification(id) {
+            if (id !== 'watcher') device[id] = null;
+        },
 
         passTime(ms) {
             memory.skippedMs += ms;
