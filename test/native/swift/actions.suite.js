@@ -42,6 +42,13 @@ describeOnPhone('an action', () => {
         expect(phone.os).toMatchObject({ saved: { rules: ON }, reminder: null });
     });
 
+    test('shows the reminder again if Sotto was deselected during the pause', async () => {
+        await runAction('pause');
+        phone.os.selected = false;
+        await runAction('resume');
+        expect(phone.os.reminder).toMatchObject({ body: expect.stringMatching(/^Was changed in Settings\./) });
+    });
+
     test('is logged without the name that was typed', async () => {
         await runAction('setResolver', 'dns.example.org');
         expect(await phone.call('readLog')).toMatch(/native: Action: setResolver$/);
