@@ -15,12 +15,13 @@ function createOs() {
         saved: null,
         onDemandRules: null,
         selected: true,
+        failsOver: false,
         network: { type: 'wifi', ssid: 'Cafe' },
         reminder: null,
         errors: {},
     };
     const calls = {
-        load: () => ({ saved: os.saved, onDemandRules: os.onDemandRules, selected: os.selected }),
+        load: () => ({ saved: os.saved, onDemandRules: os.onDemandRules, selected: os.selected, failsOver: os.failsOver }),
         save: saved => void Object.assign(os, { saved, onDemandRules: null }),
         remove: () => void (os.saved = null),
         readLink: () => ({ network: os.network }),

@@ -4,6 +4,7 @@ import { change, dohResolver, KIDS, OFF, ON, osError, readJson, trusting, turnOn
 import { describeOnPhone, phone } from './phone';
 
 const STALE = osError(3, 'NEDNSSettingsErrorDomain');
+const UNCHANGED = osError(9);
 const EXCEPTING = [{ ...ON[0], exceptions: ['lan', 'vvm.example.net'] }];
 
 const onDemandRule = (action, fields) => ({
@@ -26,7 +27,7 @@ describeOnPhone('saving the DNS profile', () => {
 
     test('takes "unchanged" for no error, and goes by what it reads back', async () => {
         await turnOn();
-        phone.os.errors.save = [osError(9)];
+        phone.os.errors.save = [UNCHANGED];
         expect(await change({ enabled: false })).toMatchObject({ cause: 'still_on' });
     });
 
@@ -55,6 +56,17 @@ describeOnPhone('saving the DNS profile', () => {
         phone.events = [];
         expect(await change({})).toMatchObject({ cause: 'on', inUse: { name: 'Kids' } });
         expect(phone.profileCalls()).toEqual(['load']);
+    });
+
+    test.each([
+        ['address', { saved: { server: dohResolver('other').server, rules: ON } }],
+        ['bootstrap IPs, rules', { saved: { server: { ...KIDS.server, bootstrapIps: [] }, rules: EXCEPTING } }],
+        ['domains or failover', { saved: { server: KIDS.server, rules: ON }, failsOver: true }],
+    ])('is not applied if iOS gives back another %s, and the log says so', async (parts, os) => {
+        Object.assign(phone.os, os, { errors: { save: [UNCHANGED] } });
+        expect(await turnOn()).toMatchObject({ cause: 'not_applied' });
+        expect(await phone.call('readLog')).toContain(`After the save, the DNS profile differs in: ${parts}\n`);
+        expect(await change({ enabled: false })).toMatchObject({ cause: 'off' });
     });
 
     test('tells apart two Wi-Fi names that differ only in how an accent is composed', async () => {

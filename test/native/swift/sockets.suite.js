@@ -61,6 +61,7 @@ describeOnPhone('the Local Network permission', () => {
         ['fails in another way', ['tls'], 'tls'],
         ['is made while really offline', ['offline', 'timeout'], 'refused'],
         ['is allowed at the prompt', ['offline offline', 'ready refused', 'answer'], 'answer'],
+        ['is said to have no data connection, and is then allowed', ['noData', 'ready', 'answer'], 'answer'],
         ['fails again once it is allowed', ['offline', 'ready', 'offline'], 'refused'],
         ['is not allowed', ['offline', 'prompt'], 'local_network_denied'],
     ])('settles an HTTP request that %s, and frees each socket once', async (_, scripts, outcome) => {
