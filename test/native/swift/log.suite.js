@@ -1,5 +1,6 @@
 import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 
+import { NATIVE_BUG } from '~/dns/failure';
 import { logFile } from '~/services/logFile';
 
 import { change, KIDS, osError, pathOf, runAction, trusting, turnOn } from './fixtures';
@@ -45,6 +46,11 @@ describeOnPhone('the log', () => {
             'native: DNS profile: DoH; disconnect any; selected',
             'native: Switch: off',
         ]);
+    });
+
+    test('calls an error that is no Failure a bug, as does the code that JavaScript gets', async () => {
+        await expect(phone.call('request', 1, '{}')).rejects.toMatchObject({ code: NATIVE_BUG });
+        expect(await readLines()).toEqual([expect.stringMatching(/^native: BUG\. A call from the app failed: /)]);
     });
 
     test('has iOS’s errors by domain and code, without the address that their description quotes', async () => {
