@@ -50,6 +50,7 @@ const ios = {
 // The module's own manifest declares the components and the permissions that Sotto uses.
 const android = {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: GROUND },
     blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
@@ -82,7 +83,8 @@ module.exports = {
         ['expo-dev-client', { addGeneratedScheme: false }],
         ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: GROUND }],
         './plugins/withAppIntents',
-        './plugins/withBackupRules',
+        './plugins/withBackupAgent',
+        './plugins/withUploadKey',
         '@bacons/apple-targets',
     ],
 };

@@ -1,10 +1,13 @@
+import { existsSync } from 'node:fs';
 import { basename, dirname } from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 
 import appConfig from '../../../app.config';
+import withUploadKey from '../../../plugins/withUploadKey';
 import { project } from './project';
 
 const APP = 'android/app/src/main';
+const APP_GRADLE = 'android/app/build.gradle';
 const MODULE = 'modules/sotto-dns/android/src/main';
 const MANIFESTS = [APP, MODULE].map(folder => `${folder}/AndroidManifest.xml`);
 
@@ -14,6 +17,7 @@ const shortNameOf = element => nameOf(element).split('.').pop();
 function sourceOf(className) {
     const [folder, name] = className.startsWith('.') ? [APP, appConfig.android.package + className] : [MODULE, className];
     const packageFolder = `${folder}/java/${dirname(name.replaceAll('.', '/'))}`;
+    if (!existsSync(project.path(packageFolder))) return undefined;
     const files = project.filesIn(packageFolder).filter(file => file.endsWith('.kt') && dirname(file) === packageFolder);
     return files.map(project.read).find(text => new RegExp(`^class ${name.split('.').pop()}\\b`, 'm').test(text));
 }
@@ -47,12 +51,40 @@ describe('the Android project', () => {
         expect(application).not.toHaveProperty(['android:networkSecurityConfig']);
     });
 
-    test('backs up by the module’s rules', () => {
+    test('has the build number of the iPhone app', () => {
+        expect(project.read(APP_GRADLE)).toMatch(new RegExp(`versionCode ${appConfig.ios.buildNumber}$`, 'm'));
+    });
+
+    test('signs a release with the upload key only if Gradle’s properties name one', () => {
+        const [always, ...withKey] = project.read(APP_GRADLE).split("if (project.hasProperty('SOTTO_UPLOAD_STORE_FILE'))");
+        expect(always).toMatch(/release \{[^}]+signingConfig signingConfigs\.debug/);
+        expect(withKey).toEqual([expect.stringMatching(/release \{\s+signingConfig signingConfigs\.upload/)]);
+        expect(withKey[0].match(/(storeFile|storePassword|keyAlias|keyPassword) (file\()?project\.property/g)).toHaveLength(
+            4,
+        );
+    });
+
+    test('adds that signing once, however often it is generated', async () => {
+        const contents = project.read(APP_GRADLE);
+        const { appBuildGradle } = withUploadKey({}).mods.android;
+        expect((await appBuildGradle({ modRequest: {}, modResults: { contents } })).modResults).toEqual({ contents });
+    });
+
+    test('backs up the synced resolvers alone, by key and value, and lets Auto Backup’s copy of them be restored', () => {
         expect(application).toMatchObject({
             'android:allowBackup': 'true',
             'android:fullBackupContent': '@xml/sotto_backup_rules',
             'android:dataExtractionRules': '@xml/sotto_extraction_rules',
         });
+        expect(application).not.toHaveProperty(['android:fullBackupOnly']);
+        expect(sourceOf(application['android:backupAgent']).match(/addHelper\(.+/g)).toEqual([
+            'addHelper(HELPER_KEY, FileBackupHelper(this, BACKUP_FILE))',
+        ]);
+        expect(sourceOf('expo.modules.sottodns.core.Backup')).toContain('BACKUP_FILE = "sotto_sync.json"');
+        const rules = ['backup', 'extraction'].map(kind => project.read(`${MODULE}/res/xml/sotto_${kind}_rules.xml`));
+        expect(rules.join().match(/<include .+/g)).toEqual(
+            Array(3).fill('<include domain="file" path="sotto_sync.json" />'),
+        );
     });
 
     test('asks only for the permissions that it uses', () => {
@@ -78,9 +110,9 @@ describe('the Android project', () => {
     });
 
     test('has every class that the manifests name', () => {
-        expect(components.map(shortNameOf)).toEqual(expect.arrayContaining(['SmallWidget', 'MediumWidget']));
         const classes = [application['android:name'], ...components.map(nameOf)];
-        expect(classes.filter(name => !sourceOf(name))).toEqual([]);
+        expect(classes.filter(name => !sourceOf(name))).toEqual(['rikka.shizuku.ShizukuProvider']);
+        expect(project.read('modules/sotto-dns/android/build.gradle')).toContain('dev.rikka.shizuku:provider');
     });
 
     test('has every resource that the manifests and the module’s own resources name', () => {
@@ -98,10 +130,29 @@ describe('the Android project', () => {
             MainActivity: null,
             ProtectionTile: 'android.permission.BIND_QUICK_SETTINGS_TILE',
             AutomationReceiver: null,
+            ShizukuProvider: 'android.permission.INTERACT_ACROSS_USERS_FULL',
         });
 
         const receiver = sourceOf(nameOf(exported.find(each => shortNameOf(each) === 'AutomationReceiver')));
-        expect(receiver.match(/actions\.run\(/g)).toHaveLength(1);
-        expect(receiver).toMatch(/if \(.+\.admits\(intent\.getStringExtra\("token"\)\) == true\) \{\s+actions\.run\(/);
+        expect(receiver.match(/actions\.\w+\(/g)).toEqual(['actions.runWithToken(']);
+    });
+
+    test('takes a broadcast for each action', () => {
+        const [filter] = components.find(each => shortNameOf(each) === 'AutomationReceiver')['intent-filter'];
+        const actions = ['SET_RESOLVER', 'TURN_ON', 'TURN_OFF', 'PAUSE', 'PAUSE_ON_WIFI', 'GET_STATUS'];
+        expect(filter.action.map(nameOf)).toEqual(actions.map(name => `app.sotto.action.${name}`));
+    });
+
+    test('keeps the components that launchers, Quick Settings, scheduled jobs and automations know by name', () => {
+        const surfaces = [
+            'SmallWidget',
+            'MediumWidget',
+            'ProtectionTile',
+            'ActionActivity',
+            'AutomationReceiver',
+            'RedrawJob',
+        ];
+        const known = [...surfaces.map(name => `surfaces.${name}`), 'watcher.BackstopJob'];
+        expect(components.map(nameOf)).toEqual(expect.arrayContaining(known.map(name => `expo.modules.sottodns.${name}`)));
     });
 });
