@@ -48,7 +48,10 @@ describe('the Kotlin sources, with those that only the SDK can compile', () => {
 
     test('import nothing from each other that is not declared', () => {
         const declared = sources.flatMap(({ text }) => {
-            const names = matchesIn(text, /^(?!private)(?:\w+ )?(?:class|interface|fun|val) (?:<T> )?(?:\w+\.)?(\w+)/gm);
+            const names = matchesIn(
+                text,
+                /^(?!private)(?:\w+ )?(?:class|interface|fun|val) (?:<T> )?(?:[\w<*>]+\.)?(\w+)/gm,
+            );
             return names.map(name => `${matchesIn(text, /^package (.+)/g)}.${name}`);
         });
         const imported = used(/^import (expo\.modules\.sottodns\.(?!R$).+)/gm);
