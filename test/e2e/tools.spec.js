@@ -27,6 +27,7 @@ test('Acceptance 7: Benchmark ranks the six presets by median, and marks timeout
     await app.phone('setNetwork', { silenced: ['Cloudflare'] });
     await run(app, 'Benchmark');
 
+    await app.skipUntil(shown(app, 'summary'));
     const rows = shown(app, 'ranked-row');
     await expect(rows).toHaveCount(6);
     const medians = (await rows.getByText(/ ms$/).allTextContents()).map(text => Number(text.replace(/\D/g, '')));
@@ -47,6 +48,7 @@ for (const phone of ['iphone', 'android']) {
         await run(app, 'Hijack Detector');
 
         const steps = shown(app, 'step-row');
+        await app.skipUntil(app.button('Pause and sign in'));
         await expect(shown(app, 'summary')).toContainText('sign in');
         await expect(steps.nth(2)).toContainText(/^3\..*Fail.*captive portal/);
         await expect(steps.getByText('Fail', { exact: true })).toHaveCount(1);

@@ -73,8 +73,8 @@ test.each([
 ])('inspecting %s certificate', async (_, issue, expected) => {
     const identity = await issue();
     await lab.serve([SITE], 853, createTlsServer(identity));
-    const { chain, ...verdict } = await lab.transport.inspect({ host: SITE, port: 853, ...LIMITS });
-    expect({ length: chain.length, ...verdict }).toEqual(expected);
+    const { chain, ...trust } = await lab.transport.inspect({ host: SITE, port: 853, ...LIMITS });
+    expect({ length: chain.length, ...trust }).toEqual(expected);
     expect(Buffer.from(chain[0])).toEqual(new X509Certificate(identity.cert).raw);
 });
 

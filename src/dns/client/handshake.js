@@ -7,6 +7,6 @@ export function connectTls(transport, endpoint, limits) {
     return firstToAnswer(endpoint.bootstrapIps, limits, dial, stream => stream.close());
 }
 
-/** The chain that a peer shows at whichever of its addresses answers first, with the OS's verdict on it. */
+/** The chain that a peer shows at whichever of its addresses answers first, and whether the OS trusts it. */
 export const inspectPeer = (transport, { host, port }, addresses, limits) =>
     firstToAnswer(addresses, limits, (address, shared) => transport.inspect({ host, port, address, ...shared }));

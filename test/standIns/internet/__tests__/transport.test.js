@@ -168,11 +168,11 @@ describe('networks', () => {
         ['iphone', 'wifi', { trusted: true, userRoot: false }],
         ['iphone', 'inspected', { trusted: true, userRoot: true }],
         ['android', 'inspected', { trusted: false, userRoot: true }],
-    ])('an %s on %s gets a chain that OpenSSL reads', async (kind, network, verdict) => {
+    ])('an %s on %s gets a chain that OpenSSL reads', async (kind, network, trust) => {
         goOnline({ kind, network });
         const { chain, ...rest } = await outcome(transport.inspect({ host: 'dns.quad9.net', port: 443, ...LIMITS }));
         const [leaf, intermediate] = chain.map(der => new X509Certificate(der));
-        expect(rest).toEqual(verdict);
+        expect(rest).toEqual(trust);
         expect([leaf.checkHost('dns.quad9.net'), leaf.checkIP('2620:fe::9')]).toEqual(['dns.quad9.net', '2620:fe::9']);
         expect(leaf.issuer).toBe(intermediate.subject);
     });
