@@ -35,7 +35,6 @@ export function openBrowserPhone(query) {
     const traffic = [];
     const phone = createPhone({ kind, memory, cloud, onTraffic: contact => traffic.push(contact) });
     phone.device.localTime = true;
-    phone.device.utcOffsetMs = new Date().getTimezoneOffset() * 60_000;
     const stopSaving = phone.onChange(() => localStorage.setItem(key, JSON.stringify(memory)));
 
     function erase() {

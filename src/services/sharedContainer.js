@@ -16,7 +16,7 @@ import { native } from './native';
  * @typedef {object} SnapshotDetails
  * @property {2} version
  * @property {string} resolverName The selected resolver.
- * @property {string} footnote When the check was made, in words. Empty without one.
+ * @property {string} footnote When the check was made or the pause ends, in words. Otherwise empty.
  * @property {boolean} switchOn Where the tile and the control stand. A tap turns off if it is true, and on if not.
  * @property {string | null} buttonLabel The widget's button for that tap. Null until set-up is done.
  * @property {{ title: string, body: string } | null} alert What Android must tell the user in a notification.

@@ -65,12 +65,6 @@ const selectRecordedResolver = createSelector(
 export const selectActiveResolver = state =>
     selectResolver(state, selectDesired(state).resolverId) ?? selectRecordedResolver(state) ?? PRESETS[0];
 
-/** The protocol that presets really use: the user's choice, if this phone has it. */
-export function selectPresetProtocol(state) {
-    const { protocols } = selectCapabilities(state);
-    return protocols.find(protocol => protocol === state.settings.presetProtocol) ?? protocols[0];
-}
-
 export const selectActiveEndpoint = createSelector(
     [selectActiveResolver, selectRecordedResolver, selectSettingsReadable, selectSettings, selectCapabilities],
     (active, recorded, readable, settings, { protocols }) =>

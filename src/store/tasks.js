@@ -22,6 +22,7 @@ export function createTasks({ storage, log }) {
         syncQueue: createQueue(),
         syncRequests: 0,
         latestCheck: createLatestOnly(),
+        latestNetworkEvent: createLatestOnly(),
         checking: null,
         changeCount: 0,
         sentConfig: null,

@@ -35,7 +35,11 @@ const onBothPhones = [
         name: `a ${choice} pause leaves the switch on, until Resume or Turn on`,
         steps: [
             pause(choice),
-            { ...PAUSED, pause: { forSignIn: choice === 'signIn' }, widget: { switchOn: false, buttonLabel: 'Resume' } },
+            {
+                ...PAUSED,
+                pause: { forSignIn: choice === 'signIn' },
+                widget: { switchOn: false, buttonLabel: 'Resume', footnote: expect.stringMatching(/^Until /) },
+            },
             pause('end'),
             RESUMED,
             pause(choice),
@@ -98,7 +102,11 @@ const onBothPhones = [
         name: 'actions pause, but only while protection is on',
         steps: [
             action('pause'),
-            { ok: true, pause: { kind: 'timed' } },
+            {
+                ok: true,
+                pause: { kind: 'timed' },
+                message: expect.stringMatching(/^Paused\. Protection comes back .* 12:15\.$/),
+            },
             action('pauseOnWifi'),
             { ok: true, pause: { kind: 'network' } },
             turnOff,
@@ -177,7 +185,12 @@ const onAndroid = [
         given: { setting: strict(FOREIGN) },
         steps: [
             pause('timed'),
-            { ...PAUSED, cause: 'paused_timed', watcher: 'running', widget: { summary: 'Protection comes back at 12:15.' } },
+            {
+                ...PAUSED,
+                cause: 'paused_timed',
+                watcher: 'running',
+                widget: { summary: 'Protection comes back at 12:15.', footnote: 'Until 12:15' },
+            },
             turnOff,
             { dns: FOREIGN },
         ],

@@ -28,7 +28,7 @@ const BYPASSED = [
     'bug',
 ];
 
-const timeOf = ms => new Date(ms).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+export const timeOf = ms => new Date(ms).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
 
 /** Whatever else is going on, a Private DNS that is not Sotto's choice and does not answer is the first thing to put right. */
 function otherResolverDown({ os }, notice) {

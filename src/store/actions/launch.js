@@ -1,8 +1,10 @@
+import { dequal } from 'dequal';
+
 import { sleep } from '~/dns/deadline';
 
 import { launched, launchFailed } from '../reducers/app';
 import { checkStarted, phoneRead } from '../reducers/protection';
-import { selectOs, selectSettingsReadable } from '../selectors';
+import { selectNetwork, selectOs, selectSettingsReadable } from '../selectors';
 import { readPermissions } from './permissions';
 import { readNetwork, readOs } from './phone';
 import { reconcile } from './protection';
@@ -47,6 +49,24 @@ const checkWhenQuiet =
         tasks.checking = sleep(QUIET_MS, signal).then(() => signal.aborted || dispatch(reconcile()));
     };
 
+/**
+ * An event may leave the network looking the same, as when Android says some seconds late that the internet has gone. That
+ * interrupts no check, and the status stays in view during the next.
+ */
+const onNetworkChange =
+    () =>
+    async (dispatch, getState, { tasks }) => {
+        const { signal } = tasks.latestNetworkEvent();
+        const network = await dispatch(readNetwork());
+        if (signal.aborted) return;
+        if (!dequal(network, { ...selectNetwork(getState()), limited: network.limited })) return dispatch(checkWhenQuiet());
+
+        await sleep(QUIET_MS, signal);
+        const { checking } = tasks;
+        await checking;
+        if (!signal.aborted && checking === tasks.checking) dispatch(reconcile({ quietly: true }));
+    };
+
 /** The app's own changes are announced too, but the store has those already. */
 const onDnsChange = () => async (dispatch, getState) => {
     const { basis } = await dispatch(readOs());
@@ -62,10 +82,11 @@ export const observePhone = () => (dispatch, getState, services) => {
         application.onForeground(() =>
             dispatch(isReady() && selectSettingsReadable(getState()) ? reconcileAll() : launch()),
         ),
-        networkMonitor.onChange(whileInUse(checkWhenQuiet)),
+        networkMonitor.onChange(whileInUse(onNetworkChange)),
         dnsApplier.onChange(whileInUse(onDnsChange)),
         syncStore.onChange(whileInUse(synchronize)),
         tasks.latestCheck,
+        tasks.latestNetworkEvent,
     ];
     return () => stops.forEach(stop => stop());
 };

@@ -9,6 +9,8 @@ import { createIphoneSwitch } from './native/iphoneSwitch';
 import { createOs } from './os';
 import { createServices } from './services';
 
+const VALIDATION_LAG_MS = 5000;
+
 const NEW_PHONE = {
     permission: 'granted',
     location: 'granted',
@@ -62,7 +64,12 @@ export function createPhone({
 
     let closeCount = 0;
 
-    const os = createOs({ kind, memory, routine, after, onDnsChange: () => announce('dns') });
+    function onDnsChange() {
+        announce('dns');
+        validateSoon();
+    }
+
+    const os = createOs({ kind, memory, routine, after, onDnsChange });
     const { device } = os;
     const transport = createTransport({
         kind,
@@ -78,6 +85,26 @@ export function createPhone({
     const updateCloudLink = () => (reachesInternet(memory.network) ? syncStore.reconnect() : syncStore.cutOff());
     updateCloudLink();
 
+    function isLimited() {
+        const { type, portal } = traitsOf(memory.network);
+        return kind === 'android' && type !== 'none' && (portal !== null || transport.lookupPath() === 'failed');
+    }
+
+    let announcedLimited = isLimited();
+    let validation;
+
+    function announceNetwork() {
+        clearTimeout(validation);
+        announcedLimited = isLimited();
+        announce('network');
+    }
+
+    /** Android takes some seconds to notice that a network has lost the internet, or has it back. */
+    function validateSoon() {
+        clearTimeout(validation);
+        if (isLimited() !== announcedLimited) validation = after(VALIDATION_LAG_MS, announceNetwork);
+    }
+
     function setSurroundings(change) {
         const before = { ...visibleTraits(memory.network), location: memory.location };
         const wasOnline = reachesInternet(memory.network);
@@ -85,9 +112,13 @@ export function createPhone({
         if (wasOnline !== reachesInternet(memory.network)) updateCloudLink();
         const now = { ...visibleTraits(memory.network), location: memory.location };
         if (!dequal(before.link, now.link)) memory.linkId++;
-        if (dequal(before, now)) return announce();
-        os.observeSoon();
-        announce('network');
+        if (dequal(before, now)) {
+            announce();
+            validateSoon();
+        } else {
+            os.observeSoon();
+            announceNetwork();
+        }
     }
 
     function foreground() {
@@ -103,6 +134,7 @@ export function createPhone({
     function changeInSettings(change) {
         Object.assign(memory, change);
         device.selected = memory.permission === 'granted';
+        validateSoon();
         returnToAppIfOpen();
     }
 
@@ -123,7 +155,18 @@ export function createPhone({
         kind,
         memory,
         device,
-        services: createServices({ kind, memory, os, transport, syncStore, events, announce, after, setSurroundings }),
+        services: createServices({
+            kind,
+            memory,
+            os,
+            transport,
+            syncStore,
+            events,
+            announce,
+            after,
+            setSurroundings,
+            isLimited,
+        }),
 
         /** The truth that every surface is judged against: where the OS sends lookups now, or null for plain DNS. */
         resolverInUse: os.resolverInUse,

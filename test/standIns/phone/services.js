@@ -24,7 +24,18 @@ const overBridge = value => value && JSON.parse(JSON.stringify(value));
 const nativeError = code => Object.assign(new Error(code), { code });
 
 /** @returns {import('~/services/device').Services} */
-export function createServices({ kind, memory, os, transport, syncStore, events, announce, after, setSurroundings }) {
+export function createServices({
+    kind,
+    memory,
+    os,
+    transport,
+    syncStore,
+    events,
+    announce,
+    after,
+    setSurroundings,
+    isLimited,
+}) {
     const { device } = os;
     const isAndroid = kind === 'android';
 
@@ -60,7 +71,7 @@ export function createServices({ kind, memory, os, transport, syncStore, events,
             dnsServers: !isAndroid && vpn && vpnDetected ? [] : [...dnsServers],
             vpn: vpn && (isAndroid || vpnDetected),
             portal: isAndroid && portal !== null,
-            limited: isAndroid && type !== 'none' && (portal !== null || transport.lookupPath() === 'failed'),
+            limited: isLimited(),
         };
     }
 

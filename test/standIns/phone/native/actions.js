@@ -11,7 +11,7 @@ const CHANGES = {
     pauseOnWifi: { pause: 'network' },
 };
 
-const describe = ({ headline, summary, footnote }) => [`${headline}.`, summary, footnote && `${footnote}.`];
+const describe = ({ headline, summary, footnote, checkedAt }) => [`${headline}.`, summary, checkedAt && `${footnote}.`];
 
 const done = (...sentences) => ({ ok: true, message: sentences.filter(Boolean).join(' ') });
 

@@ -1,3 +1,4 @@
+import { timeOf } from '~/dns/status/describe';
 import { DEFAULT_WORDING } from '~/dns/status/nativeWording';
 import { fillIn } from '~/dns/status/wording';
 
@@ -18,9 +19,9 @@ const SWITCHED_ON = [
     'finish_in_settings',
 ];
 
-/** A phone writes the time in its own zone and style. The routines under test write it in UTC, unless the device has an offset. */
+/** A phone writes the time in its own zone and style, as the preview does. The routines under test write it in UTC. */
 const formatTime = (device, time) =>
-    new Date(time - (device.utcOffsetMs ?? 0)).toISOString().slice('yyyy-mm-ddT'.length, 'yyyy-mm-ddThh:mm'.length);
+    device.localTime ? timeOf(time) : new Date(time).toISOString().slice('yyyy-mm-ddT'.length, 'yyyy-mm-ddThh:mm'.length);
 
 export const messageOf = (config, key) => config?.wording?.messages[key] ?? DEFAULT_WORDING.messages[key];
 
@@ -58,7 +59,7 @@ function withoutCheck(device, status, config) {
         resolverInUse: (isKnown && inUse?.name) || null,
         networkLabel: '',
         checkedAt: null,
-        footnote: '',
+        footnote: cause.startsWith('paused') ? fillIn(messageOf(config, `footnote_${cause}`), values) : '',
         switchOn,
         buttonLabel: setupDone ? messageOf(config, action) : null,
         alert: alertFor(status, config),
