@@ -16,6 +16,7 @@ import { colors, navigationTheme, paperTheme, space, type } from '~/global/theme
 import { toastDone, toastFailure } from '~/global/toast';
 import { routes as home } from '~/pages/home/routes';
 import { routes as resolvers } from '~/pages/resolvers/routes';
+import LocationDisclosure from '~/pages/rules/LocationDisclosure';
 import { routes as rules } from '~/pages/rules/routes';
 import { routes as settings } from '~/pages/settings/routes';
 import { routes as setup } from '~/pages/setup/routes';
@@ -80,6 +81,7 @@ export default function App({ services, linking }) {
                     <ErrorBoundary onError={error => store.dispatch(logError('A screen failed', error))} onTurnOff={turnOff}>
                         <Navigator linking={linking} onTurnOff={turnOff} />
                     </ErrorBoundary>
+                    <LocationDisclosure />
                     <Overlays />
                 </PaperProvider>
             </Provider>

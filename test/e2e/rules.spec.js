@@ -10,19 +10,24 @@ function listOf(app, title) {
         field,
         error: group.getByRole('alert').first(),
         addCurrent: () => button('Add current network').click(),
-        remove: name => button(`Remove “${name}”`).click(),
+        removeButton: name => button(`Remove “${name}”`),
         async add(name) {
             await field.fill(name);
-            await button('Add').click();
+            await field.press('Enter');
         },
     };
 }
 
-async function openRules(app, query) {
+async function openRules(app, { batteryExempt = true, ...query } = {}) {
     await app.start(query);
+    await app.phone('changeInSettings', { batteryExempt });
     await app.turnOn();
     await app.visit('Rules');
-    return { included: listOf(app, 'Included networks'), trusted: listOf(app, 'Trusted networks') };
+    return {
+        included: listOf(app, 'Included networks'),
+        trusted: listOf(app, 'Trusted networks'),
+        excepted: listOf(app, 'Your own exceptions'),
+    };
 }
 
 async function save(app) {
@@ -30,125 +35,112 @@ async function save(app) {
     await expect(app.toggle).toBeVisible();
 }
 
-const savedRules = async app => (await app.memory()).plan.onRules;
+const appliedRules = async app => (await app.memory()).device.profile.rules;
 
 for (const phone of ['iphone', 'android']) {
-    test.describe(phone, () => {
-        test('Acceptance 5: protection is not applied on a trusted network', async ({ app }) => {
-            const { trusted } = await openRules(app, { phone });
-            await trusted.addCurrent();
-            await expect(app.status).toHaveText(`Protection does not apply on “${HERE}”, because you trust it.`);
-            expect(await app.phone('resolverInUse')).not.toBeNull();
-            await save(app);
+    test(`Acceptance 5: protection is not applied on a trusted network (${phone})`, async ({ app }) => {
+        const { trusted } = await openRules(app, { phone });
+        await trusted.addCurrent();
+        await expect(app.status).toContainText(`These rules leave “${HERE}” out, because you trust it.`);
+        expect(await app.phone('resolverInUse')).not.toBeNull();
+        await save(app);
 
-            await expect(app.screen.getByTestId('network-row')).toContainText('Excluded as a trusted network');
-            await expect.poll(() => app.phone('resolverInUse')).toBeNull();
-            await expect(app.toggle).toBeChecked();
+        await expect(app.screen.getByTestId('network-row')).toContainText('Excluded as a trusted network');
+        await expect.poll(() => app.phone('resolverInUse')).toBeNull();
+        await expect(app.toggle).toBeChecked();
 
-            await app.phone('setNetwork', 'cellular');
-            await expect(app.status).toContainText('Connected');
-        });
-
-        test('Acceptance 6: specific networks cannot be saved with none, or with all of them trusted', async ({ app }) => {
-            const { included, trusted } = await openRules(app, { phone });
-            await app.radio('Specific Wi-Fi networks').click();
-            await app.button('Save').click();
-            await expect(included.error).toContainText('Add at least one Wi-Fi network');
-
-            await included.add('Hotel');
-            await trusted.add('Hotel');
-            await app.button('Save').click();
-            await expect(included.error).toContainText('also trusted');
-            await expect(included.error).toBeInViewport();
-            expect(await savedRules(app)).toEqual([{ action: 'connect', interface: 'any' }]);
-        });
-
-        test('without location, specific networks fall back to every Wi-Fi', async ({ app }) => {
-            const { included } = await openRules(app, { phone, location: 'denied' });
-            await app.radio('Specific Wi-Fi networks').click();
-            await included.addCurrent();
-            await expect(included.error).toContainText('Network name unavailable');
-
-            await included.add('Hotel');
-            await app.button('Open Settings').click();
-            await expect.poll(async () => (await app.memory()).opened).toBe('permissions');
-            await save(app);
-            await expect(app.status).toContainText('Connected');
-
-            await app.phone('setNetwork', 'cellular');
-            await expect.poll(() => app.phone('resolverInUse')).toBeNull();
-        });
+        await app.phone('setNetwork', 'cellular');
+        await expect(app.status).toContainText('Connected');
     });
 }
 
-test('names are kept exactly, and one that is typed but not added is saved too', async ({ app }) => {
+test('Acceptance 6: specific networks cannot be saved with none, and each error clears once corrected', async ({ app }) => {
+    await app.page.setViewportSize({ width: 320, height: 568 });
+    const { included, trusted } = await openRules(app);
+    await app.radio('Specific Wi-Fi networks').click();
+    await app.button('Save').click();
+    await expect(included.error).toContainText('Add at least one Wi-Fi network');
+    await expect(included.error).toBeInViewport({ ratio: 1 });
+
+    await included.add('Hotel');
+    await expect(included.error).toBeHidden();
+    await trusted.add('Hotel');
+    await app.button('Save').click();
+    await expect(included.error).toContainText('also trusted');
+    await trusted.removeButton('Hotel').click();
+    await expect(included.error).toBeHidden();
+
+    await app.back();
+    await app.button('Discard').click();
+    await expect(app.screen.getByTestId('network-row')).toContainText('Rule: always on');
+    expect(await appliedRules(app)).toMatchObject([{ action: 'connect', interface: 'any' }]);
+});
+
+test('names are kept exactly, a look-alike is pointed out, and a double tap removes one', async ({ app }) => {
     const { trusted } = await openRules(app);
-    await trusted.add('Up, Stairs');
-    await trusted.add('Mistake');
-    await trusted.remove('Mistake');
-    await trusted.field.fill(`${HERE} `);
+    await app.phone('setNetwork', { ssid: 'Mia’s_Net' });
+    for (const name of ["Mia's_Net", 'Up, Stairs', 'Mistake']) await trusted.add(name);
+    await trusted.removeButton('Mistake').dblclick();
+    await app.button('Use “Mia’s_Net”').click();
+    await trusted.field.fill('Typed only ');
     await save(app);
 
-    expect((await savedRules(app))[0].ssids).toEqual(['Up, Stairs', `${HERE} `]);
-    await expect(app.status).toContainText('Connected');
+    expect((await appliedRules(app))[0].ssids).toEqual(['Up, Stairs', 'Mia’s_Net', 'Typed only ']);
     await app.visit('Rules');
     await expect(app.text('Ends with a space')).toBeVisible();
 });
 
-test('on a small phone, Save brings the list at fault into view', async ({ app }) => {
-    await app.page.setViewportSize({ width: 320, height: 568 });
-    const { included } = await openRules(app);
-    await app.radio('Specific Wi-Fi networks').click();
+test('Rules claims no protection behind a VPN, or with Sotto not selected', async ({ app }) => {
+    await openRules(app);
+    await expect(app.status).toContainText('Protection applies');
+    await app.phone('setNetwork', 'vpn');
+    await expect(app.status).toHaveText(/^These rules include.*A VPN is handling DNS$/);
+    await app.phone('setPermission', 'missing');
+    await expect(app.status).toHaveText(/^These rules include.*Was changed in Settings$/);
+    await expect(app.text('Sotto has to be selected in Settings')).toBeVisible();
+});
+
+test('pasted exceptions reach the iPhone, and “How we know” names them', async ({ app }) => {
+    const { excepted } = await openRules(app);
+    await excepted.add('*.CO.UK');
+    await expect(excepted.error).toContainText('every site');
+    await excepted.add('https://Bank.example/login, *.bücher.example. c.org d.org e.org f.org');
+    await app.screen.getByRole('switch', { name: /^Carrier services/ }).click();
+    await app.screen.getByRole('switch', { name: /^Local names/ }).click();
+    await save(app);
+
+    const own = ['bank.example', 'xn--bcher-kva.example', 'c.org', 'd.org', 'e.org', 'f.org'];
+    expect((await appliedRules(app))[0].exceptions).toEqual(['lan', 'home.arpa', 'internal', ...own]);
+    await app.button(/How we know/).click();
+    await app.button(/bank\.example.* and 1 more/).click();
+    await app.button('Show all 6').click();
+    await expect(excepted.removeButton('f.org')).toBeVisible();
+});
+
+test('Android discloses before each location prompt, offers the battery exemption, and shows what is missing', async ({
+    app,
+}) => {
+    const { trusted } = await openRules(app, { phone: 'android', location: 'undetermined', batteryExempt: false });
+    await expect(app.text('it has no exceptions')).toBeVisible();
+    await trusted.add(HERE);
     await app.button('Save').click();
 
-    await expect(included.error).toBeInViewport({ ratio: 1 });
-});
+    for (const [location, nextStep] of [
+        ['undetermined', /even when the app is closed or not in use.*allow precise location/s],
+        ['foreground', /even when the app is closed or not in use.*Allow all the time/s],
+    ]) {
+        await expect(app.text(nextStep)).toBeVisible();
+        expect(await app.memory()).toMatchObject({ location });
+        await app.button('Continue').last().click();
+    }
+    await expect(app.text('Let Sotto keep running?')).toBeVisible();
+    await app.button('Not now').and(app.page.locator(':enabled')).click();
+    await expect(app.status).toContainText('Off on this network');
+    expect(await app.memory()).toMatchObject({ location: 'granted', notifications: 'granted' });
 
-test('leaving with unsaved rules asks first, and applies nothing', async ({ app }) => {
-    await openRules(app);
-    await app.radio('Cellular only').click();
-    await app.back();
-    await app.button('Discard').click();
-
-    await expect(app.screen.getByTestId('network-row')).toContainText('Rule: always on');
-    expect(await app.phone('resolverInUse')).not.toBeNull();
-});
-
-test('Android asks for location when a name is needed, and then for it all the time', async ({ app }) => {
-    const { trusted } = await openRules(app, { phone: 'android' });
-    await app.phone('setLocation', 'undetermined');
-    await expect(app.status).toContainText('this Wi-Fi');
-    await expect(app.button('Allow location')).toBeHidden();
-
-    await trusted.addCurrent();
-    await expect(app.text('Allow location “all the time”')).toBeVisible();
-    await expect(app.status).toContainText('Protection applies');
-    await app.button('Allow location').click();
-
-    await expect(app.status).toContainText('because you trust it');
-    await expect(app.button('Allow location')).toBeHidden();
-    await expect(app.text('force stop')).toBeVisible();
-});
-
-test('Android says when its watcher has stopped, and starts it again', async ({ app }) => {
-    await openRules(app, { phone: 'android' });
-    await app.radio('Wi-Fi only').click();
-    await save(app);
     await app.visit('Rules');
-    await app.phone('killWatcher');
-
+    await app.button(/^Turn off battery optimisation/).click();
+    await expect.poll(async () => (await app.memory()).opened).toBe('battery');
+    await app.phone('stopWatcher', true);
     await expect(app.text('Rules are not being followed')).toBeVisible();
-    await app.button('Apply again').click();
-    await expect(app.text('Rules are not being followed')).toBeHidden();
-    await app.phone('setNetwork', 'cellular');
-    await expect.poll(() => app.phone('resolverInUse')).toBeNull();
-});
-
-test('Android without the grant says that rules do nothing', async ({ app }) => {
-    await app.start({ phone: 'android', permission: 'missing' });
-    await app.visit('Rules');
-
-    await expect(app.text('Rules do nothing on this phone yet')).toBeVisible();
-    await app.button('Show me how').click();
-    await expect(app.text('WRITE_SECURE_SETTINGS')).toBeVisible();
 });

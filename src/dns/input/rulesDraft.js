@@ -1,61 +1,104 @@
+import { ExceptedDomains, ruleModeError, validate, WifiNames } from '../schema';
+import { parseDomainList } from './domainList';
+
 /**
- * @typedef {{ names: string[], typed: string }} ListDraft Wi-Fi names, and one that is typed but not yet added.
- * @typedef {{ ruleMode: string, included: ListDraft, trusted: ListDraft }} RulesDraft The rules as their form holds them.
+ * @typedef {object} ListDraft
+ * @property {string[]} items
+ * @property {string} typed The text in the list's field, which has yet to be added.
+ * @property {string} [error] Why that text could not be added. Any edit of the list drops it.
+ *
+ * @typedef {object} RulesDraft The rules as their form holds them.
+ * @property {string} ruleMode
+ * @property {ListDraft} included
+ * @property {ListDraft} trusted
+ * @property {boolean} exceptCarrier
+ * @property {boolean} exceptLocal
+ * @property {ListDraft} excepted
+ *
+ * @typedef {object} ListKind
+ * @property {object} schema For the whole list.
+ * @property {(typed: string) => { entered?: string[], error?: string }} parse
  */
 
-const MAX_NAMES = 100;
-const MAX_NAME_BYTES = 32;
-/** What Android reports, and shows in places, when it withholds a name. */
-const ANDROID_NO_NAME = '<unknown ssid>';
+/** @type {ListKind} A name is taken exactly as it is typed, because that is how the OS matches it. */
+export const WIFI_LIST = { schema: WifiNames, parse: typed => ({ entered: [typed] }) };
 
-const listOf = names => ({ names, typed: '' });
+/** @type {ListKind} */
+export const DOMAIN_LIST = {
+    schema: ExceptedDomains,
+    parse(typed) {
+        const { domains, error } = parseDomainList(typed);
+        return { entered: domains, error };
+    },
+};
+
+const listOf = items => ({ items, typed: '' });
 
 /** @returns {RulesDraft} */
-export const draftOf = ({ ruleMode, includeSsids, excludeSsids }) => ({
+export const draftOf = ({ ruleMode, includeSsids, excludeSsids, exceptCarrier, exceptLocal, exceptedDomains }) => ({
     ruleMode,
     included: listOf(includeSsids),
     trusted: listOf(excludeSsids),
+    exceptCarrier,
+    exceptLocal,
+    excepted: listOf(exceptedDomains),
 });
 
-function nameError(names, name) {
-    if (name.trim() === '' || name === ANDROID_NO_NAME) return 'Enter the name of a Wi-Fi network.';
-    if (new TextEncoder().encode(name).length > MAX_NAME_BYTES) {
-        return `A Wi-Fi name is ${MAX_NAME_BYTES} bytes at most. An accent or an emoji takes several.`;
-    }
-    if (names.includes(name)) return `“${name}” is already on this list.`;
-    if (names.length >= MAX_NAMES) return `A list holds ${MAX_NAMES} names at most. Remove one to add another.`;
+/** The items with whatever is new in the typed text. If nothing is, or with an error, they are the same array. */
+function merge({ schema, parse }, { items, typed }) {
+    const { entered, error: parseError } = parse(typed);
+    if (parseError) return { items, error: parseError };
+
+    const added = entered.filter(item => !items.includes(item));
+    if (added.length === 0) return { items };
+    const { value = items, error } = validate(schema, [...items, ...added]);
+    return { items: value, error };
 }
 
 /**
- * Adds a name exactly as it is, because that is how the OS matches it: case, spaces and commas count.
+ * Moves the typed text into the list: all of it or, with an error, none.
  *
- * @returns {{ names: string[], error?: string }} With an error, the names are unchanged.
+ * @param {ListKind} kind
+ * @param {ListDraft} list
+ * @returns {ListDraft}
  */
-export function addName(names, name) {
-    const error = nameError(names, name);
-    return error ? { names, error } : { names: [...names, name] };
+export function addTyped(kind, list) {
+    const { items, error = 'That is already on this list.' } = merge(kind, list);
+    return items === list.items ? { ...list, error } : listOf(items);
 }
 
-/** A name that was typed is meant to count, whether or not Add was pressed. */
-const readList = ({ names, typed }) => (typed.trim() === '' || names.includes(typed) ? { names } : addName(names, typed));
-
-function modeError({ ruleMode, includeSsids, excludeSsids }) {
-    if (ruleMode !== 'ssids') return undefined;
-    if (includeSsids.length === 0) return 'Add at least one Wi-Fi network, or choose another mode.';
-    if (includeSsids.every(name => excludeSsids.includes(name))) {
-        return 'Every network here is also trusted, so protection would never apply. Add another, or stop trusting one.';
-    }
+/** Adds a Wi-Fi's real name, if need be in place of a `mistyped` one in the list or in its field. */
+export function addWifiName(list, name, mistyped) {
+    const { items, error } = addTyped(WIFI_LIST, { items: list.items.filter(item => item !== mistyped), typed: name });
+    return error ? { ...list, error } : { items, typed: list.typed === mistyped ? '' : list.typed };
 }
+
+export const removeItem = ({ items, typed }, removed) => ({ items: items.filter(item => item !== removed), typed });
+
+/** What was typed is meant to count, whether or not Add was pressed. */
+const readList = (kind, list) => (list.typed.trim() === '' ? { items: list.items } : merge(kind, list));
 
 /**
  * @param {RulesDraft} draft
- * @returns {{ settings: object, errors?: { included?: string, trusted?: string } }} The settings are always there to be
- *     explained, and fit to save only without errors.
+ * @returns {{ settings: object, errors: { included?: string, trusted?: string, excepted?: string } }} The settings are
+ *     always there to be explained, and fit to save only without errors.
  */
-export function readRules(draft) {
-    const included = readList(draft.included);
-    const trusted = readList(draft.trusted);
-    const settings = { ruleMode: draft.ruleMode, includeSsids: included.names, excludeSsids: trusted.names };
-    const errors = { included: included.error ?? modeError(settings), trusted: trusted.error };
-    return errors.included || errors.trusted ? { settings, errors } : { settings };
+export function readRules({ included, trusted, excepted, ...choices }) {
+    const lists = {
+        included: readList(WIFI_LIST, included),
+        trusted: readList(WIFI_LIST, trusted),
+        excepted: readList(DOMAIN_LIST, excepted),
+    };
+    const settings = {
+        ...choices,
+        includeSsids: lists.included.items,
+        excludeSsids: lists.trusted.items,
+        exceptedDomains: lists.excepted.items,
+    };
+    const errors = {
+        included: lists.included.error ?? ruleModeError(settings),
+        trusted: lists.trusted.error,
+        excepted: lists.excepted.error,
+    };
+    return { settings, errors };
 }

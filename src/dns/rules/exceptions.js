@@ -18,3 +18,14 @@ export const exceptedDomainsOf = ({ exceptCarrier, exceptLocal, exceptedDomains 
 
 /** Whether a name is the domain or under it. Only whole labels match, so `lan` covers `nas.lan` and not `milan`. */
 export const isUnder = (name, domain) => name === domain || name.endsWith(`.${domain}`);
+
+/** The exceptions in compiled rules, which have at most one connect rule. */
+export const exceptionsIn = rules => rules?.find(({ action }) => action === 'connect')?.exceptions ?? [];
+
+/** The reverse of `exceptedDomainsOf`. */
+export function groupExceptions(domains) {
+    const hasAll = group => group.every(domain => domains.includes(domain));
+    const switches = { exceptCarrier: hasAll(CARRIER_DOMAINS), exceptLocal: hasAll(LOCAL_DOMAINS) };
+    const builtIn = exceptedDomainsOf(switches);
+    return { ...switches, exceptedDomains: domains.filter(domain => !builtIn.includes(domain)) };
+}

@@ -1,4 +1,5 @@
 import { compileRules, dependsOnUnreadName, matchRule } from '.';
+import { exceptionsIn, groupExceptions, LOCAL_DOMAINS } from './exceptions';
 import { needsNames } from './needs';
 
 export const NAME_UNAVAILABLE = 'Network name unavailable';
@@ -24,13 +25,15 @@ const FALLBACK_WORDS = { label: 'any Wi-Fi without location', reason: 'because w
 function decide(settings, network) {
     const locationDenied = network.location === 'denied';
     const rules = compileRules(settings, { locationDenied });
-    const { action, ssids } = matchRule(rules, network);
+    // Android's watcher carries the rules out, and it cannot read a name that is allowed only while the app is in use.
+    const seen = network.location === 'foreground' ? { ...network, ssid: null } : network;
+    const { action, ssids } = matchRule(rules, seen);
     const applies = action === 'connect';
     return {
         ...(settings.ruleMode === 'ssids' && locationDenied ? FALLBACK_WORDS : MODE_WORDS[settings.ruleMode]),
         applies,
         trusted: !applies && ssids !== undefined,
-        guessed: applies && dependsOnUnreadName(rules, network),
+        guessed: applies && dependsOnUnreadName(rules, seen),
     };
 }
 
@@ -46,25 +49,51 @@ export function ruleLabel(settings, network) {
     return applies || network.type === 'none' ? `Rule: ${label}` : `Rule: ${label}, so off here`;
 }
 
+const LEFT_OUT_CAUSES = ['trusted_network', 'outside_mode'];
+
 /**
- * What the rules mean here and now, in one sentence.
+ * What these rules, saved or not, ask for on this network. It speaks of what the phone does only as far as the status does.
  *
  * @param {import('../status/judge').StatusInputs} inputs
+ * @param {import('../status/describe').Status} status
+ * @returns {{ sentence: string, now: string | null }} `now` gives the status when that differs from what the rules ask for.
  */
-export function ruleSentence(settings, { os, network }) {
-    if (network.type === 'none') return 'There is no network now, so these rules start with the next one.';
+export function explainRules(settings, { os, network }, status) {
+    if (network.type === 'none') {
+        return { sentence: 'There is no network now, so these rules start with the next one.', now: null };
+    }
 
-    // Android's watcher carries the rules out, and it cannot read a name that is allowed only while the app is in use.
-    const seen = network.location === 'foreground' ? { ...network, ssid: null } : network;
-    const { reason, applies, trusted, guessed } = decide(settings, seen);
-    if (guessed && os.capabilities.followsRules)
-        return 'Sotto cannot read the name of this Wi-Fi, but the phone still follows your lists.';
+    const { reason, applies, trusted, guessed } = decide(settings, network);
+    const now = `Right now: ${status.headline}`;
+    if (guessed && os.capabilities.followsRules) {
+        return { sentence: 'Sotto cannot read the name of this Wi-Fi, so it cannot tell which rule matches.', now };
+    }
 
-    const [yes, no] =
-        os.desired.enabled && os.setupDone ? ['applies', 'does not apply'] : ['would apply', 'would not apply'];
     const place = network.ssid === null ? LINK_PLACES[network.type] : `“${network.ssid}”`;
-    const why = (trusted && 'because you trust it') || (guessed && 'because the rules cannot read its name') || reason;
-    return `Protection ${applies ? yes : no} on ${place}, ${why}.`;
+    const why =
+        (trusted && 'because you trust it') || (guessed && 'until Sotto can read Wi-Fi names in the background') || reason;
+    if (applies && status.state === 'connected') return { sentence: `Protection applies on ${place}, ${why}.`, now: null };
+    if (applies) return { sentence: `These rules include ${place}, ${why}.`, now };
+    if (LEFT_OUT_CAUSES.includes(status.cause))
+        return { sentence: `Protection does not apply on ${place}, ${why}.`, now: null };
+    return { sentence: `These rules leave ${place} out, ${why}.`, now };
+}
+
+const MAX_NAMED_DOMAINS = 5;
+
+function nameSome(domains) {
+    const rest = domains.length - MAX_NAMED_DOMAINS;
+    return domains.slice(0, MAX_NAMED_DOMAINS).join(', ') + (rest > 0 ? ` and ${rest} more` : '');
+}
+
+/** The exceptions in compiled rules, as `{ title, detail }` for each group that has any. */
+export function describeExceptions(rules) {
+    const { exceptCarrier, exceptLocal, exceptedDomains } = groupExceptions(exceptionsIn(rules));
+    return [
+        exceptCarrier && { title: 'Carrier services', detail: 'Visual voicemail and Wi-Fi calling' },
+        exceptLocal && { title: 'Local names', detail: nameSome(LOCAL_DOMAINS) },
+        exceptedDomains.length > 0 && { title: 'Your own exceptions', detail: nameSome(exceptedDomains) },
+    ].filter(Boolean);
 }
 
 /** The rules as a widget's headline, which stays true whichever network the phone is on. */

@@ -1,6 +1,9 @@
 import * as v from 'valibot';
 
 import { parseWebHost } from '../input/hostname';
+import { isUnder } from '../rules/exceptions';
+import { isPublicSuffix } from '../rules/publicSuffix';
+import { CHECK_NAMES } from '../status/systemLookup';
 import { Protocol, WholeText } from './resolver';
 
 export const MAX_WIFI_NAMES = 100;
@@ -34,7 +37,15 @@ export const WifiNames = v.pipe(
 /** In lower-case ASCII, as `parseWebHost(text)` gives it. */
 export const ExceptedDomain = v.pipe(
     v.string(),
-    v.check(domain => parseWebHost(domain) === domain, 'Enter a domain, such as example.com.'),
+    v.check(domain => parseWebHost(domain) === domain, 'Enter a domain, such as example.org.'),
+    v.check(
+        domain => !isPublicSuffix(domain),
+        ({ input }) => `“${input}” would expose every site that ends in it. Enter one site’s domain.`,
+    ),
+    v.check(
+        domain => !CHECK_NAMES.some(name => isUnder(name, domain)),
+        ({ input }) => `“${input}” cannot be excepted, because Sotto uses it to check that lookups are encrypted.`,
+    ),
 );
 
 export const ExceptedDomains = v.pipe(
@@ -54,6 +65,8 @@ export const Settings = v.object({
     exceptCarrier: v.optional(v.boolean(), true),
     exceptLocal: v.optional(v.boolean(), false),
     exceptedDomains: v.optional(ExceptedDomains, []),
+    /** Android has been asked for notifications and the battery exemption, which happens once. */
+    watcherPermissionsAsked: v.optional(v.boolean(), false),
     presetProtocol: v.optional(Protocol, 'doh'),
     /** By resolver id. */
     protocolChoices: v.optional(v.record(v.string(), Protocol), {}),

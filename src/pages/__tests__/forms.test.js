@@ -45,7 +45,7 @@ test('a screen reader can edit and delete a custom resolver from its row', async
 
 test('the keyboard may not change a Wi-Fi name, and its return key adds one', async () => {
     const phone = await openHome({ kind: 'android', location: 'denied' });
-    await press(/Network name unavailable/);
+    await press(/Rule: always on/);
     const field = screen.getByLabelText('Wi-Fi name');
     expect(field.props).toMatchObject({ autoCorrect: false, autoCapitalize: 'none', keyboardType: 'ascii-capable' });
 
@@ -53,5 +53,5 @@ test('the keyboard may not change a Wi-Fi name, and its return key adds one', as
     fireEvent(field, 'submitEditing');
     expect(screen.getByText("Sam's --5G")).toBeOnTheScreen();
     await press('Save');
-    expect(phone.memory.plan.onRules[0].ssids).toEqual(["Sam's --5G"]);
+    expect((await phone.services.dnsApplier.status()).desired.rules[0].ssids).toEqual(["Sam's --5G"]);
 });

@@ -16,6 +16,7 @@ import Screen from '~/components/Screen';
 import { PROTOCOL_NAMES } from '~/dns/resolver';
 import { needsWatcher } from '~/dns/rules/needs';
 import { networkLabel, ruleLabel } from '~/dns/rules/wording';
+import WatcherPrompt from '~/pages/rules/WatcherPrompt';
 import KeptResolverNotice from '~/pages/settings/KeptResolverNotice';
 import SetupDoneNotice from '~/pages/setup/SetupDoneNotice';
 import { keepChecking } from '~/store/actions/recheck';
@@ -82,6 +83,7 @@ export default function Home({ navigation: { navigate } }) {
                     onPress={() => navigate('Tools')}
                 />
             </Card>
+            <WatcherPrompt />
         </Screen>
     );
 }

@@ -7,6 +7,7 @@ import OutcomeRow from '~/components/OutcomeRow';
 import Screen from '~/components/Screen';
 import { describeFacts } from '~/dns/status/facts';
 import { type } from '~/global/theme';
+import ExceptionsInUse from '~/pages/rules/ExceptionsInUse';
 import { reconcile } from '~/store/actions/protection';
 import { selectActiveEndpoint, selectActiveResolver, selectCheck } from '~/store/selectors';
 
@@ -33,6 +34,7 @@ export default function HowWeKnow() {
             <Button loading={checking} onPress={() => dispatch(reconcile())}>
                 Check again
             </Button>
+            <ExceptionsInUse />
             <Text style={type.note}>
                 Encrypted DNS hides the names you look up. The network still sees the addresses you connect to, and often the
                 site’s name as a connection starts. The resolver sees your lookups.

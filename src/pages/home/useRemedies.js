@@ -3,9 +3,10 @@ import { useSelector, useStore } from 'react-redux';
 
 import { hasFilter, PROTOCOL_NAMES } from '~/dns/resolver';
 import { toastFailure } from '~/global/toast';
+import useAllowLocation from '~/pages/rules/useAllowLocation';
 import { keepResolverInUse } from '~/store/actions/keepInUse';
 import { pauseAndSignIn } from '~/store/actions/pause';
-import { openSettings, requestLocation } from '~/store/actions/permissions';
+import { openSettings } from '~/store/actions/permissions';
 import {
     applySavedSettings,
     chooseResolver,
@@ -14,7 +15,7 @@ import {
     setActiveProtocol,
     setProtection,
 } from '~/store/actions/protection';
-import { selectActiveResolver, selectNetwork, selectOs, selectPreviousResolver, selectWaitsOnUser } from '~/store/selectors';
+import { selectActiveResolver, selectOs, selectPreviousResolver, selectWaitsOnUser } from '~/store/selectors';
 
 /** Going back may drop a filter or change its kind, and then the button says so. */
 function goBackLabel(previous, active) {
@@ -33,9 +34,9 @@ export default function useRemedies({ notice, facts: { alternative } }, names = 
     const { dispatch, getState } = useStore();
     const { navigate } = useNavigation();
     const { setupDone, inUse, cause } = useSelector(selectOs);
-    const { location } = useSelector(selectNetwork);
     const active = useSelector(selectActiveResolver);
     const previous = useSelector(selectPreviousResolver);
+    const allowLocation = useAllowLocation();
 
     const run = (label, thunk) => ({ label, onPress: () => dispatch(thunk).catch(toastFailure) });
     const open = (label, ...route) => ({ label, onPress: () => navigate(...route) });
@@ -65,9 +66,7 @@ export default function useRemedies({ notice, facts: { alternative } }, names = 
         previousResolver: previous && run(goBackLabel(previous, active), thenShowSteps(chooseResolver(previous.id))),
         pause: setupDone ? open('Pause', 'Pause') : openDnsSettings,
         signIn: run('Pause and sign in', pauseAndSignIn()),
-        allowLocation: ['undetermined', 'foreground'].includes(location)
-            ? run('Continue', requestLocation())
-            : run('Open Settings', openSettings('app')),
+        allowLocation,
         openDnsSettings,
         openDateSettings: run('Open Settings', openSettings('date')),
         openAppSettings: run('Open Settings', openSettings('app')),

@@ -10,14 +10,19 @@ import { selectOs } from '~/store/selectors';
 export default function InertNotice() {
     const dispatch = useDispatch();
     const { navigate } = useNavigation();
-    const { setupDone, watcher, cause } = useSelector(selectOs);
+    const { setupDone, watcher, cause, capabilities } = useSelector(selectOs);
 
     if (!setupDone) {
+        const { needsGrant } = capabilities;
+        const condition = needsGrant
+            ? 'Sotto can switch by itself only after a one-time permission.'
+            : 'Sotto has to be selected in Settings first.';
+        const showSteps = () => navigate('Setup', needsGrant ? { route: 'grant' } : undefined);
         return (
             <Banner
                 title="Rules do nothing on this phone yet"
-                message="Sotto can switch by itself only after a one-time permission. You can still save rules for later."
-                actions={[{ label: 'Show me how', kind: 'tonal', onPress: () => navigate('Setup', { route: 'grant' }) }]}
+                message={`${condition} You can still save rules for later.`}
+                actions={[{ label: 'Show me how', kind: 'tonal', onPress: showSteps }]}
             />
         );
     }

@@ -1,82 +1,85 @@
-import { useCallback, useRef, useState } from 'react';
-import { Text } from 'react-native';
+import { createRef, useMemo, useRef, useState } from 'react';
 import { dequal } from 'dequal';
 import { useDispatch, useSelector } from 'react-redux';
 
 import FormScreen from '~/components/FormScreen';
-import Section from '~/components/Section';
 import { draftOf, readRules } from '~/dns/input/rulesDraft';
 import { needsWatcher } from '~/dns/rules/needs';
-import { ruleSentence } from '~/dns/rules/wording';
-import { type } from '~/global/theme';
 import { saveRules } from '~/store/actions/rules';
-import { selectSettings, selectStatusInputs } from '~/store/selectors';
+import { selectOs, selectSettings } from '~/store/selectors';
 
+import { ExceptionList, ExceptionSwitches, NoExceptions } from './Exceptions';
 import InertNotice from './InertNotice';
 import LocationNotice from './LocationNotice';
 import ModePicker from './ModePicker';
-import NameList from './NameList';
+import RulesSummary from './RulesSummary';
+import WatcherSection from './WatcherSection';
+import WifiList from './WifiList';
 
-const withErrors = (draft, errors = {}) => ({
-    ...draft,
-    included: { ...draft.included, error: errors.included },
-    trusted: { ...draft.trusted, error: errors.trusted },
-});
+/** From the top of the screen down. */
+const LISTS = ['included', 'trusted', 'excepted'];
 
-const editing = (list, update) => draft => ({ ...draft, [list]: update(draft[list]) });
+const forEachList = make => Object.fromEntries(LISTS.map(name => [name, make(name)]));
 
 export default function Rules() {
     const dispatch = useDispatch();
-    const situation = useSelector(selectStatusInputs);
+    const os = useSelector(selectOs);
     const stored = draftOf(useSelector(selectSettings));
     const [draft, setDraft] = useState(stored);
+    const [errorsAtSave, setErrorsAtSave] = useState({});
     const form = useRef(null);
-    const includedPart = useRef(null);
-    const trustedPart = useRef(null);
+    const listViews = useMemo(() => forEachList(createRef), []);
     const { settings, errors } = readRules(draft);
     const specific = draft.ruleMode === 'ssids';
 
-    const editIncluded = useCallback(update => setDraft(editing('included', update)), []);
-    const editTrusted = useCallback(update => setDraft(editing('trusted', update)), []);
+    const edit = fields => setDraft(latest => ({ ...latest, ...fields }));
+    const listEditors = useMemo(
+        () => forEachList(name => update => setDraft(latest => ({ ...latest, [name]: update(latest[name]) }))),
+        [],
+    );
+
+    const listProps = name => ({
+        ref: listViews[name],
+        list: draft[name],
+        // An error from Save is shown only for as long as it is true.
+        error: draft[name].error ?? (errorsAtSave[name] === errors[name] ? errors[name] : undefined),
+        onChange: listEditors[name],
+    });
 
     async function save() {
-        setDraft(withErrors(draft, errors));
-        if (errors?.included) form.current.pointOut(includedPart.current, errors.included);
-        else if (errors) form.current.pointOut(trustedPart.current, errors.trusted);
+        setErrorsAtSave(errors);
+        const invalid = LISTS.find(name => errors[name]);
+        if (invalid) form.current.pointOut(listViews[invalid].current, errors[invalid]);
         else await dispatch(saveRules(settings));
-        return !errors;
+        return !invalid;
     }
 
     return (
         <FormScreen
             ref={form}
-            changed={!dequal(withErrors(draft), withErrors(stored))}
+            values={draft}
+            changed={!dequal({ settings, errors }, readRules(stored))}
             onSave={save}
-            summary={
-                <Text role="status" aria-live="polite" style={type.label}>
-                    {ruleSentence(settings, situation)}
-                </Text>
-            }
+            summary={<RulesSummary settings={settings} />}
         >
             <InertNotice />
-            <ModePicker value={draft.ruleMode} onChange={ruleMode => setDraft(withErrors({ ...draft, ruleMode }))} />
-            {(specific || draft.included.typed !== '') && (
-                <NameList ref={includedPart} title="Included networks" list={draft.included} onChange={editIncluded} />
-            )}
+            <ModePicker value={draft.ruleMode} onChange={ruleMode => edit({ ruleMode })} />
+            {(specific || draft.included.typed !== '') && <WifiList title="Included networks" {...listProps('included')} />}
             {specific && <LocationNotice settings={settings} />}
-            <NameList
-                ref={trustedPart}
+            <WifiList
                 title="Trusted networks"
                 note="Protection is off on these in every mode. Anyone can give a hotspot the same name, so trust only what you must."
-                list={draft.trusted}
-                onChange={editTrusted}
+                {...listProps('trusted')}
             />
             {!specific && <LocationNotice settings={settings} />}
-            {needsWatcher(settings, situation.os) && (
-                <Section
-                    title="In the background"
-                    note="To follow these rules Sotto keeps running after you close it. Nothing survives a force stop: the phone stays as it was, even unprotected, until you open Sotto again."
-                />
+            {os.setupDone && (needsWatcher(settings, os) || os.watcher !== 'unneeded') && <WatcherSection />}
+            {os.capabilities.takesExceptions ? (
+                <>
+                    <ExceptionSwitches exceptCarrier={draft.exceptCarrier} exceptLocal={draft.exceptLocal} onChange={edit} />
+                    <ExceptionList {...listProps('excepted')} />
+                </>
+            ) : (
+                <NoExceptions />
             )}
         </FormScreen>
     );

@@ -47,7 +47,7 @@ test('saving rules while protection is off leaves the user’s own Private DNS a
 
 test.each([
     [{ location: 'undetermined' }, 1, 'Café Aroma'],
-    [{ location: 'denied' }, 1, null],
+    [{ location: 'denied' }, 0, null],
     [{ location: 'granted' }, 0, 'Café Aroma'],
     [{ location: 'foreground', kind: 'android' }, 0, 'Café Aroma'],
     [{ location: 'undetermined', network: 'cellular' }, 0, null],
@@ -57,4 +57,18 @@ test.each([
 
     expect(await app.dispatch(identifyNetwork())).toMatchObject({ ssid });
     expect(ask).toHaveBeenCalledTimes(times);
+});
+
+test('stored exceptions that the form would refuse are set aside, and never reach the OS', async () => {
+    const phone = await protectedPhone();
+    await app.dispatch(saveRules({ exceptCarrier: false, exceptedDomains: ['bank.example'] }));
+    app.stop();
+    const { storage } = phone.memory;
+    storage['sotto/data'] = storage['sotto/data'].replace('"bank.example"', '"com","bank.example","root-servers.net"');
+
+    app = await startApp(phone);
+    expect(await app.settled()).toMatchObject({ cause: 'connected' });
+    expect(app.getState().app.documents.data.damage).toEqual([{ kind: 'rule' }]);
+    expect(app.getState().settings.exceptedDomains).toEqual(['bank.example']);
+    expect(phone.device.profile.rules[0].exceptions).toEqual(['bank.example']);
 });

@@ -16,7 +16,13 @@ import { selectActiveResolver, selectCheck } from '../selectors';
 // The fixtures are what format version 1 leaves on a phone and in its cloud. They never change: a new format adds its own.
 
 const READY = { status: 'ready', damage: [] };
-const NEW_SETTINGS = { exceptCarrier: true, exceptLocal: false, exceptedDomains: [], protocolChoices: {} };
+const NEW_SETTINGS = {
+    exceptCarrier: true,
+    exceptLocal: false,
+    exceptedDomains: [],
+    protocolChoices: {},
+    watcherPermissionsAsked: false,
+};
 
 function expectWhole(state, { settings, resolvers, sync: { account, records } }) {
     expect(state.app.documents).toEqual({ data: READY, history: READY });

@@ -1,12 +1,12 @@
+import { compileRules } from '..';
 import cases from '../../../../test/fixtures/ruleCases.json';
-import { networkLabel, ruleLabel, ruleSentence } from '../wording';
+import { CAUSES } from '../../status/wording';
+import { describeExceptions, explainRules, networkLabel, ruleLabel } from '../wording';
 
 const link = (type, ssid = null, location = 'granted') => ({ type, ssid, location });
 const inMode = ruleMode => ({ ruleMode, includeSsids: ['Cafe'], excludeSsids: ['Home'] });
-const on = (network, os) => ({
-    os: { desired: { enabled: true }, capabilities: { followsRules: false }, setupDone: true, ...os },
-    network,
-});
+const explain = (settings, network, cause, followsRules = false) =>
+    explainRules(settings, { os: { capabilities: { followsRules } }, network }, { cause, ...CAUSES[cause] });
 
 test.each([
     [link('wifi', 'Up, Stairs '), 'Up, Stairs '],
@@ -25,6 +25,7 @@ test('a Wi-Fi with no readable name is just “Wi-Fi” until a rule needs the n
 test.each([
     ['always', link('cellular'), 'Rule: always on'],
     ['always', link('wifi', 'Home'), 'Excluded as a trusted network'],
+    ['always', link('wifi', 'Home', 'foreground'), 'Rule: always on'],
     ['wifi', link('cellular'), 'Rule: Wi-Fi only, so off here'],
     ['wifi', link('none'), 'Rule: Wi-Fi only'],
     ['cellular', link('cellular'), 'Rule: cellular only'],
@@ -36,19 +37,40 @@ test.each([
 });
 
 test.each([
-    ['always', link('wifi', 'Home'), 'Protection does not apply on “Home”, because you trust it.'],
-    ['always', link('wifi', null, 'denied'), 'Protection applies on this Wi-Fi, because the rules cannot read its name.'],
-    ['always', link('wifi', 'Home', 'foreground'), 'Protection applies on “Home”, because the rules cannot read its name.'],
-    ['cellular', link('wifi'), 'Protection does not apply on this Wi-Fi, because the rule is cellular only.'],
-    ['wifi', link('none'), 'There is no network now, so these rules start with the next one.'],
-])('mode %s on %j is explained as %j', (mode, network, sentence) => {
-    expect(ruleSentence(inMode(mode), on(network))).toBe(sentence);
+    ['always', link('wifi', 'Home'), 'trusted_network', 'Protection does not apply on “Home”, because you trust it.'],
+    ['always', link('wifi', 'Home'), 'connected', 'These rules leave “Home” out, because you trust it.'],
+    ['wifi', link('wifi', 'Cafe'), 'connected', 'Protection applies on “Cafe”, because the rule is Wi-Fi only.'],
+    ['wifi', link('wifi', 'Cafe'), 'vpn', 'These rules include “Cafe”, because the rule is Wi-Fi only.'],
+    [
+        'always',
+        link('wifi', 'Home', 'foreground'),
+        'needs_location',
+        'These rules include “Home”, until Sotto can read Wi-Fi names in the background.',
+    ],
+    [
+        'cellular',
+        link('wifi'),
+        'outside_mode',
+        'Protection does not apply on this Wi-Fi, because the rule is cellular only.',
+    ],
+    ['wifi', link('none'), 'no_network', 'There is no network now, so these rules start with the next one.'],
+])('mode %s on %j, with the status %s, is explained as %j', (mode, network, cause, sentence) => {
+    expect(explain(inMode(mode), network, cause).sentence).toBe(sentence);
+});
+
+test('only Connected is told as protection, and every other status is named', () => {
+    for (const [cause, { headline }] of Object.entries(CAUSES)) {
+        const { sentence, now } = explain(inMode('always'), link('cellular'), cause);
+        expect({ cause, claims: sentence.includes('Protection applies'), now }).toEqual({
+            cause,
+            claims: cause === 'connected',
+            now: cause === 'connected' ? null : `Right now: ${headline}`,
+        });
+    }
 });
 
 test('no outcome is promised where the OS decides by a name that the app cannot read', () => {
-    expect(
-        ruleSentence(inMode('always'), on(link('wifi', null, 'denied'), { capabilities: { followsRules: true } })),
-    ).toMatch(/^Sotto cannot/);
+    expect(explain(inMode('always'), link('wifi', null, 'denied'), 'connected', true).sentence).toMatch(/^Sotto cannot/);
 });
 
 test.each(cases.filter(({ settings }) => settings.enabled !== false))(
@@ -57,12 +79,20 @@ test.each(cases.filter(({ settings }) => settings.enabled !== false))(
         const here = link(network.type, network.ssid, locationDenied ? 'denied' : 'granted');
         const off = action === 'disconnect';
         expect(/Excluded|off here/.test(ruleLabel(settings, here))).toBe(off);
-        expect(ruleSentence(settings, on(here)).includes('does not apply')).toBe(off);
+        expect(explain(settings, here, 'off').sentence.startsWith('These rules leave')).toBe(off);
     },
 );
 
-test('nothing is said to apply while protection is off, or where nothing can carry the rules out', () => {
-    const off = on(link('cellular'), { desired: { enabled: false } });
-    expect(ruleSentence(inMode('always'), off)).toMatch('would apply on cellular');
-    expect(ruleSentence(inMode('wifi'), on(link('cellular'), { setupDone: false }))).toMatch('would not apply on cellular');
+test('the exceptions in compiled rules are told by group', () => {
+    const groupsOf = exceptions => describeExceptions(compileRules({ ...inMode('wifi'), ...exceptions }));
+    const exceptedDomains = [...'abcdefg'].map(letter => `${letter}.org`);
+
+    expect(describeExceptions(null)).toEqual([]);
+    expect(groupsOf({})).toEqual([]);
+    expect(groupsOf({ exceptedDomains: ['lan'] })).toEqual([{ title: 'Your own exceptions', detail: 'lan' }]);
+    expect(groupsOf({ exceptCarrier: true, exceptLocal: true, exceptedDomains })).toEqual([
+        { title: 'Carrier services', detail: 'Visual voicemail and Wi-Fi calling' },
+        { title: 'Local names', detail: 'lan, home.arpa, internal' },
+        { title: 'Your own exceptions', detail: 'a.org, b.org, c.org, d.org, e.org and 2 more' },
+    ]);
 });

@@ -85,5 +85,8 @@ test('trusting this Wi-Fi on Android says that it needs location all the time', 
     await press('Add resolver');
     fireEvent.changeText(screen.getByLabelText('DoT server name'), '192.168.4.2');
     await press('Trust this Wi-Fi');
+    expect(screen.getByText(/even when the app is closed or not in use/)).toBeOnTheScreen();
+    await press('Continue');
+    await press('Not now');
     expect(screen.getByText(/“Café Aroma” is on the trusted list.*all the time/)).toBeOnTheScreen();
 });
