@@ -144,3 +144,38 @@ test('Android discloses before each location prompt, offers the battery exemptio
     await app.phone('stopWatcher', true);
     await expect(app.text('Rules are not being followed')).toBeVisible();
 });
+
+test.describe('“A site won’t open?”', () => {
+    async function checkBlockedLink(app, query) {
+        await app.start(query);
+        if (query.permission === 'missing') await app.phone('setPrivateDns', 'dns.adguard-dns.com');
+        else for (const action of [['setResolver', 'AdGuard DNS'], ['turnOn']]) await app.phone('runAction', ...action);
+        await app.button('A site won’t open?').click();
+        await app.page.evaluate(() => navigator.clipboard.writeText('https://Ad.DoubleClick.net/click?id=1'));
+        await app.button('Paste and check').click();
+        await expect(app.text('AdGuard DNS blocks this site')).toBeVisible();
+    }
+
+    test('an iPhone allows the site, having said who sees its name', async ({ app }) => {
+        await checkBlockedLink(app, { phone: 'iphone' });
+        await expect(app.text('every network that you join sees this name')).toBeVisible();
+        await app.button('Allow this site').click();
+        await expect(app.text('This site is allowed')).toBeVisible();
+        expect(await app.phone('resolverInUse', 'ad.doubleclick.net')).toBeNull();
+    });
+
+    test('Android offers a pause', async ({ app }) => {
+        await checkBlockedLink(app, { phone: 'android' });
+        await expect(app.button('Allow this site')).toBeHidden();
+        await app.button('Pause').click();
+        await app.button(/^For 15 minutes/).click();
+        await expect.poll(() => app.phone('resolverInUse')).toBeNull();
+    });
+
+    test('Android without the grant says how to pause by hand', async ({ app }) => {
+        await checkBlockedLink(app, { phone: 'android', permission: 'missing' });
+        await expect(app.text('set Private DNS to Automatic')).toBeVisible();
+        await app.button('Open Settings').click();
+        await expect.poll(async () => (await app.memory()).opened).toBe('dns');
+    });
+});

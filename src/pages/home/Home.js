@@ -19,6 +19,7 @@ import { networkLabel, ruleLabel } from '~/dns/rules/wording';
 import WatcherPrompt from '~/pages/rules/WatcherPrompt';
 import KeptResolverNotice from '~/pages/settings/KeptResolverNotice';
 import SetupDoneNotice from '~/pages/setup/SetupDoneNotice';
+import SiteCheckRow from '~/pages/siteCheck/SiteCheckRow';
 import { keepChecking } from '~/store/actions/recheck';
 import {
     selectActiveEndpoint,
@@ -83,6 +84,7 @@ export default function Home({ navigation: { navigate } }) {
                     onPress={() => navigate('Tools')}
                 />
             </Card>
+            <SiteCheckRow />
             <WatcherPrompt />
         </Screen>
     );

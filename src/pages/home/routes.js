@@ -1,6 +1,7 @@
 import SettingsIcon from 'lucide-react-native/icons/settings';
 
 import IconButton from '~/components/IconButton';
+import SiteCheck from '~/pages/siteCheck/SiteCheck';
 
 import Home from './Home';
 import HowWeKnow from './HowWeKnow';
@@ -16,4 +17,5 @@ export const routes = [
     { name: 'Home', component: Home, options: homeOptions },
     { name: 'Pause', component: Pause, options: { title: 'Pause protection' } },
     { name: 'HowWeKnow', component: HowWeKnow, options: { title: 'How we know' } },
+    { name: 'SiteCheck', component: SiteCheck, options: { title: 'A site won’t open?' } },
 ];
