@@ -20,7 +20,8 @@ import { createOracle } from './oracle';
 
 /** Long enough for Home to notice a change that nobody announces. */
 const LOOK_MS = 45_000;
-const OS_LAG_MS = 500;
+/** Long enough for a check that was under way to end a pause, and for Android's link to take up the setting. */
+const OS_LAG_MS = 4000;
 
 /** The real store on a stand-in phone. Each function is one step of a sequence, and tells the oracle what the user did. */
 export async function createWorld({ kind, routine, privateDns }) {
