@@ -5,17 +5,26 @@ import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedba
 import PauseIcon from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import Button from '~/components/Button';
 import { colors, size, space, tones, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
-import { resumeProtection } from '~/store/actions/pause';
+import { pauseAndSignIn, resumeProtection } from '~/store/actions/pause';
 import { setProtection } from '~/store/actions/protection';
-import { selectDesired, selectOs, selectWaitsOnUser } from '~/store/selectors';
+import { selectDesired, selectNetwork, selectOs, selectWaitsOnUser } from '~/store/selectors';
 
 import ProtectionSwitch from './ProtectionSwitch';
 import useCheckedAgo from './useCheckedAgo';
+
+const CAN_PAUSE = ['connected', 'slow'];
+
+const SHORT_SCREEN_HEIGHT = 700;
+const DIAMETERS = { tall: { alone: 168, withNotice: 112 }, short: { alone: 112, withNotice: 88 } };
+
+/** A longer headline is set narrower, so that its two lines are of about the same length. */
+const ONE_LINE_HEADLINE_LENGTH = 21;
+const WRAPPED_HEADLINE_WIDTH = 220;
 
 const HAPTICS = { connected: NotificationFeedbackType.Success, error: NotificationFeedbackType.Error };
 
@@ -34,16 +43,77 @@ function useStatusFeedback({ state, headline }) {
     };
 }
 
-const CAN_PAUSE = ['connected', 'slow'];
+/** A banner beneath has the screen's one filled button. At a portal, resuming before the sign-in would only fail again. */
+function PausedButtons({ hasNotice, onResume }) {
+    const dispatch = useDispatch();
+    const { desired, capabilities } = useSelector(selectOs);
+    const { portal, type: linkType } = useSelector(selectNetwork);
+    const mayNeedSignIn = capabilities.flagsPortals ? portal : linkType === 'wifi';
+    const offersSignIn = desired.pause.forSignIn && mayNeedSignIn && !hasNotice;
 
-/** The switch and the status beneath it. */
+    return (
+        <View style={styles.pausedButtons}>
+            {offersSignIn && (
+                <Button onPress={() => dispatch(pauseAndSignIn()).catch(toastFailure)}>Open sign-in page</Button>
+            )}
+            <Button kind={offersSignIn || hasNotice ? 'tonal' : 'filled'} icon={Play} onPress={onResume}>
+                Resume
+            </Button>
+        </View>
+    );
+}
+
+function ProtectingButtons({ status: { cause, notice, tone } }) {
+    const { navigate } = useNavigation();
+    const { setupDone } = useSelector(selectOs);
+    const checkedAgo = useCheckedAgo();
+
+    return (
+        <>
+            <Button kind="text" icon={tone === 'good' ? ShieldCheck : undefined} onPress={() => navigate('HowWeKnow')}>
+                {notice ? 'How we know' : `${checkedAgo} · How we know`}
+            </Button>
+            {setupDone && CAN_PAUSE.includes(cause) && (
+                <Button kind="tonal" icon={PauseIcon} onPress={() => navigate('Pause')}>
+                    Pause
+                </Button>
+            )}
+        </>
+    );
+}
+
+function StatusWords({ status: { cause, headline, notice, summary, tone }, compact }) {
+    const { fontScale } = useWindowDimensions();
+    const wraps = !compact && headline.length > ONE_LINE_HEADLINE_LENGTH;
+
+    return (
+        <View role="status" style={[styles.words, compact && styles.compactWords]}>
+            <Text
+                style={[
+                    compact ? type.title : type.display,
+                    styles.centered,
+                    wraps && { maxWidth: WRAPPED_HEADLINE_WIDTH * fontScale },
+                    tone !== 'neutral' && { color: tones[tone].ink },
+                ]}
+            >
+                {headline}
+            </Text>
+            <Text style={[compact ? type.note : type.body, styles.summary, !notice && styles.twoLines]}>
+                {cause === 'off' ? 'Tap to encrypt this phone’s DNS.' : summary}
+            </Text>
+        </View>
+    );
+}
+
+/** The switch and the status beneath it. They give up room to a notice, so that its main button is in view on any phone. */
 export default function Hero({ status }) {
     const { dispatch, getState } = useStore();
     const { navigate } = useNavigation();
     const { enabled } = useSelector(selectDesired);
-    const { desired, setupDone } = useSelector(selectOs);
-    const { height } = useWindowDimensions();
-    const checkedAgo = useCheckedAgo();
+    const paused = useSelector(state => selectOs(state).desired.pause !== null);
+    const isShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+    const hasNotice = Boolean(status.notice);
+    const diameters = isShort ? DIAMETERS.short : DIAMETERS.tall;
     const onTap = useStatusFeedback(status);
 
     async function toggle() {
@@ -58,43 +128,17 @@ export default function Hero({ status }) {
     }
 
     return (
-        <View style={styles.hero}>
+        <View style={[styles.hero, isShort && hasNotice && enabled && styles.closeToNotice]}>
             <ProtectionSwitch
                 enabled={enabled}
                 status={status}
-                diameter={status.notice || height < 700 ? 112 : 168}
+                diameter={hasNotice ? diameters.withNotice : diameters.alone}
                 onPress={toggle}
             />
-            <View role="status" style={styles.words}>
-                <Text style={[styles.headline, status.tone !== 'neutral' && { color: tones[status.tone].ink }]}>
-                    {status.headline}
-                </Text>
-                <Text style={[styles.summary, !status.notice && styles.twoLines]}>
-                    {status.cause === 'off' ? 'Tap to encrypt this phone’s DNS.' : status.summary}
-                </Text>
-            </View>
-            <View style={[styles.buttons, !status.notice && styles.twoButtons]}>
-                {enabled && desired.pause ? (
-                    <Button icon={Play} style={styles.resume} onPress={resume}>
-                        Resume
-                    </Button>
-                ) : (
-                    enabled &&
-                    status.state !== 'checking' && (
-                        <Button
-                            kind="text"
-                            icon={status.tone === 'good' ? ShieldCheck : undefined}
-                            onPress={() => navigate('HowWeKnow')}
-                        >
-                            {checkedAgo} · How we know
-                        </Button>
-                    )
-                )}
-                {setupDone && CAN_PAUSE.includes(status.cause) && (
-                    <Button kind="tonal" icon={PauseIcon} onPress={() => navigate('Pause')}>
-                        Pause
-                    </Button>
-                )}
+            <StatusWords status={status} compact={isShort && hasNotice} />
+            <View style={[styles.buttons, !hasNotice && styles.twoButtons]}>
+                {enabled && paused && <PausedButtons hasNotice={hasNotice} onResume={resume} />}
+                {enabled && !paused && status.state !== 'checking' && <ProtectingButtons status={status} />}
             </View>
         </View>
     );
@@ -102,11 +146,13 @@ export default function Hero({ status }) {
 
 const styles = StyleSheet.create({
     hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-    words: { gap: space.xs, marginTop: space.md, maxWidth: 288 },
-    headline: { ...type.display, textAlign: 'center' },
-    summary: { ...type.body, color: colors.muted, textAlign: 'center' },
+    closeToNotice: { marginBottom: -space.sm },
+    words: { alignItems: 'center', gap: space.xs, marginTop: space.md, maxWidth: 288 },
+    compactWords: { marginTop: space.sm },
+    centered: { textAlign: 'center' },
+    summary: { alignSelf: 'stretch', color: colors.muted, textAlign: 'center' },
     buttons: { alignItems: 'center' },
-    resume: { marginTop: space.md, minWidth: 160 },
+    pausedButtons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm, marginTop: space.lg },
     // These two keep their room when empty, so that the switch stays under the thumb from off to connected.
     twoLines: { minHeight: type.body.lineHeight * 2 },
     twoButtons: { minHeight: size.touch * 2 },

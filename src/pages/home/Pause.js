@@ -47,7 +47,7 @@ export default function Pause({ navigation }) {
 
     return (
         <Screen>
-            <Text style={type.body}>
+            <Text style={type.note}>
                 While protection is paused, the network can read your lookups and nothing is filtered.
             </Text>
             <Card>
@@ -55,7 +55,8 @@ export default function Pause({ navigation }) {
                     <Row
                         icon={Wifi}
                         title="Until I leave this Wi-Fi"
-                        subtitle={`Protection comes back on the next network. ${endsTimedPause ? 'The pause lasts 12 hours at most.' : 'It does so even with Sotto closed.'}`}
+                        subtitle={`Protection comes back on the next network, ${endsTimedPause ? 'or after 12 hours' : 'even with Sotto closed'}.`}
+                        trailing={null}
                         disabled={pausing}
                         onPress={() => pause('network')}
                     />
@@ -63,6 +64,7 @@ export default function Pause({ navigation }) {
                 <Row
                     icon={Timer}
                     {...timedChoice(endsTimedPause, notifications)}
+                    trailing={null}
                     disabled={pausing}
                     onPress={() => pause('timed')}
                 />

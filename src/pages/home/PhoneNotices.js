@@ -8,13 +8,11 @@ import { selectOs } from '~/store/selectors';
 const NOTICES = {
     left_unprotected: {
         title: 'This phone was left unprotected',
-        message:
-            'Sotto was stopped while a pause or a rule had protection off, and could not turn it back on in time. It has done so now.',
+        message: 'Sotto was stopped while a pause or a rule had protection off, so protection came back late.',
     },
     state_rebuilt: {
-        title: 'Sotto’s record of the switch was damaged',
-        message:
-            'It has been set aside, and rebuilt from the phone’s own setting. Check that the resolver below is the one you want.',
+        title: 'Check your resolver',
+        message: 'Sotto’s record of the switch was damaged, and has been rebuilt from the phone’s own setting.',
     },
 };
 

@@ -1,12 +1,15 @@
 import { StyleSheet, Text, View } from 'react-native';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '~/components/Button';
 import { colors, radius, size, space, tones, type } from '~/global/theme';
+import { toastFailure } from '~/global/toast';
+import { resumeProtection } from '~/store/actions/pause';
 import { selectActiveResolver, selectStatus } from '~/store/selectors';
 
 import useRemedies from './useRemedies';
@@ -15,21 +18,28 @@ const ICONS = { checking: CircleDashed, connected: ShieldCheck, error: ShieldAle
 
 const NEXT_STEPS = { off: ['turnOn'], off_other_dns: ['turnOn'] };
 
-function lineFor({ cause, headline, summary }, name) {
+/** The words to stress, and any that follow them. */
+function wordsFor({ cause, headline, summary }, name) {
     const brief = {
         checking: `Checking ${name}…`,
         connected: `Connected to ${name}`,
         off: 'Protection is off',
     };
-    return brief[cause] ?? `${headline}. ${summary}`;
+    return brief[cause] ? { lead: brief[cause], rest: '' } : { lead: `${headline}. `, rest: summary };
 }
 
 /** Home's status in one line, with its first way out, for screens that change it. */
 export default function StatusLine() {
+    const dispatch = useDispatch();
     const status = useSelector(selectStatus);
     const { name } = useSelector(selectActiveResolver);
-    const [remedy] = useRemedies(status, NEXT_STEPS[status.cause]);
-    const Icon = ICONS[status.state];
+    const [firstRemedy] = useRemedies(status, NEXT_STEPS[status.cause]);
+    const paused = status.cause.startsWith('paused');
+    const remedy = paused
+        ? { label: 'Resume', onPress: () => dispatch(resumeProtection()).catch(toastFailure) }
+        : firstRemedy;
+    const Icon = paused ? CirclePause : ICONS[status.state];
+    const { lead, rest } = wordsFor(status, name);
     const { ink, wash } = tones[status.tone];
 
     return (
@@ -38,7 +48,10 @@ export default function StatusLine() {
                 <View>
                     <Icon size={size.icon} color={ink} />
                 </View>
-                <Text style={styles.text}>{lineFor(status, name)}</Text>
+                <Text style={styles.text}>
+                    <Text style={type.label}>{lead}</Text>
+                    {rest}
+                </Text>
             </View>
             {remedy && (
                 <Button kind="tonal" onPress={remedy.onPress}>
@@ -58,5 +71,5 @@ const styles = StyleSheet.create({
         backgroundColor: colors.surface,
     },
     line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-    text: { ...type.label, flex: 1, minWidth: 0 },
+    text: { ...type.note, color: colors.text, flex: 1, minWidth: 0 },
 });
