@@ -25,6 +25,8 @@ const test = base.extend({
 test.describe.configure({ timeout: START_TIMEOUT_MS });
 
 test('npm run dev goes from one tap to Connected on both phones', async ({ app, devServer }) => {
+    // The other tests run with reduced motion.
+    await app.page.emulateMedia({ reducedMotion: 'no-preference' });
     for (const phone of ['iphone', 'android']) {
         await app.page.goto(`${devServer}/?phone=${phone}`);
         await app.button('Install DNS configuration').click();

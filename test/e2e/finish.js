@@ -3,7 +3,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from './fixtures';
 
 /** Runs in the page. Lists the controls that are too small for a thumb, and the text that runs out of its screen. */
-function findLayoutFaults(phone) {
+function findLayoutErrors(phone) {
     const inFront = element =>
         element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true]');
     const all = selector => [...phone.querySelectorAll(selector)].filter(inFront);
@@ -16,16 +16,21 @@ function findLayoutFaults(phone) {
     return [...small.map(each => `Too small: ${named(each)}`), ...overflowing.map(each => `Overflows: ${named(each)}`)];
 }
 
-/** The front screen has no serious accessibility fault, no small touch target and no text past its edge. */
-export async function expectFinished({ page, screen }, name) {
-    await expect(async () => {
-        const { violations } = await new AxeBuilder({ page }).include('main.phone').setLegacyMode().analyze();
-        const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-        expect(
-            serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-            name,
-        ).toEqual([]);
-        expect(await screen.evaluate(findLayoutFaults), name).toEqual([]);
-        // A fade that is still running reads as low contrast.
-    }).toPass({ timeout: 15_000 });
+/** The front screen has no small touch target and no text past its edge. */
+export const expectFits = ({ screen }, name) => expect.poll(() => screen.evaluate(findLayoutErrors), name).toEqual([]);
+
+async function findSeriousViolations(page) {
+    // Loading axe takes longer than running it, so a page that has it already is given a script that does nothing.
+    const axeSource = (await page.evaluate(() => 'axe' in window)) ? 'undefined' : undefined;
+    const axe = new AxeBuilder({ page, axeSource }).include('main.phone').options({ resultTypes: ['violations'] });
+    const { violations } = await axe.setLegacyMode().analyze();
+    const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+    return serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+/** The front screen fits, and has no serious accessibility violation. */
+export async function expectFinished(app, name) {
+    // A fade that is still running reads as low contrast, so this is tried again.
+    await expect.poll(() => findSeriousViolations(app.page), name).toEqual([]);
+    await expectFits(app, name);
 }

@@ -4,15 +4,18 @@ import { test as base } from './sharedTab';
 
 const SKIP_STEP_MS = 1000;
 
-/** Drives one page of the preview. Its locators see the app's front screen only, never the panel or a screen beneath. */
+/** A viewport that is wide enough to show the panel beside the phone. */
+export const WITH_PANEL = { width: 1200, height: 900 };
+
+/** Drives one page of the preview. The app's locators see its front screen only, never the panel or a screen beneath. */
 export function drive(page) {
     const screen = page.locator('main.phone');
     const exactly = name => ({ name, exact: true });
+    const panel = page.getByRole('complementary', exactly('Simulator'));
 
     const app = {
         page,
         screen,
-        panel: page.getByRole('complementary', exactly('Simulator')),
         toggle: screen.getByRole('switch', exactly('Protection')),
         status: screen.getByRole('status'),
         button: name => screen.getByRole('button', exactly(name)),
@@ -20,9 +23,15 @@ export function drive(page) {
         radio: name => screen.getByRole('radio', exactly(name)),
         text: text => screen.getByText(text).filter({ visible: true }),
 
+        panel,
+        panelButton: name => panel.getByRole('button', exactly(name)),
+        region: name => panel.getByRole('region', exactly(name)),
+        widget: size => panel.getByRole('group', exactly(`${size} widget`)),
+
         /** Calls one of the stand-in phone's controls, such as `app.phone('setNetwork', 'portal')`. */
         phone: (control, ...args) => page.evaluate(([name, values]) => window.phone[name](...values), [control, args]),
         memory: () => page.evaluate(() => window.phone.memory),
+        traffic: () => page.evaluate(() => window.phone.traffic),
 
         /** Opens the preview with this query string. A new phone starts at Onboarding. */
         open: (query = {}) => page.goto(`/?${new URLSearchParams(query)}`),
@@ -32,6 +41,9 @@ export function drive(page) {
             await app.open({ ...query, onboarding: 'skip' });
             await expect(app.status).toContainText('Off');
         },
+
+        /** So that a passing state lasts until it has been seen. `page.clock.resume()` starts the clock again. */
+        stopClock: async () => page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000),
 
         /** Runs the page's clock ahead until this is visible. For whatever waits on a timeout, such as a silent resolver. */
         skipUntil: locator =>

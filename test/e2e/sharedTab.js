@@ -21,6 +21,12 @@ export const test = base.extend({
     page: async ({ sharedTab: page, viewport, actionTimeout }, use) => {
         const context = page.context();
         context.setDefaultTimeout(actionTimeout);
+        // Any file that the preview serves will do: it ends the last test's app, and has the same localStorage.
+        await page.goto('/metadata.json');
+        await page.evaluate(() => {
+            localStorage.clear();
+            return navigator.clipboard.writeText('');
+        });
         await page.setViewportSize(viewport);
         await page.emulateMedia({ reducedMotion: 'reduce' });
         // The clock runs at its normal pace until a test stops it or runs it ahead.
@@ -30,11 +36,5 @@ export const test = base.extend({
         await use(page);
 
         await Promise.all(context.pages().map(other => other !== page && other.close()));
-        // Any file that the preview serves will do: it ends the app, and has the same localStorage.
-        await page.goto('/metadata.json');
-        await page.evaluate(() => {
-            localStorage.clear();
-            return navigator.clipboard.writeText('');
-        });
     },
 });

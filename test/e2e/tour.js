@@ -1,6 +1,6 @@
 import { TOOLS } from '../../src/tools/table';
 
-/** From Home with protection on, opens every screen in turn, calls `look` with its name on each, and ends at Home. */
+/** From Home with a custom resolver on, opens every screen in turn, calls `look` with its name on each, and ends at Home. */
 export async function tour(app, look) {
     async function inside(name, opening, deeper) {
         await opening;
@@ -14,6 +14,8 @@ export async function tour(app, look) {
 
     await look('Home');
     await via('How we know');
+    await inside('Pause protection', press('Pause'));
+    await via('A site won’t open?');
     await inside('Resolvers', app.visit('Resolvers'), () => via('Add resolver'));
     await inside('Rules', app.visit('Rules'));
     await via('Tools', async () => {
@@ -21,7 +23,9 @@ export async function tour(app, look) {
         await via('History');
     });
     await via('Settings', async () => {
+        await via('Share set-up');
+        await via('Import set-up');
         await via('Automation');
-        await via('About');
+        await via('About', () => via('Privacy policy'));
     });
 }
