@@ -50,7 +50,7 @@ describe('the Kotlin sources, with those that only the SDK can compile', () => {
         const declared = sources.flatMap(({ text }) => {
             const names = matchesIn(
                 text,
-                /^(?!private)(?:\w+ )?(?:class|interface|fun|val) (?:<T> )?(?:[\w<*>]+\.)?(\w+)/gm,
+                /^(?!private)(?:\w+ )?(?:class|interface|typealias|fun|val) (?:<T> )?(?:[\w<*>]+\.)?(\w+)/gm,
             );
             return names.map(name => `${matchesIn(text, /^package (.+)/g)}.${name}`);
         });
