@@ -25,6 +25,7 @@ import expo.modules.sottodns.core.longOrNull
 import expo.modules.sottodns.core.string
 import expo.modules.sottodns.core.stringOrNull
 import expo.modules.sottodns.core.strings
+import expo.modules.sottodns.core.tileText
 import java.io.IOException
 import java.time.Instant
 import java.time.ZoneOffset
@@ -32,7 +33,7 @@ import java.time.format.DateTimeFormatter
 
 /**
  * The plain-data device of test/standIns/phone/device.js, which is changed in place. Tests of the Kotlin alone may also set
- * `hidesKeys` and `surfacesFail`, and read `nameReads`, `draws`, `announcements` and `shortcuts`.
+ * `hidesKeys` and `surfacesFail`, and read `nameReads`, `draws`, `announcements`, `tile` and `shortcuts`.
  */
 class Device(var json: JsonObject) {
     operator fun get(flag: String) = json.booleanOrNull(flag) == true
@@ -100,13 +101,8 @@ private class DeviceSettings(private val device: Device) : GlobalSettings {
 }
 
 private class DeviceLinks(private val device: Device) : Links {
-    private val links get() = if (device["linksUnreadable"]) {
-        throw SecurityException(
-            "Home",
-        )
-    } else {
-        device.json.children("links")
-    }
+    private val links
+        get() = if (device["linksUnreadable"]) throw SecurityException("Home") else device.json.children("links")
 
     override fun attached() = links.map { AttachedNetwork(it.string("id"), it.enum("type")) }
 
@@ -130,6 +126,7 @@ private class DeviceSurfaces(private val device: Device) : Surfaces {
     override fun show(snapshot: Snapshot) {
         device.count("draws")
         set("widget", snapshot)
+        set("tile", snapshot.tileText("Sotto").run { listOf(label, subtitle, spoken) })
     }
 
     override fun showAlert(alert: Alert?) = set("alert", alert)
