@@ -50,12 +50,12 @@ describe('the Kotlin sources, with those that only the SDK can compile', () => {
         const declared = sources.flatMap(({ text }) => {
             const names = matchesIn(
                 text,
-                /^(?!private)(?:\w+ )?(?:class|interface|typealias|fun|val) (?:<T> )?(?:[\w<*>]+\.)?(\w+)/gm,
+                /^(?!private)(?:\w+ )*(?:class|interface|typealias|fun|val) (?:<.+?> )?(?:[\w<*>]+\.)?(\w+)/gm,
             );
             return names.map(name => `${matchesIn(text, /^package (.+)/g)}.${name}`);
         });
         const imported = used(/^import (expo\.modules\.sottodns\.(?!R$).+)/gm);
-        expect(imported).toContain('expo.modules.sottodns.core.DnsSwitch');
+        expect(imported).toContain('expo.modules.sottodns.core.switching.DnsSwitch');
         expect(imported.filter(name => !declared.includes(name))).toEqual([]);
     });
 

@@ -2,22 +2,22 @@ package harness
 
 import com.google.gson.JsonArray
 import com.google.gson.JsonObject
-import expo.modules.sottodns.core.Action
-import expo.modules.sottodns.core.Actions
-import expo.modules.sottodns.core.Change
-import expo.modules.sottodns.core.CheckedStatus
-import expo.modules.sottodns.core.DiskFolder
-import expo.modules.sottodns.core.DnsSwitch
-import expo.modules.sottodns.core.Failure
-import expo.modules.sottodns.core.Log
-import expo.modules.sottodns.core.Outcome
-import expo.modules.sottodns.core.child
-import expo.modules.sottodns.core.jsonOf
-import expo.modules.sottodns.core.long
-import expo.modules.sottodns.core.parseObject
-import expo.modules.sottodns.core.string
-import expo.modules.sottodns.core.stringOrNull
-import expo.modules.sottodns.core.strings
+import expo.modules.sottodns.core.model.Change
+import expo.modules.sottodns.core.status.CheckedStatus
+import expo.modules.sottodns.core.storage.DiskFolder
+import expo.modules.sottodns.core.support.Failure
+import expo.modules.sottodns.core.support.Log
+import expo.modules.sottodns.core.support.child
+import expo.modules.sottodns.core.support.jsonOf
+import expo.modules.sottodns.core.support.long
+import expo.modules.sottodns.core.support.parseObject
+import expo.modules.sottodns.core.support.string
+import expo.modules.sottodns.core.support.stringOrNull
+import expo.modules.sottodns.core.support.strings
+import expo.modules.sottodns.core.switching.Action
+import expo.modules.sottodns.core.switching.Actions
+import expo.modules.sottodns.core.switching.DnsSwitch
+import expo.modules.sottodns.core.switching.Outcome
 import java.io.File
 
 private val ACTIONS = mapOf(

@@ -80,7 +80,7 @@ describe('the Android project', () => {
         expect(sourceOf(application['android:backupAgent']).match(/addHelper\(.+/g)).toEqual([
             'addHelper(HELPER_KEY, FileBackupHelper(this, BACKUP_FILE))',
         ]);
-        expect(sourceOf('expo.modules.sottodns.core.Backup')).toContain('BACKUP_FILE = "sotto_sync.json"');
+        expect(sourceOf('expo.modules.sottodns.core.storage.Backup')).toContain('BACKUP_FILE = "sotto_sync.json"');
         const rules = ['backup', 'extraction'].map(kind => project.read(`${MODULE}/res/xml/sotto_${kind}_rules.xml`));
         expect(rules.join().match(/<include .+/g)).toEqual(
             Array(3).fill('<include domain="file" path="sotto_sync.json" />'),

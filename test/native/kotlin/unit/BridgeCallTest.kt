@@ -1,10 +1,10 @@
 package harness.unit
 
-import expo.modules.sottodns.core.BridgeCall
-import expo.modules.sottodns.core.Failure
-import expo.modules.sottodns.core.Log
-import expo.modules.sottodns.core.TaskQueue
-import expo.modules.sottodns.core.jsonOf
+import expo.modules.sottodns.core.support.BridgeCall
+import expo.modules.sottodns.core.support.Failure
+import expo.modules.sottodns.core.support.Log
+import expo.modules.sottodns.core.support.TaskQueue
+import expo.modules.sottodns.core.support.jsonOf
 import expo.modules.sottodns.sockets.CallScope
 import expo.modules.sottodns.sockets.CallScopes
 import java.security.cert.CertificateException

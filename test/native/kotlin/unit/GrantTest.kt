@@ -1,10 +1,10 @@
 package harness.unit
 
-import expo.modules.sottodns.core.AdbHelper
-import expo.modules.sottodns.core.GlobalSettings
-import expo.modules.sottodns.core.Grant
-import expo.modules.sottodns.core.GrantOutcome
-import expo.modules.sottodns.core.Log
+import expo.modules.sottodns.core.permissions.AdbHelper
+import expo.modules.sottodns.core.permissions.Grant
+import expo.modules.sottodns.core.permissions.GrantOutcome
+import expo.modules.sottodns.core.support.Log
+import expo.modules.sottodns.core.switching.GlobalSettings
 import java.util.concurrent.CompletableFuture
 import java.util.concurrent.TimeUnit
 

@@ -1,8 +1,8 @@
 package harness.unit
 
-import expo.modules.sottodns.core.LocationAccess
-import expo.modules.sottodns.core.PermissionState
-import expo.modules.sottodns.core.locationAccess
+import expo.modules.sottodns.core.permissions.LocationAccess
+import expo.modules.sottodns.core.permissions.PermissionState
+import expo.modules.sottodns.core.permissions.locationAccess
 
 class LocationAccessTest {
     private fun accessWith(precise: PermissionState, approximate: Boolean = precise.isGranted, background: Boolean = false) =

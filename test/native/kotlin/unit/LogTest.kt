@@ -1,9 +1,9 @@
 package harness.unit
 
-import expo.modules.sottodns.core.DiskFolder
-import expo.modules.sottodns.core.Failure
-import expo.modules.sottodns.core.Log
-import expo.modules.sottodns.core.LogFile
+import expo.modules.sottodns.core.storage.DiskFolder
+import expo.modules.sottodns.core.storage.LogFile
+import expo.modules.sottodns.core.support.Failure
+import expo.modules.sottodns.core.support.Log
 import java.io.File
 import java.net.UnknownHostException
 import kotlin.io.path.createTempDirectory

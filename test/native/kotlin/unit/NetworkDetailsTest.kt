@@ -1,11 +1,11 @@
 package harness.unit
 
-import expo.modules.sottodns.core.AttachedNetwork
-import expo.modules.sottodns.core.LinkType
-import expo.modules.sottodns.core.LocationAccess
-import expo.modules.sottodns.core.NetworkDetails
-import expo.modules.sottodns.core.parseObject
-import expo.modules.sottodns.core.report
+import expo.modules.sottodns.core.network.AttachedNetwork
+import expo.modules.sottodns.core.network.LinkType
+import expo.modules.sottodns.core.network.NetworkDetails
+import expo.modules.sottodns.core.network.report
+import expo.modules.sottodns.core.permissions.LocationAccess
+import expo.modules.sottodns.core.support.parseObject
 
 class NetworkDetailsTest {
     private val wifi = AttachedNetwork("1", LinkType.WIFI)

@@ -1,9 +1,9 @@
 package harness.unit
 
-import expo.modules.sottodns.core.AttachedNetwork
-import expo.modules.sottodns.core.LinkDns
-import expo.modules.sottodns.core.LinkType
-import expo.modules.sottodns.core.NetworkEvents
+import expo.modules.sottodns.core.network.AttachedNetwork
+import expo.modules.sottodns.core.network.LinkDns
+import expo.modules.sottodns.core.network.LinkType
+import expo.modules.sottodns.core.network.NetworkEvents
 
 class NetworkEventsTest {
     private val wifi = AttachedNetwork("1", LinkType.WIFI)

@@ -1,9 +1,9 @@
 package harness.unit
 
-import expo.modules.sottodns.core.Log
-import expo.modules.sottodns.core.Observers
-import expo.modules.sottodns.core.ServiceWatcher
-import expo.modules.sottodns.core.WatcherHost
+import expo.modules.sottodns.core.support.Log
+import expo.modules.sottodns.core.watcher.Observers
+import expo.modules.sottodns.core.watcher.ServiceWatcher
+import expo.modules.sottodns.core.watcher.WatcherHost
 
 class ServiceWatcherTest {
     private val refused = mutableSetOf<String>()

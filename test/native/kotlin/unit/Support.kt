@@ -1,6 +1,6 @@
 package harness.unit
 
-import expo.modules.sottodns.core.Scheduler
+import expo.modules.sottodns.core.support.Scheduler
 import java.lang.reflect.InvocationTargetException
 
 /** Runs one test for unit.suite.js, on a new instance of its class. Gives "passed", or the error with its stack. */

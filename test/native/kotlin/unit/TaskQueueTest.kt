@@ -1,8 +1,8 @@
 package harness.unit
 
-import expo.modules.sottodns.core.CoalescedTask
-import expo.modules.sottodns.core.Log
-import expo.modules.sottodns.core.TaskQueue
+import expo.modules.sottodns.core.support.CoalescedTask
+import expo.modules.sottodns.core.support.Log
+import expo.modules.sottodns.core.support.TaskQueue
 
 class TaskQueueTest {
     private val lines = mutableListOf<String>()

@@ -1,6 +1,6 @@
 package harness.unit
 
-import expo.modules.sottodns.core.WakeTimer
+import expo.modules.sottodns.core.watcher.WakeTimer
 
 private const val QUARTER_HOUR_MS = 900_000L
 
