@@ -1,3 +1,5 @@
+import { isUnderAny } from './domains';
+
 /**
  * @typedef {object} Provider A company whose resolvers Sotto recognises.
  * @property {string} name
@@ -166,8 +168,7 @@ export const PROVIDERS = [
 export const HOSTED_SERVICES = PROVIDERS.flatMap(provider => provider.hosted);
 
 /** @returns {Provider | null} Whose resolver is at this lower-case hostname. */
-export const providerOf = host =>
-    PROVIDERS.find(({ domains }) => domains.some(domain => host === domain || host.endsWith(`.${domain}`))) ?? null;
+export const providerOf = host => PROVIDERS.find(({ domains }) => isUnderAny(host, domains)) ?? null;
 
 function matchService(protocol, text) {
     const service = HOSTED_SERVICES.find(candidate => candidate[protocol].test(text));

@@ -1,5 +1,5 @@
+import { isUnder } from '~/dns/domains';
 import { providerOf, PROVIDERS } from '~/dns/providers';
-import { isUnder } from '~/dns/rules/exceptions';
 
 import { addressesIn, isZeroAddress } from './support/dns';
 

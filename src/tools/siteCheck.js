@@ -1,8 +1,8 @@
 import { createClient } from '~/dns/client';
 import { countDown } from '~/dns/client/countDown';
 import { isAnswer } from '~/dns/client/reply';
+import { isUnderAny } from '~/dns/domains';
 import { isPublicResolver } from '~/dns/resolver';
-import { isUnder } from '~/dns/rules/exceptions';
 
 import { isBlocked } from './blocking';
 import { invalid, readDomain } from './input';
@@ -49,18 +49,17 @@ async function askResolver(name, { transport, resolver, endpoint, signal }) {
  * Finds out whether the resolver is what keeps a site from opening. Nobody else is asked, so the network does not see the
  * name.
  *
- * @param {{ transport: object, resolver: object, endpoint: object, network: object, exceptions: string[],
+ * @param {{ transport: object, resolver: object, endpoint: object, network: object, exceptedDomains: string[],
  *     signal?: AbortSignal }} context
  * @returns {Promise<SiteOutcome>}
  */
 export async function findSiteOutcome(name, context) {
-    const { resolver, network, exceptions } = context;
-    const isIn = domains => domains.some(domain => isUnder(name, domain));
+    const { resolver, network, exceptedDomains } = context;
     const local = isLocalName(name, 'A');
 
     if (network.type === 'none') return 'offline';
-    if (isIn(NEVER_SENT)) return 'never_sent';
-    if (isIn(exceptions)) return 'excepted';
+    if (isUnderAny(name, NEVER_SENT)) return 'never_sent';
+    if (isUnderAny(name, exceptedDomains)) return 'excepted';
     // A resolver of the user's own may know their local names.
     if (local && isPublicResolver(resolver)) return 'local';
 

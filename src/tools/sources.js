@@ -1,4 +1,5 @@
-import { isUnder, LOCAL_DOMAINS } from '~/dns/rules/exceptions';
+import { isUnderAny } from '~/dns/domains';
+import { LOCAL_DOMAINS } from '~/dns/rules/exceptions';
 
 /** @typedef {'phone' | 'network' | string} Source Whom a lookup asks: the phone, the network's DNS, or a resolver's id. */
 
@@ -18,9 +19,7 @@ const ZONE_TYPES = ['NS', 'SOA', 'DS', 'DNSKEY'];
 /** Whether only the network that the phone is on can know this name. */
 export function isLocalName(name, type) {
     if (!name.includes('.') && !ZONE_TYPES.includes(type)) return true;
-    return (
-        PRIVATE_DOMAINS.some(domain => isUnder(name, domain)) || PRIVATE_IPV4_ZONE.test(name) || PRIVATE_IPV6_ZONE.test(name)
-    );
+    return isUnderAny(name, PRIVATE_DOMAINS) || PRIVATE_IPV4_ZONE.test(name) || PRIVATE_IPV6_ZONE.test(name);
 }
 
 /**
@@ -29,3 +28,11 @@ export function isLocalName(name, type) {
  * @returns {Source}
  */
 export const defaultSource = ({ name, type }, selectedResolver) => (isLocalName(name, type) ? NETWORK : selectedResolver.id);
+
+/** Whether a resolver is in use, and an exception sends this name to the network's DNS all the same. */
+export const isExcepted = ({ resolverInUse, exceptedDomains = [] }, name) =>
+    Boolean(resolverInUse) && isUnderAny(name, exceptedDomains);
+
+/** The one of Sotto's resolvers that gave the phone this answer for a name, or null if some other server did. */
+export const resolverBehind = (context, name, answer) =>
+    isExcepted(context, name) || answer.transport === 'plain' ? null : context.resolverInUse;

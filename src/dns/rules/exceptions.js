@@ -16,9 +16,6 @@ export const exceptedDomainsOf = ({ exceptCarrier, exceptLocal, exceptedDomains 
     ...new Set([...(exceptCarrier ? CARRIER_DOMAINS : []), ...(exceptLocal ? LOCAL_DOMAINS : []), ...exceptedDomains]),
 ];
 
-/** Whether a name is the domain or under it. Only whole labels match, so `lan` covers `nas.lan` and not `milan`. */
-export const isUnder = (name, domain) => name === domain || name.endsWith(`.${domain}`);
-
 /** The exceptions in compiled rules, which have at most one connect rule. */
 export const exceptionsIn = rules => rules?.find(({ action }) => action === 'connect')?.exceptions ?? [];
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
+import { isUnder } from '../domains';
 import { parseWebHost } from '../input/hostname';
-import { isUnder } from '../rules/exceptions';
 import { isPublicSuffix } from '../rules/publicSuffix';
 import { CHECK_NAMES } from '../status/systemLookup';
 import { Protocol, WholeText } from './resolver';

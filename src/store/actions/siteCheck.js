@@ -1,9 +1,9 @@
 import { hasFilter } from '~/dns/resolver';
-import { exceptionsIn } from '~/dns/rules/exceptions';
 import { asOsReachesIt } from '~/dns/status/check';
 import { findSiteOutcome } from '~/tools/siteCheck';
 
 import { selectActiveEndpoint, selectActiveResolver, selectStatus, selectStatusInputs } from '../selectors';
+import { selectPhoneDns, selectResolverInUse } from './tools';
 
 /** A custom resolver may have a filter that Sotto does not know of. */
 export function selectMayBlockSites(state) {
@@ -12,10 +12,8 @@ export function selectMayBlockSites(state) {
 }
 
 /** Whether the phone's lookups go to the selected resolver, with Sotto on. */
-export function selectUsesActiveResolver(state) {
-    const status = selectStatus(state);
-    return status.state !== 'off' && status.resolverInUse === selectActiveResolver(state).name;
-}
+export const selectUsesActiveResolver = state =>
+    selectStatus(state).state !== 'off' && selectResolverInUse(state)?.id === selectActiveResolver(state).id;
 
 /** Resolves with a `SiteOutcome`. The name is kept nowhere, not even in History. */
 export const checkSite =
@@ -24,6 +22,6 @@ export const checkSite =
         const { os, network } = selectStatusInputs(getState());
         const resolver = selectActiveResolver(getState());
         const endpoint = asOsReachesIt(selectActiveEndpoint(getState()), resolver, os.capabilities);
-        const exceptions = os.cause === 'not_applied' ? [] : exceptionsIn(os.desired.rules);
-        return findSiteOutcome(name, { transport, resolver, endpoint, network, exceptions, signal });
+        const { exceptedDomains } = selectPhoneDns(getState());
+        return findSiteOutcome(name, { transport, resolver, endpoint, network, exceptedDomains, signal });
     };

@@ -1,9 +1,8 @@
 import { endpointFor } from '~/dns/resolver';
-import { exceptedDomainsOf } from '~/dns/rules/exceptions';
 
-import { selectCapabilities, selectSettings } from '../selectors';
+import { selectCapabilities } from '../selectors';
 import { readNetwork } from './phone';
-import { selectResolverInUse } from './tools';
+import { selectPhoneDns } from './tools';
 
 /**
  * Tests an endpoint that need not be saved, over the protocol that this phone would use. It changes nothing.
@@ -18,16 +17,14 @@ export const testEndpoint =
         if (network.type === 'none') return { outcome: 'fail', detail: 'No network connection.' };
 
         const state = getState();
-        const { protocols, takesExceptions, usesBootstrapIps } = selectCapabilities(state);
+        const { protocols, usesBootstrapIps } = selectCapabilities(state);
         // Required here so that a launch does not evaluate the certificate parser.
         return require('~/tools/endpointTest').runEndpointTest({
             transport,
             clock,
             endpoint: endpointFor(endpoint, {}, protocols),
             usesBootstrapIps,
-            resolverInUse: selectResolverInUse(state),
-            exceptedDomains: takesExceptions ? exceptedDomainsOf(selectSettings(state)) : [],
-            endpointFor: resolver => endpointFor(resolver, selectSettings(state), protocols),
+            ...selectPhoneDns(state),
             signal,
         });
     };

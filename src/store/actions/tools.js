@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { endpointFor } from '~/dns/resolver';
-import { exceptedDomainsOf } from '~/dns/rules/exceptions';
+import { exceptionsIn } from '~/dns/rules/exceptions';
 import { CAUSES } from '~/dns/status/wording';
 import { conceal } from '~/tools/report/conceal';
 import { toToolRun } from '~/tools/report/toolRun';
@@ -13,10 +13,8 @@ import { domainEntered } from '../reducers/tools';
 import {
     selectActiveEndpoint,
     selectActiveResolver,
-    selectCapabilities,
     selectCustomResolvers,
     selectOs,
-    selectResolver,
     selectResolvers,
     selectSettings,
     selectStatus,
@@ -40,7 +38,19 @@ export function selectMarkedResolverId(state) {
 /** The one of Sotto's resolvers that the phone's lookups go to on this network, or null. */
 export function selectResolverInUse(state) {
     if (!selectStatus(state).resolverInUse) return null;
-    return selectResolver(state, selectOs(state).inUse.id) ?? null;
+    const { id } = selectOs(state).inUse;
+    // The active one may be missing from the list, if that was damaged.
+    return [selectActiveResolver(state), ...selectResolvers(state)].find(resolver => resolver.id === id) ?? null;
+}
+
+/** Where the phone's own lookups go, and how it reaches a resolver, as the tools' context has them. */
+export function selectPhoneDns(state) {
+    const { cause, desired, capabilities } = selectOs(state);
+    return {
+        resolverInUse: selectResolverInUse(state),
+        exceptedDomains: cause === 'not_applied' ? [] : exceptionsIn(desired.rules),
+        endpointFor: resolver => endpointFor(resolver, selectSettings(state), capabilities.protocols),
+    };
 }
 
 export const tickResolver = (id, ticked) =>
@@ -64,8 +74,6 @@ export const runTool =
 
         const state = getState();
         const resolver = selectActiveResolver(state);
-        const settings = selectSettings(state);
-        const { protocols, takesExceptions } = selectCapabilities(state);
         const report = await runDiagnostic(request, {
             transport,
             lookupClient: tasks.lookupClient,
@@ -75,11 +83,9 @@ export const runTool =
             random,
             resolver,
             endpoint: selectActiveEndpoint(state),
-            resolverInUse: selectResolverInUse(state),
-            exceptedDomains: takesExceptions ? exceptedDomainsOf(settings) : [],
+            ...selectPhoneDns(state),
             resolvers: selectResolvers(state),
             tickedResolvers: selectTickedResolvers(state),
-            endpointFor: each => endpointFor(each, settings, protocols),
             checkProtection: () => dispatch(checkNow()),
             onProgress,
             signal,

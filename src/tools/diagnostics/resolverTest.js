@@ -16,6 +16,7 @@ const ARRIVALS = {
     plain: { outcome: 'fail', detail: 'A test lookup arrived unencrypted.' },
     none: { outcome: 'fail', detail: 'A test lookup did not arrive.' },
     unknown: { outcome: 'skipped', detail: 'The provider has no check, or it gave no fresh answer.' },
+    excepted: { outcome: 'skipped', detail: 'An exception in Rules covers the provider’s check name.' },
 };
 
 /** Home's facts. While protection is off or paused Home looks at none, so the switch itself is the fact that fails. */

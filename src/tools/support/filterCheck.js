@@ -2,6 +2,7 @@ import { queryOnce } from '~/dns/client';
 import { providerOf } from '~/dns/providers';
 
 import { isBlocked } from '../blocking';
+import { isExcepted } from '../sources';
 import { addressesIn } from './dns';
 import { attempt } from './failures';
 
@@ -12,10 +13,15 @@ export const filterTestName = resolver =>
 /**
  * Looks the selected preset's test name up through the system, and asks the preset directly as a control.
  *
- * @returns {Promise<{ outcome: 'pass' | 'warn' | 'fail', detail: string }>}
+ * @returns {Promise<{ outcome: 'pass' | 'warn' | 'fail' | 'skipped', detail: string }>}
  */
-export async function checkFilter({ transport, resolver, endpoint, timeLeft }) {
+export async function checkFilter(context) {
+    const { transport, resolver, endpoint, timeLeft } = context;
     const name = filterTestName(resolver);
+    if (isExcepted(context, name)) {
+        return { outcome: 'skipped', detail: `An exception in Rules keeps the test name ${name} from the filter.` };
+    }
+
     const [{ value: direct }, { value: system }] = await Promise.all([
         attempt(queryOnce(transport, endpoint, name, 'A', timeLeft())),
         attempt(transport.lookup({ name, type: 'A', ...timeLeft() })),

@@ -1,10 +1,9 @@
 import { queryOnce } from '~/dns/client';
 import { Failure } from '~/dns/failure';
 import { parseIp } from '~/dns/input/ip';
-import { isUnder } from '~/dns/rules/exceptions';
 
 import { isBlocked } from '../blocking';
-import { isLocalName } from '../sources';
+import { isLocalName, resolverBehind } from '../sources';
 import { addressesIn } from './dns';
 import { attempt } from './failures';
 
@@ -24,15 +23,14 @@ export class LookupFailed extends Failure {
 }
 
 /** @returns {Promise<Failure | null>} Why the phone's own DNS gives no real address for a host, or null if it gives one. */
-async function findLookupError({ transport, resolverInUse, exceptedDomains, endpointFor, timeLeft }, host) {
+async function findLookupError(context, host) {
+    const { transport, endpointFor, timeLeft } = context;
     if (parseIp(host)) return null;
     const askSystem = type => attempt(transport.lookup({ name: host, type, ...timeLeft() }));
     const { value: answer, failure } = await askSystem('A');
     if (failure) return new LookupFailed(failure);
 
-    // An excepted name goes to the network's DNS even while a resolver is in use.
-    const excepted = exceptedDomains?.some(domain => isUnder(host, domain));
-    const resolver = excepted || answer.transport === 'plain' ? null : resolverInUse;
+    const resolver = resolverBehind(context, host, answer);
     if (isBlocked(answer, resolver)) return new BlockedHost(resolver?.name ?? 'this phone’s DNS');
     if (addressesIn(answer).length > 0) return null;
 

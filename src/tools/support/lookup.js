@@ -3,7 +3,7 @@ import { PROTOCOL_NAMES } from '~/dns/resolver';
 
 import { isBlocked } from '../blocking';
 import { capitalized, joinSentences } from '../report/wording';
-import { defaultSource, NETWORK, PHONE } from '../sources';
+import { defaultSource, isExcepted, NETWORK, PHONE } from '../sources';
 import { attempt, couldNotAsk, didNotAnswer, unusable } from './failures';
 import { askNetwork } from './networkDns';
 import { requireFound, ResolverNotFound, withDotFallback } from './reachResolver';
@@ -29,11 +29,13 @@ const SYSTEM_ROUTES = {
     unknown: 'This phone looked it up, and did not say how.',
 };
 
+const EXCEPTED = 'An exception in Rules sends this name to the network’s DNS.';
+
 const named = name => ({ name, subject: capitalized(name) });
 
-const phoneServer = ({ transport, resolverInUse, timeLeft }) => ({
+const phoneServer = ({ transport, resolverInUse, timeLeft }, excepted) => ({
     ...named('this phone’s DNS'),
-    resolver: resolverInUse,
+    resolver: excepted ? null : resolverInUse,
     ask: (name, type) => transport.lookup({ name, type, ...timeLeft() }),
     describeRoute: answer => SYSTEM_ROUTES[answer.transport],
 });
@@ -71,10 +73,11 @@ function resolverServer(context, id) {
 }
 
 /** @returns {Server} */
-function serverFor(context, source) {
-    if (source === PHONE) return phoneServer(context);
-    if (source === NETWORK) return networkServer(context);
-    return resolverServer(context, source);
+function serverFor(context, source, name) {
+    const excepted = isExcepted(context, name);
+    if (source === PHONE) return phoneServer(context, excepted);
+    const server = source === NETWORK ? networkServer(context) : resolverServer(context, source);
+    return excepted ? { ...server, blockNote: EXCEPTED } : server;
 }
 
 /** The summary of a reply that tells more of the server than of the name, or null for any other. */
@@ -117,7 +120,7 @@ function describeReply(reply, question, server, describeAnswer) {
  */
 export async function lookUp(context, question, describe) {
     const { name, type, source } = question;
-    const server = serverFor(context, source ?? defaultSource(question, context.resolver));
+    const server = serverFor(context, source ?? defaultSource(question, context.resolver), name);
 
     const { value: reply, failure } = await attempt(server.ask(name, type));
     // If the phone's own DNS is that very resolver, then it is the resolver that failed.

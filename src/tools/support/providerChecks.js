@@ -2,13 +2,15 @@ import { queryOnce } from '~/dns/client';
 import { providerOf } from '~/dns/providers';
 import { peerOf } from '~/dns/resolver';
 
+import { isExcepted } from '../sources';
 import { randomLabel, realAddressesIn } from './dns';
 import { attempt } from './failures';
 
 /**
  * @typedef {object} ProviderReport What a provider saw of a lookup. Nothing else is taken from its reply, since the rest can
  *     name the account.
- * @property {'encrypted' | 'plain' | 'none' | 'unknown'} arrival 'none' means that the lookup did not arrive.
+ * @property {'encrypted' | 'plain' | 'none' | 'unknown' | 'excepted'} arrival 'none' means that the lookup did not arrive,
+ *     and 'excepted' that none was made, because the phone would not have sent it to the resolver.
  * @property {boolean} [hasProfile] Whether it came with a hosted profile, if the provider says.
  *
  * @typedef {object} Route One way of looking names up.
@@ -74,9 +76,11 @@ export const runProviderCheck = (check, route, random) => CHECKS[check.kind].run
  *
  * @returns {Promise<ProviderReport>}
  */
-export async function askProvider({ transport, lookupClient, endpoint, random, timeLeft }) {
+export async function askProvider(context) {
+    const { transport, lookupClient, endpoint, random, timeLeft } = context;
     const check = providerOf(peerOf(endpoint).host)?.check;
     if (!check) return { arrival: 'unknown' };
+    if (isExcepted(context, check.name)) return { arrival: 'excepted' };
 
     const askDirectly = (name, type) => queryOnce(transport, endpoint, name, type, timeLeft());
     const throughSystem = {

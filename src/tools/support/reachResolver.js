@@ -4,6 +4,7 @@ import { dialsByAddress, PROBE_TIMEOUT_MS } from '~/dns/probe';
 import { endpointOf, peerOf } from '~/dns/resolver';
 
 import { isBlocked } from '../blocking';
+import { resolverBehind } from '../sources';
 import { realAddressesIn } from './dns';
 import { attempt } from './failures';
 import { succeedsQuickly } from './headStart';
@@ -25,12 +26,14 @@ const needsPhoneDns = (transport, endpoint) => !dialsByAddress(transport, endpoi
  * @throws {ResolverNotFound} If the phone's own DNS is what keeps the query from the resolver.
  */
 export async function requireFound(context, endpoint, query) {
-    const { transport, resolverInUse, timeLeft } = context;
+    const { transport, timeLeft } = context;
     if (!needsPhoneDns(transport, endpoint) || (await succeedsQuickly(context, query))) return query;
 
-    const lookup = attempt(transport.lookup({ name: peerOf(endpoint).host, type: 'A', ...timeLeft(PROBE_TIMEOUT_MS) }));
+    const { host } = peerOf(endpoint);
+    const lookup = attempt(transport.lookup({ name: host, type: 'A', ...timeLeft(PROBE_TIMEOUT_MS) }));
     const checked = lookup.then(({ value: answer, failure }) => {
-        const found = answer && realAddressesIn(answer).length > 0 && !isBlocked(answer, resolverInUse);
+        const found =
+            answer && realAddressesIn(answer).length > 0 && !isBlocked(answer, resolverBehind(context, host, answer));
         if (!found) throw new ResolverNotFound(failure);
         return query;
     });

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 
+import { isUnder } from '~/dns/domains';
 import { matchRule } from '~/dns/rules';
-import { isUnder } from '~/dns/rules/exceptions';
 
 import { traitsOf } from '../internet';
 import { createDevice, endProcess } from './device';
