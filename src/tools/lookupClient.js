@@ -97,7 +97,7 @@ export function createLookupClient(transport) {
             if (!directory || directory.staleAt < performance.now()) directory = await fetchDirectory(limits);
             const endings = name.split('.').map((_, index, labels) => labels.slice(index).join('.'));
             const urls = endings.map(ending => directory.bases.get(ending)).find(Boolean);
-            return urls?.find(url => url.startsWith('https://')) ?? null;
+            return urls?.find(url => url.startsWith('https://') && URL.canParse(url)) ?? null;
         },
 
         async fetchRegistration(registry, name, limits) {

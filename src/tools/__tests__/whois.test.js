@@ -158,3 +158,14 @@ describe('parseRdapDomain', () => {
         expect(parseRdapDomain({ nameservers }).nameservers).toEqual(['ns1.example.net', 'ns2.example.net']);
     });
 });
+
+test.each([
+    ['IANA', 'example.com', false],
+    ['the registry', 'example.com', true],
+    ['IANA', 'example.de', true],
+])('%s is not blamed for %s when the phone’s own DNS is down', async (who, domain, hasDirectory) => {
+    const { run, phone } = await openToolbox({ kind: 'android' });
+    if (hasDirectory) await run('whois', domain);
+    phone.setNetwork({ silenced: ['Cloudflare'] });
+    await expect(run('whois', domain)).rejects.toThrow(`Sotto could not ask ${who}. The phone could not look its name up.`);
+});

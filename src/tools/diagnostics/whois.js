@@ -1,9 +1,12 @@
 import { getDomain } from 'tldts-icann';
 
+import { HOSTS } from '../hosts';
 import { invalid } from '../input';
 import { fields, labelled } from '../report/result';
 import { counted, formatUtc, joinSentences } from '../report/wording';
 import { couldNotAsk, unusable } from '../support/failures';
+import { succeedsQuickly } from '../support/headStart';
+import { withHostLookup } from '../support/hostLookup';
 import { askWhoisServer, findWhoisServer, tldOf } from '../support/port43';
 import { classifyWhoisReply } from '../support/whoisReply';
 
@@ -14,14 +17,21 @@ import { classifyWhoisReply } from '../support/whoisReply';
  * @property {import('../report/result').Section[]} sections
  */
 
+/** If a request fails or stalls, the phone's own DNS is checked before the server is blamed. */
+async function awaitReply(context, who, host, request) {
+    if (await succeedsQuickly(context, request)) return request;
+    return withHostLookup(context, host, request).catch(couldNotAsk(who));
+}
+
 function throttled(seconds) {
     const wait = seconds ? `in ${counted(Math.ceil(seconds / 60), 'minute')}` : 'later';
     return unusable(`The registry is getting too many requests. Try again ${wait}.`);
 }
 
 /** @returns {Promise<Finding>} */
-async function overRdap({ lookupClient, timeLeft }, registry, domain) {
-    const reply = await lookupClient.fetchRegistration(registry, domain, timeLeft()).catch(couldNotAsk('the registry'));
+async function overRdap(context, registry, domain) {
+    const request = context.lookupClient.fetchRegistration(registry, domain, context.timeLeft());
+    const reply = await awaitReply(context, 'the registry', new URL(registry).hostname, request);
     if (reply.throttled) throw throttled(reply.retryAfterSeconds);
     if (!reply.registration) return { kind: 'no_record', detail: 'It is probably not registered.', sections: [] };
 
@@ -38,10 +48,10 @@ async function overRdap({ lookupClient, timeLeft }, registry, domain) {
 
 /** @returns {Promise<Finding>} */
 async function overPort43(context, domain) {
-    const server = await findWhoisServer(context, domain).catch(couldNotAsk('IANA'));
+    const server = await awaitReply(context, 'IANA', HOSTS.whoisDirectory.host, findWhoisServer(context, domain));
     if (!server) throw unusable(`IANA lists no public lookup for .${tldOf(domain)} domains.`);
 
-    const text = (await askWhoisServer(context, server, domain).catch(couldNotAsk('the registry'))).trim();
+    const text = (await awaitReply(context, 'the registry', server, askWhoisServer(context, server, domain))).trim();
     if (text === '') throw unusable('The registry closed the connection without answering.');
     const kind = classifyWhoisReply(text);
     if (kind === 'refused') throw unusable('The registry turned the request down. Try again later.');
@@ -71,7 +81,8 @@ export async function whois(context, { name }) {
     const domain = getDomain(name, { extractHostname: false });
     if (!domain) throw invalid('That is only the ending of a domain. Enter a whole one, such as example.co.uk.');
 
-    const registry = await context.lookupClient.findRegistry(domain, context.timeLeft()).catch(couldNotAsk('IANA'));
+    const request = context.lookupClient.findRegistry(domain, context.timeLeft());
+    const registry = await awaitReply(context, 'IANA', HOSTS.rdapDirectory.host, request);
     const { kind, detail, sections } = await (registry ? overRdap(context, registry, domain) : overPort43(context, domain));
     const summary = summarize(kind, name, domain);
     return { ...summary, detail: joinSentences(summary.detail, detail), sections };
