@@ -64,8 +64,9 @@ export const PROVIDERS = [
         hosted: [
             {
                 name: 'NextDNS',
-                doh: /^dns\.nextdns\.io(?:\/dns-query|\/(?<id>[a-z\d]{1,63})(?:\/(?<device>[^/]+))?)?$/i,
-                dot: /^(?:(?:(?<device>[a-z\d-]+)-)?(?<id>[a-z\d]+)\.)?dns\.nextdns\.io$/i,
+                // Its Apple profiles and router guides use other hosts, such as apple.dns and dns1, for the same profiles.
+                doh: /^(?:(?:anycast|apple|firefox|ultralow)\.)?dns[12]?\.nextdns\.io(?:\/dns-query|\/(?<id>[a-z\d]{1,63})(?:\/(?<device>[^/]+))?)?$/i,
+                dot: /^(?:(?:anycast|apple|firefox|ultralow)\.|(?:(?<device>[a-z\d-]+)-)?(?<id>[a-z\d]+)\.)?dns[12]?\.nextdns\.io$/i,
                 url: (id, device) => joinPresent('/', 'https://dns.nextdns.io', id, device.replace(/--/g, '%20')),
                 serverName: (id, device) => `${joinPresent('-', deviceLabel(device, id, '--'), id)}.dns.nextdns.io`,
                 // Pages such as /signup have six letters too.

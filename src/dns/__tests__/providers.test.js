@@ -22,6 +22,7 @@ describe('otherEndpoint', () => {
 
     test.each([
         ['https://dns.nextdns.io/AB12cd/', 'ab12cd.dns.nextdns.io'],
+        ['https://apple.dns.nextdns.io/ab12cd', 'ab12cd.dns.nextdns.io'],
         ['https://dns.nextdns.io/ab12cd/Sam’s Phone', 'sams--phone-ab12cd.dns.nextdns.io'],
         ['https://dns.nextdns.io/ab12cd/手机', 'ab12cd.dns.nextdns.io'],
         [`https://dns.nextdns.io/ab12cd/${'x'.repeat(80)}`, `${'x'.repeat(56)}-ab12cd.dns.nextdns.io`],
@@ -63,7 +64,10 @@ test.each([
     ['https://dns.nextdns.io:443/AB12cd/Phone?dns=AAAB', 'NextDNS', 'ab12cd', 'ab12cd'],
     ['dns.nextdns.io/ab12cd', 'NextDNS', 'ab12cd', 'ab12cd'],
     ['Phone-AB12cd.dns.nextdns.io.', 'NextDNS', 'ab12cd', 'ab12cd'],
+    ['ab12cd.dns1.nextdns.io', 'NextDNS', 'ab12cd', 'ab12cd'],
+    ['https://anycast.dns2.nextdns.io/ab12cd', 'NextDNS', 'ab12cd', 'ab12cd'],
     ['https://dns.nextdns.io/', 'NextDNS', null, null],
+    ['firefox.dns.nextdns.io', 'NextDNS', null, null],
     ['https://d.adguard-dns.com/dns-query', 'AdGuard DNS', null, null],
     ['p2.freedns.controld.com:853', 'Control D Free', 'p2', null],
 ])('%s is %s, with profile %s and account %s', (address, name, profileId, accountId) => {
