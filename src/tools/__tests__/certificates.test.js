@@ -115,3 +115,13 @@ describe.each(['1970-01-01', '2099-01-01'])('with the clock at %s', date => {
         }
     });
 });
+
+test.each([
+    [{ network: 'portal' }, true],
+    [{ network: 'inspected' }, true],
+    [{ using: 'self-signed.example.net' }, false],
+    [{}, false],
+])('with %j, whether Cert Inspector suspects the network: %s', async (options, suspects) => {
+    const { detail } = await (await openToolbox({ ...options, on: false })).run('certInspector');
+    expect(detail.includes('Something on this network')).toBe(suspects);
+});

@@ -1,7 +1,12 @@
+import { isPublicResolver } from '~/dns/resolver';
+
+import { joinSentences } from '../report/wording';
 import { fetchResolverChain } from '../support/chain';
 import { describeChain } from '../support/chainReport';
 import { describeWrongClock, isClockWrong, isOutsideItsDates } from '../support/clock';
 import { attempt, didNotAnswer } from '../support/failures';
+
+const INTERCEPTED = 'Something on this network may be answering in the resolver’s place. Hijack Detector can tell.';
 
 export async function certInspector(context) {
     const { resolver, clock } = context;
@@ -10,5 +15,7 @@ export async function certInspector(context) {
     if (isOutsideItsDates(chain) && (await isClockWrong(context))) return describeWrongClock(context, chain);
 
     const result = describeChain(chain, clock.now());
-    return { ...result, detail: `From a connection to ${resolver.name}. ${result.detail}` };
+    // A public resolver keeps its certificate valid, so a bad one is probably someone else's.
+    const suspicion = chain.error && isPublicResolver(resolver) && INTERCEPTED;
+    return { ...result, detail: joinSentences(`From a connection to ${resolver.name}.`, result.detail, suspicion) };
 }
