@@ -92,6 +92,3 @@ export function serverOf(endpoint) {
     // iOS keeps to a URL's own port only when it is given no addresses.
     return peerOf(endpoint).port === DEFAULT_PORTS[endpoint.protocol] ? server : { ...server, bootstrapIps: [] };
 }
-
-/** Whether two configurations name the same server. Bootstrap IPs do not count, since Android holds none. */
-export const sameServer = (a, b) => a.protocol === b.protocol && (a.url ?? a.serverName) === (b.url ?? b.serverName);

@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 
+import { createNamer } from '../naming';
 import { PRESETS } from '../presets';
 import { hostedFilterOf } from '../providers';
 import { addressOf, DEFAULT_PORTS, endpointOf, nameKey, peerOf } from '../resolver';
@@ -60,11 +61,8 @@ export function protocolOf(address) {
 
 /** The service's name, changed if need be so that no other resolver has it. */
 function unusedName(service, resolvers) {
-    const taken = new Set(resolvers.map(resolver => nameKey(resolver.name)));
     const base = PRESETS.some(preset => preset.name === service.name) ? `My ${service.name}` : service.name;
-    let name = base;
-    for (let number = 2; taken.has(nameKey(name)); number++) name = `${base} ${number}`;
-    return name;
+    return createNamer(resolvers)(base);
 }
 
 /** The name and the filtering that an address suggests. */

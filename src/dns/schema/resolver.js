@@ -55,7 +55,7 @@ export const Port = v.message(
     'The port is out of range. Use 1 to 65535.',
 );
 
-export const ServerName = v.pipe(v.string(), v.check(isHostname, 'That is not a valid hostname.'));
+const ServerName = v.pipe(v.string(), v.check(isHostname, 'That is not a valid hostname.'));
 
 function isDohUrl(url) {
     const match = /^https:\/\/(?:\[([^\]]+)\]|([^:/]+))(?::(\d+))?(\/.*)$/.exec(url);

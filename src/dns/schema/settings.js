@@ -7,7 +7,7 @@ import { CHECK_NAMES } from '../status/systemLookup';
 import { Protocol, WholeText } from './resolver';
 
 export const MAX_WIFI_NAMES = 100;
-export const MAX_WIFI_NAME_BYTES = 32;
+const MAX_WIFI_NAME_BYTES = 32;
 export const MAX_EXCEPTED_DOMAINS = 100;
 
 /** What Android reports, and shows in places, when it withholds a name. */
@@ -19,7 +19,7 @@ const noRepeats = v.checkItems(
 );
 
 /** Exactly as the OS matches it: case, spaces and commas count. */
-export const WifiName = v.pipe(
+const WifiName = v.pipe(
     WholeText,
     v.check(name => name.trim() !== '' && name !== ANDROID_NO_NAME, 'Enter the name of a Wi-Fi network.'),
     v.maxBytes(

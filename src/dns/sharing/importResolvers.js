@@ -1,9 +1,10 @@
 import { dequal } from 'dequal';
 
 import { addressKey, formatAddress } from '../input/address';
+import { createNamer } from '../naming';
 import { PRESETS } from '../presets';
-import { endpointOf, nameKey } from '../resolver';
-import { MAX_NAME_LENGTH, MAX_RESOLVERS } from '../schema';
+import { endpointOf } from '../resolver';
+import { MAX_RESOLVERS } from '../schema';
 
 /**
  * @typedef {object} ImportedResolver What importing does with one resolver of a set-up.
@@ -12,26 +13,6 @@ import { MAX_NAME_LENGTH, MAX_RESOLVERS } from '../schema';
  * @property {string} sharedName Its name in the set-up.
  * @property {object} [change] The fields to save, with an `id` if the resolver is here already.
  */
-
-/** Returns a function that gives each name a form that no resolver has: "Kids", then "Kids 2". */
-function createNamer(resolvers) {
-    const taken = new Set(resolvers.map(({ name }) => nameKey(name)));
-    const lastNumber = new Map();
-    return wanted => {
-        let name = wanted;
-        while (taken.has(nameKey(name))) {
-            lastNumber.set(wanted, (lastNumber.get(wanted) ?? 1) + 1);
-            const suffix = ` ${lastNumber.get(wanted)}`;
-            name =
-                [...wanted]
-                    .slice(0, MAX_NAME_LENGTH - suffix.length)
-                    .join('')
-                    .trimEnd() + suffix;
-        }
-        taken.add(nameKey(name));
-        return name;
-    };
-}
 
 /** What the shared version says about a resolver that is here already. It never takes a filter label or all the IPs away. */
 function newFields(existing, shared) {

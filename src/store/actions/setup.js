@@ -6,7 +6,7 @@ import { openSettings, readPermissions } from './permissions';
 import { installConfiguration, reconcile, setProtection } from './protection';
 import { save } from './storage';
 
-export const SHIZUKU_HOST = 'shizuku.rikka.app';
+const SHIZUKU_HOST = 'shizuku.rikka.app';
 
 export const finishOnboarding = () => save(settingsChanged({ onboarded: true }));
 

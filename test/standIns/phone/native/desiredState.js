@@ -1,4 +1,3 @@
-import { sameServer } from '~/dns/resolver';
 import { DEFAULT_WORDING } from '~/dns/status/nativeWording';
 
 import { NativeError } from './errors';
@@ -36,6 +35,9 @@ export function findResolver(config, test) {
     const entry = config?.resolvers.find(each => each.server && test(each));
     return entry ? { id: entry.id, name: entry.name, server: entry.server } : null;
 }
+
+/** Whether two configurations name the same server. Bootstrap IPs do not count, since Android holds none. */
+export const sameServer = (a, b) => a.protocol === b.protocol && (a.url ?? a.serverName) === (b.url ?? b.serverName);
 
 export const resolverAt = (config, server) => findResolver(config, each => sameServer(each.server, server));
 

@@ -1,7 +1,5 @@
 import { dequal } from 'dequal';
 
-import { sameServer } from '~/dns/resolver';
-
 import { write } from '../device';
 import { asRoutine, commonCalls } from './actions';
 import {
@@ -11,6 +9,7 @@ import {
     resolverAt,
     unlistedResolver,
     withoutEndedPause,
+    sameServer,
 } from './desiredState';
 import { createErrorList, NativeError } from './errors';
 import { messageOf, renewSnapshot } from './snapshots';
