@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { getStringAsync } from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import { useDispatch } from 'react-redux';
 
 import Button from '~/components/Button';
 import Dock from '~/components/Dock';
@@ -9,12 +9,14 @@ import Field from '~/components/Field';
 import Screen from '~/components/Screen';
 import { isTooLong, readSetupText } from '~/dns/sharing/setupText';
 import { space, type } from '~/global/theme';
+import { readClipboard } from '~/store/actions/clipboard';
 
 import ImportPreview from './ImportPreview';
 
 const NOTHING_PASTED = { text: '', error: 'Nothing could be pasted. Copy the message first, or paste it into this field.' };
 
 export default function ImportSetup() {
+    const dispatch = useDispatch();
     const [{ text, setup, error }, setEntry] = useState({ text: '' });
 
     function enter(entered) {
@@ -22,11 +24,10 @@ export default function ImportSetup() {
         setEntry({ text: isTooLong(entered) ? '' : entered, ...(entered !== '' && readSetupText(entered)) });
     }
 
-    function paste() {
-        getStringAsync().then(
-            pasted => (pasted === '' ? setEntry(NOTHING_PASTED) : enter(pasted)),
-            () => setEntry(NOTHING_PASTED),
-        );
+    async function paste() {
+        const pasted = await dispatch(readClipboard());
+        if (pasted === '') setEntry(NOTHING_PASTED);
+        else enter(pasted);
     }
 
     if (setup) return <ImportPreview setup={setup} onCancel={() => enter('')} />;

@@ -1,15 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { getStringAsync } from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '~/components/Button';
 import Field from '~/components/Field';
 import Screen from '~/components/Screen';
-import { failureFrom } from '~/dns/failure';
 import { toastFailure } from '~/global/toast';
-import { logError } from '~/store/actions/launch';
+import { readClipboard } from '~/store/actions/clipboard';
 import { checkSite } from '~/store/actions/siteCheck';
 import { selectActiveResolver } from '~/store/selectors';
 import { tryReading } from '~/tools/input';
@@ -56,10 +54,7 @@ export default function SiteCheck() {
     }
 
     async function paste() {
-        const pasted = await getStringAsync().catch(cause => {
-            dispatch(logError('Could not read the clipboard', failureFrom(cause, 'no_clipboard')));
-            return '';
-        });
+        const pasted = await dispatch(readClipboard());
         if (pasted === '') setForm({ text, error: NOTHING_PASTED });
         else await check(pasted.slice(0, MAX_LINK_LENGTH));
     }
