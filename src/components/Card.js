@@ -18,6 +18,12 @@ export default function Card({ children, style, ...props }) {
     );
 }
 
+/** The corners and dividing line that make a list's rows look like one card. */
+export const cardRowStyle = ({ first, last }) => [first ? styles.first : styles.divided, last && styles.last];
+
 const styles = StyleSheet.create({
     card: { backgroundColor: colors.surface, borderRadius: radius.card, overflow: 'hidden' },
+    first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+    divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.raised },
+    last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 });

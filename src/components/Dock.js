@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
-import { colors, space } from '~/global/theme';
+import { colors, space, type } from '~/global/theme';
 
+import Button from './Button';
 import { useColumnStyle } from './Screen';
 
 /** The foot of a screen, which stays in view while the rest scrolls. It grows upwards, so nothing moves under a finger. */
@@ -13,7 +14,35 @@ export default function Dock({ children }) {
     );
 }
 
+/** A dock's row of buttons, beneath any `error`. Each is a Button's props with a `label`, and the last is the filled one. */
+export function DockButtons({ buttons, error }) {
+    return (
+        <>
+            {error ? (
+                <Text role="alert" style={styles.error}>
+                    {error}
+                </Text>
+            ) : null}
+            <View style={styles.buttons}>
+                {buttons.map(({ label, ...button }, index) => (
+                    <Button
+                        key={label}
+                        kind={index === buttons.length - 1 ? 'filled' : 'tonal'}
+                        style={styles.button}
+                        {...button}
+                    >
+                        {label}
+                    </Button>
+                ))}
+            </View>
+        </>
+    );
+}
+
 const styles = StyleSheet.create({
     dock: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.raised },
     column: { flexGrow: 0, gap: space.md, paddingTop: space.md },
+    error: { ...type.note, color: colors.danger },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    button: { flexGrow: 1 },
 });

@@ -1,15 +1,14 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { dequal } from 'dequal';
 
 import { isBug } from '~/dns/failure';
-import { colors, space, type } from '~/global/theme';
+import { space } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 
-import Button from './Button';
 import DiscardGuard from './DiscardGuard';
-import Dock from './Dock';
+import Dock, { DockButtons } from './Dock';
 import Screen from './Screen';
 import useKeyboardVisible from './useKeyboardVisible';
 
@@ -52,30 +51,20 @@ export default function FormScreen({ ref, values, changed, onSave, mainSave, sum
     }
 
     const saves = [{ label: 'Save', onSave, leave: navigation.goBack }, mainSave].filter(Boolean);
+    const saveButtons = saves.map(save => ({
+        label: save.label,
+        loading: save.label === pressed?.label,
+        disabled: Boolean(pressed),
+        onPress: () => submit(save),
+    }));
     const footer = (
         <Dock>
             {/* On a small phone the keyboard leaves no room for it. */}
             {!typing && summary}
-            {failure && dequal(values, failedValues) && (
-                <Text role="alert" style={styles.failure}>
-                    {failure.message}
-                </Text>
-            )}
-            <View style={styles.buttons}>
-                {action && <Button kind="tonal" style={styles.button} {...action} />}
-                {saves.map(save => (
-                    <Button
-                        key={save.label}
-                        kind={save === saves.at(-1) ? 'filled' : 'tonal'}
-                        style={styles.button}
-                        loading={save.label === pressed?.label}
-                        disabled={Boolean(pressed)}
-                        onPress={() => submit(save)}
-                    >
-                        {save.label}
-                    </Button>
-                ))}
-            </View>
+            <DockButtons
+                buttons={action ? [action, ...saveButtons] : saveButtons}
+                error={dequal(values, failedValues) && failure?.message}
+            />
         </Dock>
     );
 
@@ -88,9 +77,3 @@ export default function FormScreen({ ref, values, changed, onSave, mainSave, sum
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    failure: { ...type.note, color: colors.danger },
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-    button: { flexGrow: 1 },
-});

@@ -1,22 +1,13 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import App from '../../../App';
 import { createPhone } from '../../../test/standIns/phone';
+import { press, renderApp, settle } from '../../../test/support/renderApp';
 
 jest.setTimeout(120_000);
 jest.useFakeTimers();
 
-const settle = () => act(() => jest.advanceTimersByTimeAsync(2000));
-
-async function press(name, role = 'button') {
-    fireEvent.press(screen.getByRole(role, { name }));
-    await settle();
-}
-
 async function openHome(options) {
-    const phone = createPhone(options);
-    render(<App services={phone.services} />);
-    await settle();
+    const phone = await renderApp(createPhone(options));
     await press('Install DNS configuration');
     return phone;
 }

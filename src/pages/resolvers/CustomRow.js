@@ -7,9 +7,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedReaction, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import { cardRowStyle } from '~/components/Card';
 import IconButton from '~/components/IconButton';
 import Touchable from '~/components/Touchable';
-import { colors, radius, size, space, tones, type } from '~/global/theme';
+import { colors, size, space, tones, type } from '~/global/theme';
 
 import ResolverRow from './ResolverRow';
 
@@ -68,7 +69,7 @@ function CustomRow({ resolver, first, last, open, setOpenId, onDelete }) {
     return (
         <Swipeable
             ref={swipeable}
-            containerStyle={[first ? styles.first : styles.divided, last && styles.last]}
+            containerStyle={cardRowStyle({ first, last })}
             childrenContainerStyle={styles.face}
             overshootRight={false}
             renderRightActions={(progress, translation, { close }) => (
@@ -113,9 +114,6 @@ function CustomRow({ resolver, first, last, open, setOpenId, onDelete }) {
 export default memo(CustomRow);
 
 const styles = StyleSheet.create({
-    first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-    last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-    divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.raised },
     face: { backgroundColor: colors.surface, overflow: 'hidden' },
     content: { flexDirection: 'row', alignItems: 'center' },
     fill: { flex: 1 },

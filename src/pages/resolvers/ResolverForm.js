@@ -105,7 +105,7 @@ export default function ResolverForm({ route }) {
             changed={changed}
             onSave={async () => untouched || (await store()) !== null}
             mainSave={saveAndUse}
-            action={{ children: 'Test', loading: test.running, onPress: runTest }}
+            action={{ label: 'Test', loading: test.running, onPress: runTest }}
             summary={
                 test.result && (
                     <Card role="status">

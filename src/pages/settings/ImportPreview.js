@@ -1,18 +1,15 @@
 import { useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Badge from '~/components/Badge';
 import Banner from '~/components/Banner';
-import Button from '~/components/Button';
 import Card from '~/components/Card';
-import Dock from '~/components/Dock';
+import Dock, { DockButtons } from '~/components/Dock';
 import Row from '~/components/Row';
 import Screen from '~/components/Screen';
 import Section from '~/components/Section';
 import SwitchRow from '~/components/SwitchRow';
-import { colors, space, type } from '~/global/theme';
 import { toastDone, toastFailure } from '~/global/toast';
 import { importSetup, selectImportPreview } from '~/store/actions/sharing';
 import { selectCapabilities, selectSettings } from '~/store/selectors';
@@ -100,26 +97,14 @@ export default function ImportPreview({ setup, onCancel }) {
                 )}
             </Screen>
             <Dock>
-                {error && (
-                    <Text role="alert" style={styles.error}>
-                        {error}
-                    </Text>
-                )}
-                <View style={styles.buttons}>
-                    <Button kind="tonal" style={styles.button} disabled={importing} onPress={onCancel}>
-                        Cancel
-                    </Button>
-                    <Button style={styles.button} loading={importing} disabled={importing || !canImport} onPress={confirm}>
-                        Import
-                    </Button>
-                </View>
+                <DockButtons
+                    error={error}
+                    buttons={[
+                        { label: 'Cancel', disabled: importing, onPress: onCancel },
+                        { label: 'Import', loading: importing, disabled: importing || !canImport, onPress: confirm },
+                    ]}
+                />
             </Dock>
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    error: { ...type.note, color: colors.danger },
-    buttons: { flexDirection: 'row', gap: space.sm },
-    button: { flex: 1 },
-});

@@ -1,4 +1,4 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { Text } from 'react-native';
 import Copy from 'lucide-react-native/icons/copy';
 import Server from 'lucide-react-native/icons/server';
 import Share from 'lucide-react-native/icons/share';
@@ -7,14 +7,13 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Banner from '~/components/Banner';
-import Button from '~/components/Button';
 import Card from '~/components/Card';
-import Dock from '~/components/Dock';
+import Dock, { DockButtons } from '~/components/Dock';
 import Row from '~/components/Row';
 import Screen from '~/components/Screen';
 import Section from '~/components/Section';
 import { copyText } from '~/global/clipboard';
-import { space, type } from '~/global/theme';
+import { type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import { selectSetupText, shareSetup } from '~/store/actions/sharing';
 import { selectCapabilities, selectCustomResolvers, selectSettings } from '~/store/selectors';
@@ -47,20 +46,13 @@ export default function ShareSetup() {
                 </Section>
             </Screen>
             <Dock>
-                <View style={styles.buttons}>
-                    <Button kind="tonal" icon={Copy} style={styles.button} onPress={() => copyText(text)}>
-                        Copy
-                    </Button>
-                    <Button icon={Share} style={styles.button} onPress={() => dispatch(shareSetup()).catch(toastFailure)}>
-                        Share
-                    </Button>
-                </View>
+                <DockButtons
+                    buttons={[
+                        { label: 'Copy', icon: Copy, onPress: () => copyText(text) },
+                        { label: 'Share', icon: Share, onPress: () => dispatch(shareSetup()).catch(toastFailure) },
+                    ]}
+                />
             </Dock>
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    buttons: { flexDirection: 'row', gap: space.sm },
-    button: { flex: 1 },
-});
