@@ -182,7 +182,9 @@ test('Benchmark’s main button keeps the kind of filter, and any other change a
     await app.radio(/^AdGuard Family/).click();
     await app.back();
     await app.visit('Tools');
+    await app.page.setViewportSize({ width: 320, height: 568 });
     await run(app, 'Benchmark');
+    await expect(app.button('Use Cloudflare for Families')).toBeInViewport({ ratio: 1 });
     await app.button('Use Cloudflare for Families').click();
     await app.button('Run again').click();
     await app.button(/^Use (Cloudflare|Quad9)$/).click();

@@ -9,7 +9,9 @@ export default function OneTapTool({ tool, firstRequest }) {
     const remedies = tool === 'hijackDetector' && <Remedies finding={run.report?.result.finding} />;
     return (
         <Screen>
-            <RunPanel tool={tool} run={run} onRun={start} belowSummary={remedies} />
+            <RunPanel tool={tool} run={run} onRun={start}>
+                {remedies}
+            </RunPanel>
         </Screen>
     );
 }

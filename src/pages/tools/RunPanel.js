@@ -13,9 +13,9 @@ import { TOOL_ICONS } from './icons';
 
 /**
  * A tool that takes no input introduces itself, and its findings then take the introduction's place. Once there is a result,
- * `belowSummary` goes beneath its summary, and children beneath all of it.
+ * children go beneath its summary.
  */
-export default function RunPanel({ tool, run, onRun, belowSummary, children }) {
+export default function RunPanel({ tool, run, onRun, children }) {
     const about = TOOLS[tool].about(useSelector(selectActiveResolver).name);
     const found = run.partial || run.report;
     return (
@@ -25,8 +25,7 @@ export default function RunPanel({ tool, run, onRun, belowSummary, children }) {
                     <Row icon={TOOL_ICONS[tool]} title={TOOLS[tool].summary} subtitle={about} />
                 </Card>
             )}
-            <Findings {...run}>{belowSummary}</Findings>
-            {run.report && children}
+            <Findings {...run}>{children}</Findings>
             <Button kind={found ? 'tonal' : 'filled'} loading={run.running} onPress={() => onRun({ tool })}>
                 {run.report ? 'Run again' : 'Run'}
             </Button>
