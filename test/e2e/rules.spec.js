@@ -167,6 +167,7 @@ test.describe('“A site won’t open?”', () => {
     test('Android offers a pause', async ({ app }) => {
         await checkBlockedLink(app, { phone: 'android' });
         await expect(app.button('Allow this site')).toBeHidden();
+        await expect(app.text('This phone cannot let one site through')).toBeVisible();
         await app.button('Pause').click();
         await app.button(/^For 15 minutes/).click();
         await expect.poll(() => app.phone('resolverInUse')).toBeNull();

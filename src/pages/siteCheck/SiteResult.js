@@ -13,6 +13,7 @@ import { selectActiveResolver, selectOs, selectStatus } from '~/store/selectors'
 import { SITE_RESULTS } from './wording';
 
 const ALLOW_NOTE = 'If you allow it, every network that you join sees this name, and those under it, when you look them up.';
+const NO_EXCEPTIONS_NOTE = 'This phone cannot let one site through. A pause lifts the filter for all of them.';
 const TRUST_NOTE = 'To reach it whenever you are there, trust that Wi-Fi in Rules.';
 const BY_HAND_NOTE = 'To pause by hand, set Private DNS to Automatic in Settings. Set it back when you are done.';
 
@@ -32,6 +33,7 @@ export default function SiteResult({ site, outcome, onRecheck }) {
         allow:
             canAllow &&
             (allowError ? { note: allowError } : { note: ALLOW_NOTE, action: { label: 'Allow this site', onPress: allow } }),
+        noExceptions: !canAllow && { note: NO_EXCEPTIONS_NOTE },
         trustWifi: !canAllow &&
             setupDone && { note: TRUST_NOTE, action: { label: 'Open Rules', onPress: () => navigate('Rules') } },
         pause: inUse && { note: !setupDone && BY_HAND_NOTE, action: pause },

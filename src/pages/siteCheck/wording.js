@@ -8,8 +8,8 @@ const noAnswer = ({ isPreset }, title, message) =>
     isPreset ? result('neutral', title, message) : result('neutral', title, `${message} ${HIDDEN_BLOCK}`, 'pause');
 
 /**
- * By `SiteOutcome`, each from the site's name and the resolver. `remedies` are 'allow', 'trustWifi', 'pause' and 'retry',
- * the main one first. The screen leaves out those that this phone cannot offer.
+ * By `SiteOutcome`, each from the site's name and the resolver. `remedies` are 'allow', 'noExceptions', 'trustWifi', 'pause'
+ * and 'retry', the main one first. The screen leaves out those that this phone cannot offer.
  */
 export const SITE_RESULTS = {
     blocked: (site, { name }) =>
@@ -18,6 +18,7 @@ export const SITE_RESULTS = {
             `${name} blocks this site`,
             `Its filter withholds ${site}. Go on only if you trust the site.`,
             'allow',
+            'noExceptions',
             'pause',
         ),
     not_blocked: (site, { name }) =>
