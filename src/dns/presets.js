@@ -1,6 +1,6 @@
 const preset = fields => ({ ...fields, isPreset: true, synced: false, port: 853 });
 
-/** The built-in resolvers, each with both of its endpoints. Wishes and ticks refer to the ids, so those never change. */
+/** The built-in resolvers, each with both of its endpoints. Stored data refers to the ids, so those never change. */
 export const PRESETS = [
     preset({
         id: '5077d0a1-0000-4000-8000-000000000001',

@@ -41,7 +41,7 @@ const readNetwork = networkMonitor =>
         throw error.code ? failureFrom(error, 'unconfirmed') : error;
     });
 
-/** A run that loses its network learns nothing: what fails then is no fault of the server that was being asked. */
+/** A run that loses its network learns nothing: a failure then says nothing about the server that was being asked. */
 function requireSameNetwork(before, now) {
     if (now.type === 'none') throw new Failure('no_network', 'No network connection');
     const otherWifi = before.ssid && now.ssid && before.ssid !== now.ssid;

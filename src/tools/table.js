@@ -30,7 +30,7 @@ export const TOOLS = {
         name: 'Resolver Test',
         summary: 'Is this phone using it?',
         about: resolver =>
-            `Checks that this phone’s lookups reach ${resolver} encrypted, and that its filter works. Contacts ${resolver}, and its provider’s check service if it has one.`,
+            `Checks that this phone’s lookups reach ${resolver} encrypted, and that a preset’s filter works. Contacts ${resolver}, and its provider’s check service if it has one.`,
         load: () => require('./diagnostics/resolverTest').resolverTest,
     },
     hijackDetector: {

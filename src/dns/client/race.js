@@ -46,19 +46,19 @@ const mostTelling = failures => failures.find(isBadReply) ?? failures.find(each 
  * @returns {Promise<T>}
  */
 export async function firstToAnswer(addresses, limits, attempt, discard) {
-    const order = addresses.length > 0 ? alternateFamilies(addresses) : [undefined];
+    const targets = addresses.length > 0 ? alternateFamilies(addresses) : [undefined];
     const attempts = [];
     const failures = [];
     let winner;
 
     function start(index, shared) {
-        const result = attempt(order[index], shared);
+        const result = attempt(targets[index], shared);
         attempts.push(result.catch(error => void (failures[index] = error)));
         return result;
     }
 
     try {
-        winner = await withDeadline(limits, shared => stagger(order.length, start, shared));
+        winner = await withDeadline(limits, shared => stagger(targets.length, start, shared));
         return winner;
     } catch (error) {
         if (error.code === 'cancelled') throw error;

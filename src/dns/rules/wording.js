@@ -15,7 +15,7 @@ export const MODE_WORDS = {
     ssids: {
         title: 'Specific Wi-Fi networks',
         label: 'specific Wi-Fi only',
-        reason: 'because the rule is your included networks only',
+        reason: 'because the rule is specific Wi-Fi only',
     },
 };
 

@@ -12,7 +12,7 @@ const OPENING = /BEGINSOTTOV\d+SETUP/i;
 const BLOCK = /^BEGINSOTTOV(\d+)SETUP(.*?)ENDSOTTOSETUP/i;
 
 const INTRODUCTION =
-    'Resolvers and rules from Sotto. To use them, copy this whole message, open Sotto, and go to Settings, then Import set-up. Keep it private: it holds any account ID that is in an address.';
+    'Resolvers and rules from Sotto. To use them, copy this whole message, open Sotto, and go to Settings, then Import set-up. Keep it private: it holds any account id that is in an address.';
 
 const Setup = v.object({
     resolvers: v.array(SharedResolver),

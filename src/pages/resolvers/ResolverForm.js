@@ -38,7 +38,7 @@ const ADDRESS_FIELDS = {
 
 function addressHint(endpoint, protocols) {
     const hosted = endpoint && hostedFilterOf(addressOf(endpoint));
-    if (!hosted?.profileId || unsupportedReason(endpoint, protocols)) return 'Paste it as your provider gives it.';
+    if (!hosted?.profileId || unsupportedReason(endpoint, protocols)) return 'Paste any address from your provider.';
     const { protocol } = endpointFor(endpoint, {}, protocols);
     return `This phone will use ${hosted.service.name} over ${PROTOCOL_NAMES[protocol]}.`;
 }

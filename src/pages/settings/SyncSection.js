@@ -23,7 +23,7 @@ const SYNC_WORDING = {
     heading: 'Sync',
     title: 'Cloud sync',
     subtitle: 'Share custom resolvers with your other devices through iCloud',
-    note: 'Only resolvers whose own sync switch is on are shared. Their addresses, with any account ID in them, are stored in your iCloud account.',
+    note: 'Only resolvers whose own sync switch is on are shared. Their addresses, with any account id in them, are stored in your iCloud account.',
     place: 'your iCloud account',
 };
 
@@ -66,7 +66,7 @@ export default function SyncSection() {
         setQuestion({
             visible: true,
             title: `Include ${counted(leftOut.length, 'resolver')}?`,
-            message: `${listNames(leftOut)} will be copied to ${place}, with any account ID in an address.`,
+            message: `${listNames(leftOut)} will be copied to ${place}, with any account id in an address.`,
         });
     }
 

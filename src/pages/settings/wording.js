@@ -63,7 +63,7 @@ const SETTING_WORDING = {
     exceptCarrier: { title: 'Exception for carrier services', detail: switchedTo },
     exceptLocal: { title: 'Exception for local names', detail: switchedTo },
     exceptedDomains: {
-        title: 'Excepted domains',
+        title: 'Your own exceptions',
         detail: (before, after) => `The network sees ${newItems(before, after).join(', ')}`,
     },
 };
