@@ -103,3 +103,11 @@ test('a result is still given when History cannot be written', async () => {
     await expect(recorded).rejects.toMatchObject({ code: 'storage' });
     expect([report.result.outcome, history()]).toEqual(['ok', []]);
 });
+
+test.each(['certInspector', 'dnsLookup'])(
+    '%s blames a portal that the phone has found, and not the resolver',
+    async tool => {
+        const { run } = await openToolbox({ kind: 'android', network: 'portal', on: false });
+        expect((await run(tool, 'example.org')).headline).toBe('This Wi-Fi needs a sign-in');
+    },
+);

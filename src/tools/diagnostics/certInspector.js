@@ -11,7 +11,7 @@ const INTERCEPTED = 'Something on this network may be answering in the resolverâ
 export async function certInspector(context) {
     const { resolver, clock } = context;
     const { value: chain, failure } = await attempt(fetchResolverChain(context));
-    if (failure) return didNotAnswer(resolver.name)(failure);
+    if (failure) return didNotAnswer(context, resolver.name)(failure);
     if (isOutsideItsDates(chain) && (await isClockWrong(context))) return describeWrongClock(context, chain);
 
     const result = describeChain(chain, clock.now());

@@ -1,4 +1,5 @@
 import { Failure } from '~/dns/failure';
+import { CAUSES } from '~/dns/status/wording';
 
 /** Makes a `catch` handler for failures of the network. Cancellation and bugs pass through it. */
 export const onFailure = handle => error => {
@@ -27,8 +28,13 @@ export const couldNotAsk = who =>
     });
 
 /** A `catch` handler for a DNS server that is the subject of a run. That it does not answer is a finding, so this gives a Result. */
-export const didNotAnswer = name =>
-    onFailure(({ message }) => ({ outcome: 'fail', headline: `${name} did not answer`, detail: message, sections: [] }));
+export const didNotAnswer = ({ network }, name) =>
+    onFailure(({ message }) => {
+        const words = network.portal
+            ? { headline: CAUSES.portal.headline, detail: `${name} cannot be reached until you sign in.` }
+            : { headline: `${name} did not answer`, detail: `${message} Hijack Detector may show why.` };
+        return { outcome: 'fail', ...words, sections: [] };
+    });
 
 export const MAX_BODY_BYTES = 2 ** 20;
 

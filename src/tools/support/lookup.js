@@ -127,6 +127,6 @@ export async function lookUp(context, question, describe) {
     if (failure instanceof ResolverNotFound && server.resolver !== context.resolverInUse) {
         return couldNotAsk(server.name)(failure);
     }
-    const result = reply ? describeReply(reply, question, server, describe) : didNotAnswer(server.subject)(failure);
+    const result = reply ? describeReply(reply, question, server, describe) : didNotAnswer(context, server.subject)(failure);
     return source ? { ...result, source } : result;
 }
