@@ -19,8 +19,12 @@ import useCheckedAgo from './useCheckedAgo';
 
 const CAN_PAUSE = ['connected', 'slow'];
 
-const SHORT_SCREEN_HEIGHT = 700;
-const DIAMETERS = { tall: { alone: 168, withNotice: 112 }, short: { alone: 112, withNotice: 88 } };
+/** For a tablet, a phone and a small phone. */
+const LAYOUTS = [
+    { minHeight: 1000, alone: { diameter: 208 }, withNotice: { diameter: 208 } },
+    { minHeight: 700, alone: { diameter: 168 }, withNotice: { diameter: 112 } },
+    { minHeight: 0, alone: { diameter: 112 }, withNotice: { diameter: 88, compact: true } },
+];
 
 /** A longer headline is set narrower, so that its two lines are of about the same length. */
 const ONE_LINE_HEADLINE_LENGTH = 21;
@@ -111,9 +115,10 @@ export default function Hero({ status }) {
     const { navigate } = useNavigation();
     const { enabled } = useSelector(selectDesired);
     const paused = useSelector(state => selectOs(state).desired.pause !== null);
-    const isShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+    const { height } = useWindowDimensions();
     const hasNotice = Boolean(status.notice);
-    const diameters = isShort ? DIAMETERS.short : DIAMETERS.tall;
+    const layout = LAYOUTS.find(({ minHeight }) => height >= minHeight);
+    const { diameter, compact } = hasNotice ? layout.withNotice : layout.alone;
     const onTap = useStatusFeedback(status);
 
     async function toggle() {
@@ -128,14 +133,9 @@ export default function Hero({ status }) {
     }
 
     return (
-        <View style={[styles.hero, isShort && hasNotice && enabled && styles.closeToNotice]}>
-            <ProtectionSwitch
-                enabled={enabled}
-                status={status}
-                diameter={hasNotice ? diameters.withNotice : diameters.alone}
-                onPress={toggle}
-            />
-            <StatusWords status={status} compact={isShort && hasNotice} />
+        <View style={styles.hero}>
+            <ProtectionSwitch enabled={enabled} status={status} diameter={diameter} onPress={toggle} />
+            <StatusWords status={status} compact={compact} />
             <View style={[styles.buttons, !hasNotice && styles.twoButtons]}>
                 {enabled && paused && <PausedButtons hasNotice={hasNotice} onResume={resume} />}
                 {enabled && !paused && status.state !== 'checking' && <ProtectingButtons status={status} />}
@@ -146,7 +146,6 @@ export default function Hero({ status }) {
 
 const styles = StyleSheet.create({
     hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-    closeToNotice: { marginBottom: -space.sm },
     words: { alignItems: 'center', gap: space.xs, marginTop: space.md, maxWidth: 288 },
     compactWords: { marginTop: space.sm },
     centered: { textAlign: 'center' },

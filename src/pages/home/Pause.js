@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Text } from 'react-native';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Timer from 'lucide-react-native/icons/timer';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useDispatch, useSelector } from 'react-redux';
@@ -7,10 +8,14 @@ import { useDispatch, useSelector } from 'react-redux';
 import Card from '~/components/Card';
 import Row from '~/components/Row';
 import Screen from '~/components/Screen';
-import { type } from '~/global/theme';
+import Section from '~/components/Section';
+import { colors, size, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import { pauseProtection, selectCanPauseOnWifi } from '~/store/actions/pause';
 import { selectCapabilities } from '~/store/selectors';
+
+/** In place of a chevron, since a choice acts at once and opens nothing. */
+const pauseMark = <CirclePause size={size.icon} color={colors.muted} />;
 
 /** Promises no end that the OS cannot keep, and no reminder that it may not show. */
 function timedChoice(endsTimedPause, notifications) {
@@ -50,25 +55,27 @@ export default function Pause({ navigation }) {
             <Text style={type.note}>
                 While protection is paused, the network can read your lookups and nothing is filtered.
             </Text>
-            <Card>
-                {canPauseOnWifi && (
+            <Section title="Choose how long">
+                <Card>
+                    {canPauseOnWifi && (
+                        <Row
+                            icon={Wifi}
+                            title="Until I leave this Wi-Fi"
+                            subtitle={`Protection comes back on the next network, ${endsTimedPause ? 'or after 12 hours' : 'even with Sotto closed'}.`}
+                            trailing={pauseMark}
+                            disabled={pausing}
+                            onPress={() => pause('network')}
+                        />
+                    )}
                     <Row
-                        icon={Wifi}
-                        title="Until I leave this Wi-Fi"
-                        subtitle={`Protection comes back on the next network, ${endsTimedPause ? 'or after 12 hours' : 'even with Sotto closed'}.`}
-                        trailing={null}
+                        icon={Timer}
+                        {...timedChoice(endsTimedPause, notifications)}
+                        trailing={pauseMark}
                         disabled={pausing}
-                        onPress={() => pause('network')}
+                        onPress={() => pause('timed')}
                     />
-                )}
-                <Row
-                    icon={Timer}
-                    {...timedChoice(endsTimedPause, notifications)}
-                    trailing={null}
-                    disabled={pausing}
-                    onPress={() => pause('timed')}
-                />
-            </Card>
+                </Card>
+            </Section>
         </Screen>
     );
 }
