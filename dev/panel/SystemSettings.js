@@ -34,7 +34,14 @@ function PrivateDns({ phone }) {
                 </button>
             </div>
             <form key={host} className="buttons" action={form => phone.setPrivateDns(form.get('host').trim() || null)}>
-                <input name="host" aria-label="Private DNS" defaultValue={host} placeholder="Or a hostname" />
+                <input
+                    name="host"
+                    aria-label="Private DNS"
+                    defaultValue={host}
+                    placeholder="Or a hostname"
+                    pattern=" *([A-Za-z\d\-]{1,63}\.)*[A-Za-z\d\-]{1,63} *"
+                    title="Android takes a hostname only, such as dns.google."
+                />
                 <button>Set</button>
             </form>
         </>
