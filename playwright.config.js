@@ -10,6 +10,8 @@ const ONLY_LOCALHOST = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost
 module.exports = defineConfig({
     testDir: 'test/e2e',
     fullyParallel: true,
+    // A worker and its browser keep about one core busy.
+    workers: '100%',
     forbidOnly: true,
     reporter: 'list',
     timeout: 90_000,
@@ -19,6 +21,8 @@ module.exports = defineConfig({
         actionTimeout: 30_000,
         launchOptions: { ...launchOptions, args: [...launchOptions.args, ONLY_LOCALHOST] },
         viewport: { width: 390, height: 844 },
+        // Not UTC, so that a time in the wrong zone shows.
+        timezoneId: 'Asia/Kolkata',
         permissions: ['clipboard-read', 'clipboard-write'],
     },
     webServer: { command: `node test/support/servePreview.js ${port}`, url: baseURL, timeout: 600_000 },

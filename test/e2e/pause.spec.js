@@ -71,11 +71,14 @@ test('an iPhone reminds after 15 minutes, and Resume works with the app closed',
     await expect(notifications.getByRole('button')).toHaveCount(0);
 });
 
-test('Android shows a pause in a notification, and ends it with the app closed', async ({ app }) => {
+test('Android shows a pause and its end outside the app, and ends it with the app closed', async ({ app }) => {
     const notifications = app.region('Notifications');
     await pauseFor15Minutes(app, 'android');
+    const [until] = /\d+:\d+\s[AP]M/.exec(await app.status.innerText());
     await app.panelButton('Close the app').click();
     await expect(notifications).toContainText(/Paused.*Resume/);
+    await expect(notifications).toContainText(until);
+    await expect(app.widget('Small')).toContainText(until);
 
     await app.panelButton('15 minutes').click();
     await expectLookups(app, 'encrypted');

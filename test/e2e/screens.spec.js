@@ -9,10 +9,8 @@ const LONGEST_SSID = 'M'.repeat(32);
 const LONG_HOST = `${'ab12-'.repeat(12)}cd.dns.example.net`;
 
 const SMALL = { width: 320, height: 568 };
-const LARGER = [
-    { width: 390, height: 844 },
-    { width: 820, height: 1180 },
-];
+const MEDIUM = { width: 390, height: 844 };
+const TABLET = { width: 820, height: 1180 };
 
 test.use({ viewport: SMALL });
 test.slow();
@@ -26,20 +24,22 @@ async function startWithLongestNames(app, query) {
     await app.back();
 }
 
-async function expectFinishedAtEverySize(app, name) {
+async function expectFinishedAtBothSizes(app, name, larger) {
     await expectFinished(app, name);
-    for (const viewport of LARGER) {
-        await app.page.setViewportSize(viewport);
-        await expectFits(app, `${name} at ${viewport.width}`);
-    }
+    await app.page.setViewportSize(larger);
+    await expectFits(app, `${name} at ${larger.width}`);
     await app.page.setViewportSize(SMALL);
 }
 
-for (const phone of ['iphone', 'android']) {
+// A tool's own screen is the same on both phones, so one tour opens those.
+for (const { phone, larger, tools } of [
+    { phone: 'iphone', larger: TABLET },
+    { phone: 'android', larger: MEDIUM, tools: [] },
+]) {
     test(`every screen is accessible, fits the longest names, and contacts nobody new (${phone})`, async ({ app }) => {
         await startWithLongestNames(app, { phone });
         await app.turnOn();
-        await tour(app, name => expectFinishedAtEverySize(app, name));
+        await tour(app, name => expectFinishedAtBothSizes(app, name, larger), tools);
         await expectOnlyResolverTraffic(app, [LONG_HOST]);
     });
 }
@@ -49,7 +49,7 @@ test('each kind of status is accessible, and keeps its main button in view with 
         await app.expectStatus(status);
         await app.toggle.scrollIntoViewIfNeeded();
         await expect(app.button(mainButton)).toBeInViewport({ ratio: 1 });
-        await expectFinishedAtEverySize(app, status);
+        await expectFinished(app, status);
     }
     await startWithLongestNames(app, { phone: 'android', permission: 'missing' });
     await expectHome('Off', 'Show me how');

@@ -3,13 +3,13 @@ import { test as base } from '@playwright/test';
 /**
  * A worker's tests share one tab, because opening a browser context and compiling the bundle in it costs more than most
  * tests do. The preview keeps nothing but localStorage. That, the clipboard and the clock are reset for each test, so a test
- * must not add a route or an init script.
+ * must not add a route or an init script, and of the context's options it can set only `viewport`.
  */
 export const test = base.extend({
     sharedTab: [
         async ({ browser }, use, { project }) => {
-            const { baseURL, permissions } = project.use;
-            const context = await browser.newContext({ baseURL, permissions });
+            const { baseURL, deviceScaleFactor, permissions, timezoneId } = project.use;
+            const context = await browser.newContext({ baseURL, deviceScaleFactor, permissions, timezoneId });
             await use(await context.newPage());
             await context.close();
         },

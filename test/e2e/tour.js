@@ -1,7 +1,7 @@
 import { TOOLS } from '../../src/tools/table';
 
 /** From Home with a custom resolver on, opens every screen in turn, calls `look` with its name on each, and ends at Home. */
-export async function tour(app, look) {
+export async function tour(app, look, tools = Object.values(TOOLS)) {
     async function inside(name, opening, deeper) {
         await opening;
         await app.screen.getByRole('heading', { name, exact: true }).first().waitFor();
@@ -19,7 +19,7 @@ export async function tour(app, look) {
     await inside('Resolvers', app.visit('Resolvers'), () => via('Add resolver'));
     await inside('Rules', app.visit('Rules'));
     await via('Tools', async () => {
-        for (const { name } of Object.values(TOOLS)) await via(name);
+        for (const { name } of tools) await via(name);
         await via('History');
     });
     await via('Settings', async () => {
