@@ -213,7 +213,13 @@
 
 @media (width >= 1180px) {
     .columns {
-        grid-template-columns: 310px 340px;
+        grid-template: 100% / 318px 348px;
+        gap: 28px;
+        padding: 0;
+    }
+    .column {
+        padding: 4px;
+        overflow-y: auto;
     }
 }
 

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { useFrameSize } from '@react-navigation/elements';
 import { useNavigation } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import PauseIcon from 'lucide-react-native/icons/pause';
@@ -115,7 +116,7 @@ export default function Hero({ status }) {
     const { navigate } = useNavigation();
     const { enabled } = useSelector(selectDesired);
     const paused = useSelector(state => selectOs(state).desired.pause !== null);
-    const { height } = useWindowDimensions();
+    const height = useFrameSize(frame => frame.height);
     const hasNotice = Boolean(status.notice);
     const layout = LAYOUTS.find(({ minHeight }) => height >= minHeight);
     const { diameter, compact } = hasNotice ? layout.withNotice : layout.alone;
