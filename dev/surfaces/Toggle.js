@@ -6,10 +6,11 @@ function describeControl(snapshot) {
     return { place: 'Control Center', shown, lines: ['Sotto', shown.headline] };
 }
 
-/** As in ProtectionTile.kt. */
+/** As in TileText.kt. */
 function describeTile(shown) {
-    const { tone, switchOn, headline, resolverName } = shown;
+    const { tone, switchOn, headline, resolverName, checkedAt, footnote } = shown;
     let lines = [headline, 'Sotto'];
+    if (checkedAt === null && footnote) lines = [headline, footnote];
     if (tone === 'good') lines = ['Sotto', resolverName];
     if (tone === 'neutral' && !switchOn) lines = ['Sotto', headline];
     return { place: 'Quick Settings', shown, lines };

@@ -12,7 +12,8 @@ function findLayoutErrors(phone) {
     const small = all('[role=button], [role=switch], [role=radio], [role=checkbox], input, textarea').filter(
         ({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44,
     );
-    const overflowing = all('[dir=auto]').filter(text => text.getBoundingClientRect().right > phone.clientWidth + 1);
+    const edge = phone.getBoundingClientRect().right;
+    const overflowing = all('[dir=auto]').filter(text => text.getBoundingClientRect().right > edge + 1);
     return [...small.map(each => `Too small: ${named(each)}`), ...overflowing.map(each => `Overflows: ${named(each)}`)];
 }
 

@@ -79,6 +79,7 @@ test('Android shows a pause and its end outside the app, and ends it with the ap
     await expect(notifications).toContainText(/Paused.*Resume/);
     await expect(notifications).toContainText(until);
     await expect(app.widget('Small')).toContainText(until);
+    await expect(app.region('Quick Settings')).toContainText(until);
 
     await app.panelButton('15 minutes').click();
     await expectLookups(app, 'encrypted');

@@ -8,8 +8,15 @@ import { test as base } from '@playwright/test';
 export const test = base.extend({
     sharedTab: [
         async ({ browser }, use, { project }) => {
-            const { baseURL, deviceScaleFactor, permissions, timezoneId } = project.use;
-            const context = await browser.newContext({ baseURL, deviceScaleFactor, permissions, timezoneId });
+            const { baseURL, deviceScaleFactor, permissions, timezoneId, viewport } = project.use;
+            const context = await browser.newContext({
+                baseURL,
+                deviceScaleFactor,
+                permissions,
+                timezoneId,
+                viewport,
+                reducedMotion: 'reduce',
+            });
             await use(await context.newPage());
             await context.close();
         },
