@@ -101,9 +101,11 @@ test('Rules claims no protection behind a VPN, or with Sotto not selected', asyn
 });
 
 test('pasted exceptions reach the iPhone, and “How we know” names them', async ({ app }) => {
+    await app.page.setViewportSize({ width: 320, height: 568 });
     const { excepted } = await openRules(app);
     await excepted.add('*.CO.UK');
     await expect(excepted.error).toContainText('every site');
+    await expect(excepted.error).toBeInViewport({ ratio: 1 });
     await excepted.add('https://Bank.example/login, *.bücher.example. c.org d.org e.org f.org');
     await app.screen.getByRole('switch', { name: /^Carrier services/ }).click();
     await app.screen.getByRole('switch', { name: /^Local names/ }).click();

@@ -1,4 +1,4 @@
-import { createRef, useMemo, useRef, useState } from 'react';
+import { createRef, useEffect, useMemo, useRef, useState } from 'react';
 import { dequal } from 'dequal';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -27,6 +27,7 @@ export default function Rules() {
     const stored = draftOf(useSelector(selectSettings));
     const [draft, setDraft] = useState(stored);
     const [errorsAtSave, setErrorsAtSave] = useState({});
+    const [editedList, setEditedList] = useState(null);
     const form = useRef(null);
     const listViews = useMemo(() => forEachList(createRef), []);
     const { settings, errors } = readRules(draft);
@@ -34,9 +35,20 @@ export default function Rules() {
 
     const edit = fields => setDraft(latest => ({ ...latest, ...fields }));
     const listEditors = useMemo(
-        () => forEachList(name => update => setDraft(latest => ({ ...latest, [name]: update(latest[name]) }))),
+        () =>
+            forEachList(name => update => {
+                setEditedList(name);
+                setDraft(latest => ({ ...latest, [name]: update(latest[name]) }));
+            }),
         [],
     );
+
+    // A field can be in view while its error, just beneath it, is not.
+    const addError = draft[editedList]?.error;
+    useEffect(() => {
+        const view = addError && listViews[editedList].current;
+        if (view) form.current.pointOut(view, addError);
+    }, [addError, editedList, listViews]);
 
     const listProps = name => ({
         ref: listViews[name],
