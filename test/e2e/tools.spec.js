@@ -185,6 +185,7 @@ test('Benchmark’s main button keeps the kind of filter, and any other change a
     await app.page.setViewportSize({ width: 320, height: 568 });
     await run(app, 'Benchmark');
     await expect(app.button('Use Cloudflare for Families')).toBeInViewport({ ratio: 1 });
+    await expect(app.text('Cloudflare for Families is the best with your kind of filter')).toBeVisible();
     await app.button('Use Cloudflare for Families').click();
     await app.button('Run again').click();
     await app.button(/^Use (Cloudflare|Quad9)$/).click();

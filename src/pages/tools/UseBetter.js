@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { Text } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector, useStore } from 'react-redux';
 
 import Button from '~/components/Button';
 import ConfirmDialog from '~/components/ConfirmDialog';
 import { hasFilter, unsupportedReason } from '~/dns/resolver';
+import { type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import StatusLine from '~/pages/home/StatusLine';
 import { chooseResolver } from '~/store/actions/protection';
@@ -41,7 +43,14 @@ export default function UseBetter({ result }) {
         if (selectWaitsOnUser(getState())) navigate('Setup');
     }
 
-    if (alike) return <Button onPress={choose}>Use {offered.name}</Button>;
+    if (alike) {
+        return (
+            <>
+                {alike !== better[0] && <Text style={type.note}>{alike.name} is the best with your kind of filter.</Text>}
+                <Button onPress={choose}>Use {alike.name}</Button>
+            </>
+        );
+    }
     return (
         <>
             <Button kind="tonal" onPress={() => setStep('asking')}>
