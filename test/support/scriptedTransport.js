@@ -39,14 +39,14 @@ export function scriptedStream(respond = query => [framed(replyTo(query))]) {
 
 /**
  * A transport of Jest mocks, for misbehaviour that the simulated internet does not have. Each call is answered after 10 ms,
- * unless `faults` maps its address (or 'by name', for a call with none) to 'silent' or to a Failure's code.
+ * unless `failures` maps its address (or 'by name', for a call with none) to 'silent' or to a Failure's code.
  */
-export function scriptedTransport({ dialsHttps = true, faults = {} } = {}) {
+export function scriptedTransport({ dialsHttps = true, failures = {} } = {}) {
     const answering = answer =>
         jest.fn(async options => {
-            const fault = faults[options.address ?? 'by name'];
-            await (fault === 'silent' ? silence(options) : sleep(10, options.signal));
-            if (fault) throw new Failure(fault);
+            const failure = failures[options.address ?? 'by name'];
+            await (failure === 'silent' ? silence(options) : sleep(10, options.signal));
+            if (failure) throw new Failure(failure);
             return answer(options);
         });
     return {

@@ -21,8 +21,8 @@ describe.each([DOH, DOT])('over $protocol', endpoint => {
         ['tls', 'tls', 10],
         ['refused', 'refused', 10],
         ['silent', 'timeout', 3000],
-    ])('a server that is %s gives %s', async (fault, code, ms) => {
-        const transport = scriptedTransport({ faults: { [ADDRESS]: fault } });
+    ])('a server that is %s gives %s', async (failure, code, ms) => {
+        const transport = scriptedTransport({ failures: { [ADDRESS]: failure } });
         expect(await outcomeOf(probe(transport, endpoint))).toEqual({
             value: { ok: false, code, message: expect.any(String), reached: false },
             ms,
@@ -44,7 +44,7 @@ test.each([
 
 describe('where an https request needs the phone’s DNS', () => {
     const phone = (request, handshake) =>
-        scriptedTransport({ dialsHttps: false, faults: { 'by name': request, [ADDRESS]: handshake } });
+        scriptedTransport({ dialsHttps: false, failures: { 'by name': request, [ADDRESS]: handshake } });
 
     test.each([
         ['tls', 'tls'],

@@ -38,18 +38,18 @@ test('posts a padded query with the id 0 to the URL as it is', async () => {
 });
 
 test('keeps to the address that answered, until that one fails', async () => {
-    const faults = { [FIRST]: 'silent' };
-    start({ faults });
+    const failures = { [FIRST]: 'silent' };
+    start({ failures });
     await ask();
     expect(await ask()).toMatchObject({ ...ANSWERED, ms: 10 });
-    Object.assign(faults, { [FIRST]: null, [SECOND]: 'refused' });
+    Object.assign(failures, { [FIRST]: null, [SECOND]: 'refused' });
     expect(await ask()).toMatchObject(ANSWERED);
     expect(addressesOf(transport.request)).toEqual([FIRST, SECOND, SECOND, SECOND, FIRST]);
 });
 
 describe('where an https request cannot dial an address', () => {
-    test.each(['silent', 'refused', 'tls'])('a %s server gets one request', async fault => {
-        start({ dialsHttps: false, faults: { 'by name': fault } });
+    test.each(['silent', 'refused', 'tls'])('a %s server gets one request', async failure => {
+        start({ dialsHttps: false, failures: { 'by name': failure } });
         expect((await ask()).error).toBeInstanceOf(Failure);
         expect(addressesOf(transport.request)).toStrictEqual([undefined]);
     });

@@ -11,8 +11,8 @@ const LIMITS = { timeoutMs: 3000 };
 jest.useFakeTimers();
 afterEach(() => expect(jest.getTimerCount()).toBe(0));
 
-async function race(addresses, faults, signal) {
-    const { connect } = scriptedTransport({ faults });
+async function race(addresses, failures, signal) {
+    const { connect } = scriptedTransport({ failures });
     const attempt = (address, limits) => connect({ address, ...limits }).then(() => address);
     return { ...(await outcomeOf(firstToAnswer(addresses, { ...LIMITS, signal }, attempt))), tried: addressesOf(connect) };
 }
@@ -36,8 +36,8 @@ test('a failure starts the next attempt at once', async () => {
 
 test('the last of eight addresses is reached in time', async () => {
     const addresses = Array.from({ length: 8 }, (_, index) => `192.0.2.${index}`);
-    const faults = Object.fromEntries(addresses.slice(0, 7).map(address => [address, 'silent']));
-    expect(await race(addresses, faults)).toMatchObject({ value: addresses[7], ms: 1760 });
+    const failures = Object.fromEntries(addresses.slice(0, 7).map(address => [address, 'silent']));
+    expect(await race(addresses, failures)).toMatchObject({ value: addresses[7], ms: 1760 });
 });
 
 test.each([
