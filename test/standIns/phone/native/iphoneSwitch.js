@@ -7,9 +7,9 @@ import {
     everConnects,
     FIRST_STATE,
     resolverAt,
+    sameServer,
     unlistedResolver,
     withoutEndedPause,
-    sameServer,
 } from './desiredState';
 import { createErrorList, NativeError } from './errors';
 import { messageOf, renewSnapshot } from './snapshots';
