@@ -31,3 +31,6 @@ export const isBug = error => error instanceof Error && !(error instanceof Failu
 
 /** The code with which native code reports an error that it did not expect. */
 export const NATIVE_BUG = 'bug';
+
+/** Whether native code expected this error. Every error from the bridge has a code, so one without is a bug in the app. */
+export const isNativeFailure = error => Boolean(error.code) && error.code !== NATIVE_BUG;

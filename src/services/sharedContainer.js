@@ -20,7 +20,7 @@ import { native } from './native';
  * @property {boolean} switchOn Where the tile and the control stand. A tap turns off if it is true, and on if not.
  * @property {string | null} buttonLabel The widget's button for that tap. Null until set-up is done.
  * @property {{ title: string, body: string } | null} alert What Android must tell the user in a notification.
- * @property {number | null} expiresAt An hour after the check, in milliseconds since 1970.
+ * @property {number | null} expiresAt An hour after the check, or five minutes if its tone is 'bad', in milliseconds since 1970.
  * @property {StatusSnapshot | null} afterExpiry What to show from then on.
  *
  * @typedef {CheckedStatus & SnapshotDetails} StatusSnapshot What widgets, the tile, notifications and actions show. Native

@@ -3,7 +3,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 
 import { isAnswer } from '~/dns/client/reply';
 import { decodeMessage, typeCode } from '~/dns/codec';
-import { Failure, failureFrom, NATIVE_BUG } from '~/dns/failure';
+import { Failure, failureFrom, isNativeFailure } from '~/dns/failure';
 
 import { native } from './native';
 
@@ -75,7 +75,7 @@ async function call(id, signal, start) {
     try {
         return await start();
     } catch (error) {
-        if (error.code === NATIVE_BUG) throw error;
+        if (!isNativeFailure(error)) throw error;
         // A native message may quote the host, which can hold an account id, so it is never the one that is shown.
         throw failureFrom(error, signal?.aborted ? 'cancelled' : error.code);
     } finally {

@@ -65,8 +65,14 @@ const selectRecordedResolver = createSelector(
 export const selectActiveResolver = state =>
     selectResolver(state, selectDesired(state).resolverId) ?? selectRecordedResolver(state) ?? PRESETS[0];
 
+/** While the settings cannot be read, presets keep the protocol that the phone has, and do not take the default one. */
+const selectSettingsForPhone = createSelector(
+    [selectSettings, selectSettingsReadable, state => selectRecordedResolver(state)?.protocol],
+    (settings, readable, presetProtocol) => (readable || !presetProtocol ? settings : { ...settings, presetProtocol }),
+);
+
 export const selectActiveEndpoint = createSelector(
-    [selectActiveResolver, selectRecordedResolver, selectSettingsReadable, selectSettings, selectCapabilities],
+    [selectActiveResolver, selectRecordedResolver, selectSettingsReadable, selectSettingsForPhone, selectCapabilities],
     (active, recorded, readable, settings, { protocols }) =>
         endpointFor(!readable && recorded?.id === active.id ? recorded : active, settings, protocols),
 );
@@ -81,7 +87,7 @@ export const selectRules = createSelector(
 );
 
 export const selectNativeConfig = createSelector(
-    [selectResolvers, selectSettings, selectCapabilities, selectRules],
+    [selectResolvers, selectSettingsForPhone, selectCapabilities, selectRules],
     (resolvers, settings, { protocols }, rules) => buildNativeConfig({ resolvers, settings, protocols, rules }),
 );
 

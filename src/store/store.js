@@ -5,10 +5,10 @@ import { createLog } from '~/global/log';
 import reducer from './reducers';
 import { createTasks } from './tasks';
 
-/** Logs the error of every thunk that rejects. The thunk's caller still gets the rejection. */
+/** Logs the error of every thunk that rejects. It waits a moment, so that a caller can log it first in better words. */
 const logRejections = log => () => next => action => {
     const result = next(action);
-    if (result instanceof Promise) result.catch(error => log.error('An action failed', error));
+    if (result instanceof Promise) result.catch(error => setTimeout(() => log.error('An action failed', error)));
     return result;
 };
 

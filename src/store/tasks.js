@@ -2,13 +2,16 @@ import { createLookupEvidence } from './lookupEvidence';
 import { createQueue } from './queue';
 import { createDocumentFile } from './storage/documentFile';
 
-/** Returns a function that aborts the controller it last gave out, and gives out a new one. */
+/** One task at a time: starting another aborts the last. `start` returns the new task's AbortController. */
 function createLatestOnly() {
     let current;
-    return () => {
-        current?.abort();
-        current = new AbortController();
-        return current;
+    return {
+        start() {
+            current?.abort();
+            current = new AbortController();
+            return current;
+        },
+        abort: () => current?.abort(),
     };
 }
 
@@ -23,6 +26,7 @@ export function createTasks({ storage, log }) {
         syncRequests: 0,
         latestCheck: createLatestOnly(),
         latestNetworkEvent: createLatestOnly(),
+        eventCheckTimes: [],
         checking: null,
         changeCount: 0,
         sentConfig: null,

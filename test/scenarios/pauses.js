@@ -94,6 +94,10 @@ const onBothPhones = [
             { dns: CLOUDFLARE },
         ],
     },
+    ...Object.entries({ Resume: pause('end'), 'Turn on': turnOn }).map(([name, step]) => ({
+        name: `${name} ends a pause on a full disk`,
+        steps: [pause('network'), set({ diskFull: true }), step, reconcile, RESUMED],
+    })),
     {
         name: 'Resume after the deadline works on a full disk',
         steps: [pause('timed'), set({ diskFull: true }), wait(16 * MINUTE), pause('end'), RESUMED],

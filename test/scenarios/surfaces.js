@@ -74,6 +74,20 @@ export const surfaces = [
         ],
     },
     {
+        name: 'an outage is shown for five minutes, since it may end unseen',
+        steps: [
+            openApp(),
+            turnOn,
+            checked({ state: 'error', tone: 'bad' }),
+            wait(4 * MINUTE),
+            reconcile,
+            { widget: { state: 'error', expiresAt: START + 5 * MINUTE } },
+            wait(MINUTE),
+            reconcile,
+            { widget: UNCHECKED },
+        ],
+    },
+    {
         name: 'the widgets are redrawn when a check expires',
         on: 'android',
         steps: [openApp(), turnOn, checked(), wait(60 * MINUTE), { widget: UNCHECKED, wakeAt: null }],

@@ -1,10 +1,13 @@
 import { countDown } from '../client/countDown';
 import { sleep } from '../deadline';
-import { dialsByAddress, probe, PROBE_TIMEOUT_MS } from '../probe';
-import { isPublicResolver, serverOf } from '../resolver';
+import { isUnderAny } from '../domains';
+import { isPrivateIp, parseIp } from '../input/ip';
+import { dialsByAddress, probe, PROBE_TIMEOUT_MS, probeByAddress } from '../probe';
+import { isPublicResolver, peerOf, serverOf } from '../resolver';
+import { LOCAL_DOMAINS } from '../rules/exceptions';
 import { diagnose, readCertificate } from './diagnose';
-import { judgeTraffic, judgeWithoutTraffic, otherResolverMayBeDown } from './judge';
-import { isProtected, lookUpFresh, lookUpThroughSystem } from './systemLookup';
+import { judgeTraffic, judgeWithoutTraffic, mayGoElsewhere, otherResolverMayBeDown } from './judge';
+import { isProtected, lookUpFresh, lookUpThroughSystem, renewLookup } from './systemLookup';
 
 /**
  * @typedef {object} Subject What a check looks at, and what it may use.
@@ -40,34 +43,42 @@ export function asOsReachesIt(endpoint, { isPreset }, { usesBootstrapIps }) {
  * @returns {DirectChecks}
  */
 export function startDirectChecks(subject) {
-    const { transport, resolver, endpoint, inputs, signal } = subject;
-    const readsCertificate = mayBeInspected(inputs, resolver) && endpoint.bootstrapIps.length > 0;
+    const { transport, endpoint, signal } = subject;
+    const readsCertificate = mayBeInspected(subject) && endpoint.bootstrapIps.length > 0;
     return {
         probe: dialsByAddress(transport, endpoint) ? probe(transport, endpoint, signal) : null,
         certificate: readsCertificate ? readCertificate(subject, endpoint, { timeoutMs: PROBE_TIMEOUT_MS, signal }) : null,
     };
 }
 
-/** A resolver of the user's own may well have a certificate from their own root. */
-const mayBeInspected = ({ os }, resolver) => os.capabilities.trustsInstalledRoots && isPublicResolver(resolver);
+/** A resolver on the user's own network may well have a certificate from their own root. Any other should not. */
+function isPublic(endpoint) {
+    const { host } = peerOf(endpoint);
+    const addresses = [parseIp(host), ...endpoint.bootstrapIps].filter(Boolean);
+    return !addresses.some(isPrivateIp) && !isUnderAny(host, [...LOCAL_DOMAINS, 'local']);
+}
+
+const mayBeInspected = ({ inputs, endpoint }) => inputs.os.capabilities.trustsInstalledRoots && isPublic(endpoint);
 
 /** Resolves with undefined if there is no way to find the resolver's host. */
-async function probeByName({ transport, endpoint, signal }, systemLookup, timeLeft) {
+async function probeByName({ inputs, transport, endpoint, signal }, systemLookup, timeLeft) {
     // The OS never looks this host up, so the app does so only once its lookups are known not to be plain.
     if (endpoint.bootstrapIps.length > 0) {
         const { lookup } = await systemLookup;
         if (lookup === 'plain' || lookup === 'failed') return undefined;
         if (lookup === 'pending') return NO_TIME_LEFT;
+        const mayBePlain = lookup === 'cached' || (lookup === 'unknown' && mayGoElsewhere(inputs));
+        if (mayBePlain) return probeByAddress(transport, endpoint, timeLeft());
     }
     return probe(transport, endpoint, signal, timeLeft().timeoutMs);
 }
 
 async function gatherFacts(subject, systemLookup, timeLeft) {
-    const { inputs, resolver, endpoint, started = startDirectChecks(subject) } = subject;
+    const { endpoint, started = startDirectChecks(subject) } = subject;
     const [lookupFact, probed, certificate] = await Promise.all([
         systemLookup,
         started.probe ?? probeByName(subject, systemLookup, timeLeft),
-        started.certificate ?? (mayBeInspected(inputs, resolver) ? readCertificate(subject, endpoint, timeLeft()) : null),
+        started.certificate ?? (mayBeInspected(subject) ? readCertificate(subject, endpoint, timeLeft()) : null),
     ]);
     return { ...lookupFact, probe: probed, certificate };
 }
@@ -87,30 +98,37 @@ function withDiagnosis(facts, diagnosis) {
 }
 
 async function checkWithTraffic(subject, report) {
-    const { inputs, resolver, clock, builtAt, anotherWorked, signal } = subject;
+    const { inputs, resolver, endpoint, clock, builtAt, anotherWorked, signal } = subject;
     const timeLeft = countDown({ timeoutMs: PROBE_TIMEOUT_MS, signal });
     const within = (ms, promise, otherwise) => Promise.race([promise, sleep(ms, signal).then(() => otherwise)]);
     const context = {
         ...inputs,
         anotherWorked,
-        isPreset: resolver.isPreset,
-        isPublic: isPublicResolver(resolver),
+        isWellKept: isPublicResolver(resolver),
+        isPublic: isPublic(endpoint),
         beforeBuild: clock.now() < builtAt,
     };
+
+    function judge(facts, flags) {
+        if (!signal.aborted) report({ ...judgeTraffic(context, facts), ...flags });
+    }
 
     const systemLookup = lookUpThroughSystem(subject);
     const gathering = gatherFacts(subject, within(PROBE_TIMEOUT_MS, systemLookup, { lookup: 'pending' }), timeLeft);
     const quickFacts = await within(HEAD_START_MS, gathering, null);
-    if (quickFacts && !needsDiagnosis(quickFacts)) return report(judgeTraffic(context, quickFacts));
+    if (quickFacts && !needsDiagnosis(quickFacts)) return judge(quickFacts);
 
     const soFar = await within(0, systemLookup, { lookup: 'pending' });
     const diagnosing = diagnose(subject, { lookupWorks: !['failed', 'pending'].includes(soFar.lookup), timeLeft });
     const facts = await gathering;
-    if (!needsDiagnosis(facts)) return report(judgeTraffic(context, facts));
+    if (!needsDiagnosis(facts)) return judge(facts);
 
     const diagnosis = await diagnosing;
-    if (facts.lookup === 'pending') report({ ...judgeTraffic(context, withDiagnosis(facts, diagnosis)), provisional: true });
-    report(judgeTraffic(context, withDiagnosis({ ...facts, ...(await systemLookup) }, diagnosis)));
+    if (facts.lookup === 'pending' || facts.remembered) judge(withDiagnosis(facts, diagnosis), { provisional: true });
+    const lookupFact = await systemLookup;
+    // A remembered result says nothing about a resolver that has stopped answering since.
+    const latest = lookupFact.remembered && !facts.probe.ok ? await renewLookup(subject, lookupFact) : lookupFact;
+    judge(withDiagnosis({ ...facts, ...latest }, diagnosis));
 }
 
 /**

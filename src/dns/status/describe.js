@@ -1,4 +1,4 @@
-import { NOTICES } from './notices';
+import { NOTICES, SIGN_IN_BY_HAND } from './notices';
 import { CAUSES, fillIn, OTHER_DNS } from './wording';
 
 /**
@@ -30,21 +30,25 @@ const BYPASSED = [
 
 export const timeOf = ms => new Date(ms).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
 
+function adviceForOtherResolver({ os, network }, notice) {
+    const title = `${os.inUse.name} does not answer`;
+    // A change in Settings would stop the watcher for good, and leave the next network unprotected. A pause does not.
+    if (os.cause === 'trusted_network' || os.cause === 'outside_mode') {
+        return { title, message: 'A pause sets Private DNS to Automatic for a while.', remedies: ['pause'] };
+    }
+    if (network.portal) return SIGN_IN_BY_HAND;
+    const remedies = (notice?.remedies ?? []).filter(remedy => remedy !== 'keepInUse');
+    const message = 'Check Private DNS in Settings, or set it to Automatic.';
+    return { title, message, remedies: [...remedies, 'openDnsSettings'] };
+}
+
 /** Whatever else is going on, a Private DNS that is not Sotto's choice and does not answer is the first thing to put right. */
-function otherResolverDown({ os }, notice) {
-    const { enabled } = os.desired;
+function otherResolverDown(inputs, notice) {
     return {
         state: 'error',
         errorCode: 'timeout',
-        tone: 'bad',
-        notice: {
-            title: `${os.inUse.name} does not answer`,
-            message: `${OUTAGE} Correct Private DNS in Settings, or set it to Automatic.`,
-            remedies: [
-                ...(enabled ? (notice?.remedies ?? []) : []).filter(remedy => remedy !== 'keepInUse'),
-                'openDnsSettings',
-            ],
-        },
+        summary: `This phone uses ${inputs.os.inUse.name}, which cannot be reached.`,
+        notice: adviceForOtherResolver(inputs, notice),
     };
 }
 
@@ -77,6 +81,6 @@ export function describeStatus(result, { os, network }, { name }) {
     };
 
     if (!outage) return status;
-    if (!facts.rulesApply) return { ...status, ...otherResolverDown({ os }, notice) };
-    return { ...status, tone: 'bad', notice: { ...notice, message: `${OUTAGE} ${notice.message}` } };
+    const failing = facts.rulesApply ? status : { ...status, ...otherResolverDown({ os, network }, notice) };
+    return { ...failing, tone: 'bad', notice: { ...failing.notice, message: `${OUTAGE} ${failing.notice.message}` } };
 }

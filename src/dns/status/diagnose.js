@@ -66,7 +66,7 @@ async function findAlternative(subject, addresses, limits) {
     const other = endpointOf(resolver, endpoint.protocol === 'doh' ? 'dot' : 'doh');
     if (other.protocol === endpoint.protocol) return null;
 
-    const located = other.bootstrapIps.length > 0 && resolver.isPreset ? other : { ...other, bootstrapIps: addresses };
+    const located = { ...other, bootstrapIps: addresses };
     const [{ ok }, certificate] = await Promise.all([
         probeByAddress(transport, located, limits),
         trustsInstalledRoots ? readCertificate(subject, located, limits) : null,

@@ -34,6 +34,14 @@ export function resultOf(cause, facts = {}) {
     return { cause, state, errorCode: takesProbeCode ? facts.probe.code : errorCode, facts };
 }
 
+/** iOS pauses on a Wi-Fi by its name. If the app cannot read the name, only traffic shows whether this is that Wi-Fi. */
+const mayBePausedHere = ({ os, network }) =>
+    os.cause === 'paused_on_one_wifi' && network.type === 'wifi' && network.ssid === null;
+
+/** Whether iOS may be sending lookups elsewhere than to the resolver, for a reason that the app cannot see into. */
+export const mayGoElsewhere = inputs =>
+    inputs.network.vpn || mayBePausedHere(inputs) || dependsOnUnreadName(inputs.os.desired.rules, inputs.network);
+
 /** Android's watcher has matched the rules already. On iOS the app has to work out which rule the OS is following. */
 function causeOnThisNetwork({ os: { cause, desired }, network }) {
     if (cause !== 'on_by_rules') return cause;
@@ -42,19 +50,24 @@ function causeOnThisNetwork({ os: { cause, desired }, network }) {
     return rule.ssids ? 'trusted_network' : 'outside_mode';
 }
 
+function causeOfPause({ os: { cause, desired }, network }) {
+    const isHere = cause !== 'paused_on_one_wifi' || network.ssid === desired.pause.wifi;
+    if (isHere && desired.pause.forSignIn) return 'paused_for_sign_in';
+    return isHere && cause === 'paused_on_one_wifi' ? 'paused_here' : cause;
+}
+
 /**
  * @param {StatusInputs} inputs
  * @returns {CheckResult | null} Null when the resolver and the system have to be asked.
  */
 export function judgeWithoutTraffic(inputs) {
     const { os, network, upToDate } = inputs;
-    const { enabled, pause } = os.desired;
 
-    if (!enabled || os.cause === 'os_silent') return resultOf(os.cause);
+    if (!os.desired.enabled || os.cause === 'os_silent') return resultOf(os.cause);
     if (CAUSES[os.cause].state === 'error') return resultOf(os.cause, { applied: false });
     if (!upToDate) return resultOf('not_applied', { applied: false });
-    if (os.cause === 'paused_on_one_wifi' && network.ssid === pause.wifi) return resultOf('paused_here');
-    if (!IN_EFFECT.includes(os.cause)) return resultOf(os.cause);
+    if (mayBePausedHere(inputs)) return null;
+    if (!IN_EFFECT.includes(os.cause)) return resultOf(causeOfPause(inputs));
 
     if (network.unreadable) return resultOf('os_silent', { applied: true });
     if (network.type === 'none') return resultOf('no_network', { applied: true });
@@ -73,14 +86,15 @@ export function otherResolverMayBeDown({ os, network }) {
     return network.limited || CAUSES[os.cause].state === 'error';
 }
 
-function causeOfFailedProbe({ os, network, isPreset, beforeBuild, anotherWorked }, facts) {
+function causeOfFailedProbe({ os, network, isWellKept, beforeBuild, anotherWorked }, facts) {
     const { probe, lookup, remembered, certificate, alternative } = facts;
-    const presetOutsideDates = isPreset && certificate?.outsideDates && !certificate.otherHost;
+    const datesBlameClock = isWellKept && certificate?.outsideDates && !certificate.otherHost;
+    const lookupsWork = isProtected(lookup) && !remembered;
 
     if (probe.code === 'local_network_denied') return probe.code;
-    if (probe.code === 'tls' && (beforeBuild || presetOutsideDates)) return 'wrong_clock';
-    if (isProtected(lookup) && probe.code === 'timeout') return 'slow';
-    if (probe.reached || (isProtected(lookup) && !remembered)) return probe.code;
+    if (probe.code === 'tls' && (beforeBuild || datesBlameClock)) return 'wrong_clock';
+    if (lookupsWork && probe.code === 'timeout') return 'slow';
+    if (probe.reached || lookupsWork) return probe.code;
     if (alternative) return alternative.protocol === 'doh' && probe.code !== 'tls' ? 'port_blocked' : probe.code;
 
     const looksLikePortal = !anotherWorked && (!certificate || certificate.otherHost);
@@ -94,7 +108,9 @@ function causeFromTraffic(context, facts) {
     // The watcher cannot read a name that is allowed only while the app is in use.
     const asRulesSeeIt = network.location === 'foreground' ? { ...network, ssid: null } : network;
     const unreadName = os.setupDone && dependsOnUnreadName(os.desired.rules, asRulesSeeIt);
+    const lookupFails = lookup === 'failed' || lookup === 'pending';
 
+    if (mayBePausedHere(context) && !lookupFails) return os.cause;
     if (lookup === 'plain' && network.vpn) return 'vpn';
     if (lookup === 'plain') return unreadName && followsRules ? 'unread_name' : 'taken_over';
     if (lookup === 'unknown' || lookup === 'cached') {
@@ -102,7 +118,6 @@ function causeFromTraffic(context, facts) {
         if (unreadName && followsRules) return 'unconfirmed_name';
     }
 
-    const lookupFails = lookup === 'failed' || lookup === 'pending';
     if (nameFound === false) return 'name_not_found';
     if (certificate?.trusted && certificate.userRoot && context.isPublic && !lookupFails) return 'inspected';
     if (!probe.ok) return causeOfFailedProbe(context, facts);
@@ -114,7 +129,8 @@ function causeFromTraffic(context, facts) {
 /**
  * The result for inputs that `judgeWithoutTraffic` left open.
  *
- * @param {StatusInputs & { isPreset: boolean, isPublic: boolean, beforeBuild: boolean, anotherWorked: boolean }} context
+ * @param {StatusInputs & { isWellKept: boolean, isPublic: boolean, beforeBuild: boolean, anotherWorked: boolean }} context
+ *     `isWellKept` means that a large provider runs the resolver, so its certificate is unlikely to have expired.
  *     `beforeBuild` means that the phone's date is earlier than this app.
  * @param {Facts} facts
  */

@@ -49,23 +49,32 @@ function wayAround({ facts: { alternative }, os, name }) {
 
 const unreachable = (title, message) => context => notice(title, `${message} ${wayAround(context)}`, ...WAYS_AROUND);
 
-function certificateError({ userRoot, otherHost, outsideDates } = {}) {
+function certificateError({ os, facts }) {
+    const { userRoot, otherHost, outsideDates } = facts.certificate ?? {};
+    const addresses = os.capabilities.usesBootstrapIps ? 'address and bootstrap IPs' : 'address';
     if (userRoot) return 'This network inspects connections, and the phone does not accept that for DNS.';
-    if (otherHost) return 'It was issued for another name. Check the resolver’s address and bootstrap IPs.';
+    if (otherHost) return `It was issued for another name. Check the resolver’s ${addresses}.`;
     return outsideDates
         ? 'It has expired, or the phone’s date is wrong.'
         : 'No authority that this phone trusts has issued it.';
 }
 
+function untrustedCertificate(context) {
+    const usual = unreachable('Its certificate is not trusted', certificateError(context))(context);
+    if (!context.facts.certificate?.outsideDates) return usual;
+    return { ...usual, remedies: ['previousResolver', 'pause', 'openDateSettings'] };
+}
+
+/** For a portal where the Private DNS is not Sotto's to pause. */
+export const SIGN_IN_BY_HAND = notice(
+    'Sign in to this Wi-Fi',
+    'Tap Android’s sign-in notification. If its page will not open, set Private DNS to Automatic until you have signed in.',
+    'openDnsSettings',
+);
+
 function portal({ os }) {
-    if (!os.setupDone) {
-        return notice(
-            'Sign in first',
-            'Tap Android’s sign-in notification. If its page will not open, set Private DNS to Automatic until you have signed in.',
-            'pause',
-        );
-    }
-    const message = 'Sotto pauses and opens the sign-in page. Protection resumes when you come back signed in.';
+    if (!os.setupDone) return SIGN_IN_BY_HAND;
+    const message = 'The button pauses protection and opens the sign-in page. It resumes when you come back signed in.';
     const otherWays = os.capabilities.flagsPortals ? [] : ['checkNetwork'];
     return notice('Pause to sign in', message, 'signIn', ...otherWays);
 }
@@ -82,9 +91,9 @@ export const NOTICES = {
     off: context => (context.os.setupDone ? null : { ...setupNotice(context), tone: 'warning' }),
     off_other_dns: ({ os, name }) => {
         const replaces = os.inUse.name !== name;
-        const effect = replaces ? `replaces it with ${name}, along with any filtering that it does` : 'takes it over';
+        const effect = replaces ? `replaces it with ${name}, so any filtering that it does stops` : 'takes it over';
         return {
-            ...notice(`This phone uses ${os.inUse.name}`, `Turning Sotto on ${effect}.`, 'keepInUse'),
+            ...notice(`Keep ${os.inUse.name}?`, `Turning Sotto on ${effect}.`, 'keepInUse'),
             tone: 'warning',
         };
     },
@@ -92,7 +101,7 @@ export const NOTICES = {
     changed_outside: changedOutside,
     finish_in_settings: ({ os, name }) =>
         notice(
-            os.desired.enabled ? `Switch Private DNS to ${name}` : 'Turn Private DNS off',
+            os.desired.enabled ? `Switch Private DNS to ${name}` : 'Set Private DNS to Automatic',
             'Without its one-time permission, Sotto cannot change this setting for you.',
             'setUp',
             'keepInUse',
@@ -110,7 +119,13 @@ export const NOTICES = {
 
     portal,
     portal_likely: portal,
-    port_blocked: context => notice('DoT needs that port', wayAround(context), 'otherProtocol', 'pause'),
+    port_blocked: context =>
+        notice(
+            context.facts.alternative?.usable ? 'Another route works' : 'Pause to get online',
+            wayAround(context),
+            'otherProtocol',
+            'pause',
+        ),
     wrong_clock: () =>
         notice(
             'The phone’s clock looks wrong',
@@ -119,12 +134,11 @@ export const NOTICES = {
             'pause',
         ),
     name_not_found: unreachable(
-        'The resolver’s name is blocked or mistyped',
-        'The phone has to ask this network for its address first, and gets none.',
+        'The resolver’s name gets no address',
+        'The phone has to ask this network for it first. The name may be blocked here or, if you entered it, mistyped.',
     ),
     timeout: unreachable('The resolver is out of reach', 'It may be down, or this network may block it.'),
-    tls: context =>
-        unreachable('Its certificate is not trusted', certificateError(context.facts.certificate ?? undefined))(context),
+    tls: untrustedCertificate,
     refused: context => unreachable('The resolver gave no answer', context.facts.probe.message)(context),
     unusable: unreachable(
         'The phone cannot use this resolver',
@@ -139,7 +153,7 @@ export const NOTICES = {
         ),
     inspected: ({ facts: { alternative }, name }) =>
         notice(
-            'This network inspects connections',
+            'This network seems to inspect connections',
             `The certificate for ${name} comes from a root that was installed on this phone. ${alternative?.usable ? `${PROTOCOL_NAMES[alternative.protocol]} is not inspected here.` : 'Use another network for anything private.'}`,
             'otherProtocol',
             'checkNetwork',
@@ -151,7 +165,7 @@ export const NOTICES = {
             'allowLocation',
         ),
 
-    vpn: () => notice('A VPN has taken over DNS', 'Sotto’s resolver is used again once you disconnect it.', 'checkAgain'),
+    vpn: () => notice('Disconnect the VPN to use Sotto', 'While a VPN is connected, iOS puts its DNS first.', 'checkAgain'),
     taken_over: () =>
         notice(
             'Something else has taken over DNS',
@@ -167,11 +181,7 @@ export const NOTICES = {
         tone: 'warning',
     }),
     unconfirmed_vpn: () =>
-        notice(
-            'The VPN may be handling DNS',
-            'The system did not say how it sent a lookup. Disconnect the VPN to be sure.',
-            'checkAgain',
-        ),
+        notice('Disconnect the VPN to be sure', 'The system did not say how it sent a lookup.', 'checkAgain'),
     unconfirmed_name: () =>
         notice(
             'Network name unavailable',

@@ -62,14 +62,19 @@ async function lookUpWithGrace(subject) {
     const { justChanged, signal } = subject;
     const endsAt = performance.now() + GRACE_MS;
     let lookup = await lookUpSparingly(subject);
-    let retries = justChanged && (lookup === 'plain' || performance.now() < endsAt);
-    while (retries && (lookup === 'failed' || lookup === 'plain') && !signal.aborted) {
+    // However long a plain answer took, it may have been asked for before the switch.
+    let mayRetry = justChanged && (lookup === 'plain' || performance.now() < endsAt);
+    while (mayRetry && (lookup === 'failed' || lookup === 'plain') && !signal.aborted) {
         await sleep(RETRY_MS, signal);
         const again = await lookUpFresh(subject);
         if (again !== 'cached') lookup = again;
-        retries = performance.now() < endsAt;
+        mayRetry = performance.now() < endsAt;
     }
     return lookup;
+}
+
+function remember({ evidence, signal }, lookup) {
+    if (!signal.aborted) evidence.write(lookup === 'failed' ? null : lookup);
 }
 
 /**
@@ -79,15 +84,27 @@ async function lookUpWithGrace(subject) {
  * @returns {Promise<LookupFact>}
  */
 export async function lookUpThroughSystem(subject) {
-    const { evidence, random, signal } = subject;
+    const { evidence, random } = subject;
     let lookup = await lookUpWithGrace(subject);
-    // A made-up name is never cached. iOS names no transport for it, but its answer shows that lookups still get through.
+    // A made-up name is never cached. Its empty answer proves nothing, but no answer at all shows that lookups fail.
     if (lookup === 'cached' && !(await ask(subject, `${random.uuid()}.${PROBE_NAME}`))) lookup = 'failed';
 
     if (lookup === 'cached') {
         const last = await evidence.read();
         return last ? { lookup: last, remembered: true } : { lookup };
     }
-    if (!signal.aborted) evidence.write(lookup === 'failed' ? null : lookup);
+    remember(subject, lookup);
     return { lookup };
+}
+
+/**
+ * Uses up a long-lived name to replace a remembered result, which stands only if no such name is left.
+ *
+ * @returns {Promise<LookupFact>}
+ */
+export async function renewLookup(subject, rememberedFact) {
+    const lookup = await lookUpFresh(subject, RESERVE_NAMES);
+    if (lookup === 'cached') return rememberedFact;
+    remember(subject, lookup);
+    return { lookup, remembered: false };
 }

@@ -50,11 +50,12 @@ export const CAUSES = {
         'Your DNS lookups are encrypted and go straight to {resolver}.',
     ),
     paused_here: paused('Paused', 'Protection comes back when you leave this Wi-Fi.'),
+    paused_for_sign_in: paused('Paused', 'Protection comes back once you have signed in and return here.'),
     unread_name: off('Off on this network', 'The phone is not applying protection here.'),
     no_network: error('no_network', 'No network', 'Protection resumes when the phone is back online.'),
-    portal: error('timeout', 'This Wi-Fi needs a sign-in', 'It keeps {resolver} out of reach until you sign in.'),
+    portal: error('timeout', 'This Wi-Fi needs a sign-in', '{resolver} is out of reach until you sign in.'),
     portal_likely: error('timeout', 'This Wi-Fi may need a sign-in', '{resolver} cannot be reached from here.'),
-    port_blocked: error('timeout', 'This network blocks port 853', '{resolver} is up, but DoT cannot get through.'),
+    port_blocked: error('timeout', 'This network blocks port 853', 'Encrypted DNS to {resolver} cannot get through.'),
     wrong_clock: error('tls', 'Check the date and time', 'With a wrong clock, this phone cannot verify {resolver}.'),
     name_not_found: error('refused', 'DNS error', 'This network’s DNS will not find {resolver}.'),
     local_network_denied: warning('refused', 'Can’t confirm', 'Sotto is not allowed to reach {resolver} on your network.'),
@@ -64,7 +65,7 @@ export const CAUSES = {
     unusable: error('refused', 'DNS error', '{resolver} can be reached, but the phone’s own lookup got no answer.'),
     taken_over: error('disabled_by_os', 'DNS error', 'Your lookups are not going to {resolver}.'),
     slow: warning('timeout', 'Slow connection', 'Lookups work, but {resolver} took over 3\u00a0seconds to answer.'),
-    inspected: warning('tls', 'Lookups may be read', 'This network can open your lookups on their way to {resolver}.'),
+    inspected: warning('tls', 'Lookups may be read', 'This network may open them on their way to {resolver}.'),
     vpn: warning('disabled_by_os', 'A VPN is handling DNS', 'Your lookups go to the VPN, and not to {resolver}.'),
     needs_location: warning(
         'disabled_by_os',
@@ -78,7 +79,7 @@ export const CAUSES = {
 };
 
 /** What {inUse} becomes when the phone is set to no resolver that Sotto can see. */
-export const OTHER_DNS = 'another DNS setting';
+export const OTHER_DNS = 'the network’s DNS, or another app’s';
 
 /** Replaces each {name} in one pass, so that braces in a resolver's name stay as they are. */
 export const fillIn = (text, values) => text.replace(/\{(\w+)\}/g, (_, name) => values[name]);

@@ -24,9 +24,11 @@ import { keepChecking } from '~/store/actions/recheck';
 import {
     selectActiveEndpoint,
     selectActiveResolver,
+    selectNetwork,
+    selectOs,
     selectSettings,
+    selectSettingsReadable,
     selectStatus,
-    selectStatusInputs,
 } from '~/store/selectors';
 
 import Hero from './Hero';
@@ -36,16 +38,26 @@ import useRemedies from './useRemedies';
 
 const NETWORK_ICONS = { wifi: Wifi, cellular: Signal, other: EthernetPort, none: WifiOff };
 
+/** The rule for this network, or the reason why no rule can be vouched for. */
+function selectRulesLine(state) {
+    const os = selectOs(state);
+    const settings = selectSettings(state);
+    if (!selectSettingsReadable(state)) return 'Rules could not be read';
+    if (!os.setupDone && needsWatcher(settings, os)) return 'Rules need the one-time permission';
+    if (os.watcher === 'stopped') return 'Rules are not being followed';
+    return ruleLabel(settings, selectNetwork(state));
+}
+
 export default function Home({ navigation: { navigate } }) {
     const dispatch = useDispatch();
     const status = useSelector(selectStatus);
     const resolver = useSelector(selectActiveResolver);
     const { protocol } = useSelector(selectActiveEndpoint);
-    const { os, network } = useSelector(selectStatusInputs);
+    const network = useSelector(selectNetwork);
     const settings = useSelector(selectSettings);
+    const rulesLine = useSelector(selectRulesLine);
     const remedies = useRemedies(status);
     const { notice } = status;
-    const rulesInert = !os.setupDone && needsWatcher(settings, os);
 
     useFocusEffect(useCallback(() => dispatch(keepChecking()), [dispatch]));
 
@@ -72,7 +84,7 @@ export default function Home({ navigation: { navigate } }) {
                 <Row
                     icon={NETWORK_ICONS[network.type]}
                     title={networkLabel(network, settings)}
-                    subtitle={rulesInert ? 'Rules need the one-time permission' : ruleLabel(settings, network)}
+                    subtitle={rulesLine}
                     accessibilityHint="Opens Rules"
                     testID="network-row"
                     onPress={() => navigate('Rules')}

@@ -19,9 +19,11 @@ import { selectActiveResolver, selectOs, selectPreviousResolver, selectWaitsOnUs
 
 /** Going back may drop a filter or change its kind, and then the button says so. */
 function goBackLabel(previous, active) {
-    const keepsFilter = !hasFilter(active) || (previous.filtering !== 'none' && previous.filtering === active.filtering);
+    // Sotto cannot know what a custom resolver filters.
+    const mayFilter = resolver => hasFilter(resolver) || !resolver.isPreset;
+    const keepsFilter = !mayFilter(active) || (previous.filtering !== 'none' && previous.filtering === active.filtering);
     if (keepsFilter) return `Go back to ${previous.name}`;
-    return `Go back to ${previous.name} (${hasFilter(previous) ? 'a different filter' : 'no filter'})`;
+    return `Go back to ${previous.name} (${mayFilter(previous) ? 'filters differently' : 'no filter'})`;
 }
 
 /**
@@ -68,7 +70,7 @@ export default function useRemedies({ notice, facts: { alternative } }, names = 
         signIn: run('Pause and sign in', pauseAndSignIn()),
         allowLocation,
         openDnsSettings,
-        openDateSettings: run('Open Settings', openSettings('date')),
+        openDateSettings: run('Check the date', openSettings('date')),
         openAppSettings: run('Open Settings', openSettings('app')),
         checkNetwork: open('Check this network', 'Tool', { tool: 'hijackDetector' }),
     };

@@ -2,11 +2,13 @@ import { createRef, useEffect, useMemo, useRef, useState } from 'react';
 import { dequal } from 'dequal';
 import { useDispatch, useSelector } from 'react-redux';
 
+import Banner from '~/components/Banner';
 import FormScreen from '~/components/FormScreen';
+import Screen from '~/components/Screen';
 import { draftOf, readRules } from '~/dns/input/rulesDraft';
 import { needsWatcher } from '~/dns/rules/needs';
 import { saveRules } from '~/store/actions/rules';
-import { selectOs, selectSettings } from '~/store/selectors';
+import { selectOs, selectSettings, selectSettingsReadable } from '~/store/selectors';
 
 import { ExceptionList, ExceptionSwitches, NoExceptions } from './Exceptions';
 import InertNotice from './InertNotice';
@@ -21,7 +23,7 @@ const LISTS = ['included', 'trusted', 'excepted'];
 
 const forEachList = make => Object.fromEntries(LISTS.map(name => [name, make(name)]));
 
-export default function Rules() {
+function RulesForm() {
     const dispatch = useDispatch();
     const os = useSelector(selectOs);
     const stored = draftOf(useSelector(selectSettings));
@@ -94,5 +96,17 @@ export default function Rules() {
                 <NoExceptions />
             )}
         </FormScreen>
+    );
+}
+
+export default function Rules() {
+    if (useSelector(selectSettingsReadable)) return <RulesForm />;
+    return (
+        <Screen>
+            <Banner
+                title="Your rules could not be read"
+                message="The phone still follows the rules that you last saved. Home says what to do next."
+            />
+        </Screen>
     );
 }

@@ -1,7 +1,8 @@
-import { ON } from '../../../test/support/changes';
+import { ON, TRUST_HOME } from '../../../test/support/changes';
 import { play } from '../../../test/support/clock';
 import { openApp } from '../../../test/support/openApp';
 import { pauseAndSignIn, pauseProtection, resumeProtection, selectCanPauseOnWifi } from '../actions/pause';
+import { reconcile } from '../actions/protection';
 
 const MINUTE = 60_000;
 const SIGNED_IN = { ssid: 'Hotel Guest', dnsServers: ['172.16.0.1'] };
@@ -10,7 +11,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe.each(['iphone', 'android'])('on %s', kind => {
-    test('Pause and sign in opens the portal with no prompt, and ends as soon as the resolver answers on return', async () => {
+    test('Pause and sign in opens the portal with no prompt, and ends as soon as the resolver answers on return, even on a full disk', async () => {
         const { run, phone } = await openApp({ kind, network: 'portal' });
         expect((await run(ON)).notice.remedies[0]).toBe('signIn');
         expect(await run(pauseAndSignIn())).toMatchObject({ headline: 'Paused' });
@@ -18,6 +19,7 @@ describe.each(['iphone', 'android'])('on %s', kind => {
         expect(phone.lookupPath()).toBe('plain');
 
         phone.background();
+        phone.setFault('disk-full');
         phone.setNetwork(SIGNED_IN);
         phone.foreground();
         expect(await run()).toMatchObject({ state: 'connected' });
@@ -69,6 +71,43 @@ test('an iPhone asks for location to pause on this Wi-Fi, and without it promise
 
     const { app, run, phone } = await openApp({ location: 'denied', network: 'portal' });
     expect(selectCanPauseOnWifi(app.getState())).toBe(false);
-    expect(await run(ON, pauseAndSignIn())).toMatchObject({ cause: 'paused_until_resumed' });
+    expect(await run(ON, pauseAndSignIn())).toMatchObject({ cause: 'paused_for_sign_in' });
+    expect(phone.widget().footnote).toBe('Until you resume');
     expect(phone.memory.notifications).toBe('granted');
+});
+
+test('an iPhone that is refused the Wi-Fi’s name does not pause everywhere instead', async () => {
+    const { run, phone } = await openApp({ location: 'undetermined' });
+    await run(ON);
+    phone.services.permissions.requestLocation = async () => phone.setLocation('denied');
+    await expect(run(pauseProtection('network'))).rejects.toMatchObject({ code: 'no_wifi_name' });
+    expect(phone.lookupPath()).toBe('encrypted');
+});
+
+test('a location prompt that fails does not stand in the way of a sign-in', async () => {
+    const { run, phone } = await openApp({ location: 'undetermined', network: 'portal' });
+    await run(ON);
+    phone.services.permissions.requestLocation = () => Promise.reject(Object.assign(new Error(), { code: 'no_prompt' }));
+    expect(await run(pauseAndSignIn())).toMatchObject({ cause: 'paused_for_sign_in' });
+});
+
+test('an iPhone that is paused on one Wi-Fi, and can no longer read names, still names trouble on another', async () => {
+    const { run, phone } = await openApp();
+    await run(ON, pauseProtection('network'));
+    phone.setLocation('undetermined');
+    expect(await run(reconcile())).toMatchObject({ cause: 'paused_on_one_wifi' });
+    phone.setNetwork('portal');
+    expect(await run()).toMatchObject({ cause: 'portal_likely', outage: true });
+});
+
+test('on Android, the way around a blocked Private DNS on a trusted Wi-Fi ends protected', async () => {
+    const { run, phone } = await openApp({ kind: 'android' });
+    phone.setPrivateDns('dns.google');
+    await run(TRUST_HOME, ON);
+    phone.setNetwork({ ssid: 'Home', blockedPorts: [853] });
+    expect((await run()).notice).toMatchObject({ title: 'dns.google does not answer', remedies: ['pause'] });
+    await run(pauseProtection('network'));
+    expect(phone.lookupPath()).toBe('plain');
+    phone.setNetwork('cellular');
+    expect(await run()).toMatchObject({ state: 'connected', resolverInUse: 'Cloudflare' });
 });

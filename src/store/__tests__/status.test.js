@@ -89,6 +89,15 @@ describe.each(['iphone', 'android'])('on %s', kind => {
         });
     });
 
+    test('a certificate outside its dates blames the clock for a hosted filter, and only suggests it for your own', async () => {
+        const { run, phone } = await openApp({ kind });
+        phone.setClock('2099-01-01');
+        expect(await run(chooseCustom(NEXTDNS), ON)).toMatchObject({ cause: 'wrong_clock' });
+        const status = await run(chooseCustom({ name: 'Own', serverName: 'dns.example.net' }));
+        expect(status.cause).toBe('tls');
+        expect(status.notice.remedies).toContain('openDateSettings');
+    });
+
     test('offline and not set up, a tap leads to the steps', async () => {
         const { app, run } = await openApp({ kind, permission: 'missing', network: 'offline' });
         expect(await run(ON)).toMatchObject({ cause: 'needs_setup' });
@@ -142,6 +151,38 @@ describe.each(['iphone', 'android'])('on %s', kind => {
         expect(traffic.length).toBeLessThanOrEqual(8);
     });
 
+    test('flaps that come in bursts make few checks too', async () => {
+        const { run, phone, traffic } = await openApp({ kind });
+        await run(ON);
+        traffic.length = 0;
+        for (let burst = 0; burst < 50; burst++) {
+            phone.setNetwork(burst % 2 ? 'wifi' : 'cellular');
+            await play(300);
+        }
+        expect(await run()).toMatchObject({ state: 'connected' });
+        expect(traffic.length).toBeLessThanOrEqual(50);
+    });
+
+    test('on a very slow link, Home does not flicker between slow and down', async () => {
+        const { app, run } = await openApp({ kind, network: { delayMs: 4000 } });
+        await run(ON);
+        const causes = new Set();
+        app.subscribe(() => causes.add(selectCheck(app.getState()).cause));
+        const stop = app.dispatch(keepChecking());
+        await play(40_000);
+        stop();
+        expect([...causes]).toEqual(['slow']);
+    });
+
+    test('a widget does not go on showing an outage that ended while the app was closed', async () => {
+        const { run, phone, close } = await openApp({ kind, network: 'offline' });
+        await run(ON);
+        close();
+        phone.setNetwork('cellular');
+        await play(5 * 60_000);
+        expect(phone.widget().headline).toBe('On');
+    });
+
     test('a bug in the check is logged as a bug, without its message, and the phone is not blamed', async () => {
         const { run, phone } = await openApp({ kind });
         phone.services.transport.lookup = async () => {
@@ -188,6 +229,35 @@ describe.each(['iphone', 'android'])('on %s', kind => {
 });
 
 describe('on iphone', () => {
+    test('a remembered lookup never makes a resolver that has gone silent read as slow', async () => {
+        const { run, phone } = await openApp();
+        await run(ON, reconcile(), reconcile());
+        phone.setNetwork({ silenced: ['Cloudflare'], failsAsEmpty: true });
+        expect(await run(reconcile())).toMatchObject({ tone: 'bad', outage: true });
+
+        phone.setNetwork({ delayMs: 2500 });
+        expect(await run(reconcile(), reconcile())).toMatchObject({ cause: 'slow' });
+    });
+
+    test.each([{ ssid: 'Home' }, { vpn: true }])(
+        'a DoH host with a bootstrap IP is not looked up on %j, where no transport is named',
+        async traits => {
+            const { run, traffic } = await openApp({ location: 'denied', network: { ...traits, namesTransport: false } });
+            const resolver = { protocol: 'doh', url: 'https://doh.example.org/dns-query', bootstrapIps: ['192.0.2.7'] };
+            expect(await run(TRUST_HOME, chooseCustom(resolver), ON)).toMatchObject({ errorCode: 'unconfirmed' });
+            expect(traffic.map(({ readable }) => readable)).not.toContain('doh.example.org');
+        },
+    );
+
+    test('with network rules, a widget does not keep a warning’s claim about the resolver in use', async () => {
+        const { run, phone } = await openApp({ network: { delayMs: 1200 } });
+        await run(TRUST_HOME, ON);
+        expect(phone.widget()).toMatchObject({ cause: 'on_by_rules' });
+        phone.setNetwork('inspected');
+        await run();
+        expect(phone.widget()).toMatchObject({ cause: 'inspected', resolverInUse: null });
+    });
+
     test.each([false, true])('lookups that go out plain never read Connected (cache kept: %s)', async keepsCache => {
         let opened = await openApp({ network: { ...UNDETECTED_VPN, keepsCache } });
         await opened.run(ON);
@@ -280,7 +350,7 @@ describe('on iphone', () => {
         phone.setPermission('missing');
         expect(await run()).toMatchObject({
             headline: 'Was changed in Settings',
-            summary: 'This phone now uses another DNS setting.',
+            summary: 'This phone now uses the network’s DNS, or another app’s.',
         });
     });
 

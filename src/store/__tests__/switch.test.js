@@ -150,6 +150,17 @@ describe.each(['iphone', 'android'])('on %s', kind => {
         });
     });
 
+    test('opening the app mends a damaged list of resolvers for the actions', async () => {
+        const { run, phone } = await openApp({ kind });
+        await run(ON);
+        phone.background();
+        phone.device.files['config.json'] = '{';
+        phone.foreground();
+        await run();
+        phone.runAction('setResolver', 'Quad9');
+        expect(await run()).toMatchObject({ state: 'connected', resolverInUse: 'Quad9' });
+    });
+
     test('a damaged desired state is rebuilt from the phone, and reported', async () => {
         const { run, phone, relaunch } = await openApp({ kind });
         await run(chooseResolver(FAMILIES.id), ON);
@@ -177,6 +188,14 @@ describe.each(['iphone', 'android'])('on %s', kind => {
 });
 
 describe('on iphone', () => {
+    test('a preset that is picked while the settings cannot be read keeps the protocol in use', async () => {
+        const { run, phone, relaunch } = await openApp();
+        await run(setPresetProtocol('dot'), ON);
+        jest.spyOn(phone.services.storage, 'getItem').mockRejectedValue(new Error('I/O'));
+        expect(await (await relaunch()).run(chooseResolver(FAMILIES.id))).toMatchObject({ state: 'connected' });
+        expect(phone.resolverInUse()).toMatchObject({ protocol: 'dot', serverName: FAMILIES.serverName });
+    });
+
     test('once removed, the configuration does not come back by itself', async () => {
         const { app, run, phone } = await openApp();
         await run(ON);
@@ -235,6 +254,15 @@ describe('on android', () => {
         expect(await run(keepResolverInUse())).toMatchObject({ state: 'connected', resolverInUse: name });
         expect(selectCustomResolvers(app.getState())).toHaveLength(added);
         expect(hostInUse(phone)).toBe(host);
+    });
+
+    test('“Keep it” takes no name that a resolver already has', async () => {
+        const { run } = await openWith('zz99yy.dns.nextdns.io');
+        const status = await run(
+            chooseCustom({ name: 'NextDNS', serverName: 'ab12cd.dns.nextdns.io' }),
+            keepResolverInUse(),
+        );
+        expect(status.resolverInUse).toBe('NextDNS 2');
     });
 
     test('no error shows while the link takes up the setting', async () => {

@@ -73,7 +73,7 @@ const waitUntilSettled =
                 sleep(SETTLE_POLL_MS, signal),
             ]);
             unsubscribe();
-            dispatch(takeOs(await dispatch(readOs()), signal));
+            dispatch(takeOs(await readOs(dnsApplier), signal));
         }
     };
 
@@ -83,20 +83,27 @@ const endSignInPause = signal => async (dispatch, getState, services) => {
     if (!inputs.os.desired.pause?.forSignIn || inputs.network.portal) return false;
     const { ok } = await probeByAddress(transport, endpoint, { timeoutMs: PROBE_TIMEOUT_MS, signal });
     if (!ok || signal.aborted) return false;
-    dispatch(
-        takeOs(await callPhone('disabled_by_os', () => services.dnsApplier.apply(null, null, { pause: 'end' })), signal),
-    );
-    return true;
+    try {
+        const os = await callPhone('disabled_by_os', () => services.dnsApplier.apply(null, null, { pause: 'end' }));
+        dispatch(takeOs(os, signal));
+        return true;
+    } catch (error) {
+        services.log.error('Could not end the pause', error);
+        return false;
+    }
 };
 
 /** What the widgets should show of this status, or null if what native code knows by itself is the better thing to say. */
 function checkedStatusOf(state) {
     const { os, network } = selectStatusInputs(state);
     const status = selectStatus(state);
-    const { cause, errorCode, tone, headline, summary, resolverInUse } = status;
+    const { cause, errorCode, tone, headline, summary } = status;
     // The phone changes network unseen, so there a widget states the rule, and not which side of it the phone was on.
-    const statesRule = os.cause === 'paused_on_one_wifi' || os.cause === 'on_by_rules';
-    if ((cause === os.cause && !status.outage) || (statesRule && status.state !== 'error')) return null;
+    const byRules = os.cause === 'on_by_rules';
+    const statesRule = byRules && (status.state !== 'error' || cause === 'slow');
+    const resolverInUse = byRules ? null : status.resolverInUse;
+    const isPaused = os.desired.pause !== null && status.state === 'off';
+    if ((cause === os.cause && !status.outage) || statesRule || isPaused) return null;
 
     const place = { networkLabel: networkLabel(network, selectSettings(state)), checkedAt: state.protection.checkedAt };
     return { basis: os.basis, cause, state: status.state, errorCode, tone, headline, summary, resolverInUse, ...place };
@@ -107,8 +114,8 @@ const report =
     (dispatch, getState, { application, clock, log, sharedContainer, tasks }) => {
         // The OS may have cut the app's network as it left the screen, which says nothing about the resolver.
         if (signal.aborted || (result.state === 'error' && application.inBackground())) return;
-        // An outage stands until a lookup is answered, and does not flicker while the next one waits.
-        if (result.provisional && selectCheck(getState()).facts.lookup === 'failed') return;
+        // An earlier status stays in view until the final one, so that it does not flicker.
+        if (result.provisional && selectCheck(getState()).state !== 'checking') return;
         if (result.cause !== tasks.loggedCause) log.info(`Status: ${result.cause}`);
         tasks.loggedCause = result.cause;
         dispatch(checkFinished({ result, checkedAt: new Date(clock.now()).toISOString() }));

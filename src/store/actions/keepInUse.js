@@ -1,8 +1,9 @@
+import { createNamer } from '~/dns/naming';
 import { hostedFilterOf } from '~/dns/providers';
 import { DEFAULT_PORTS } from '~/dns/resolver';
 import { MAX_NAME_LENGTH } from '~/dns/schema';
 
-import { selectOs, selectResolver } from '../selectors';
+import { selectOs, selectResolver, selectResolvers } from '../selectors';
 import { protectWith } from './protection';
 import { saveResolver } from './resolvers';
 
@@ -14,7 +15,7 @@ export const keepResolverInUse = () => async (dispatch, getState) => {
     const { id, name, host } = selectOs(getState()).inUse;
     const listed = selectResolver(getState(), id);
     const fields = {
-        name: id ? name : nameFor(host),
+        name: createNamer(selectResolvers(getState()))(id ? name : nameFor(host)),
         protocol: 'dot',
         serverName: host,
         port: DEFAULT_PORTS.dot,

@@ -16,20 +16,26 @@ import { synchronize } from './sync';
 
 /** The phone's events come in bursts. The check waits for this much quiet. */
 const QUIET_MS = 150;
+/** After this many checks that events have started in quick succession, it waits for more. */
+const FLAPPING = { checks: 3, withinMs: 10_000, quietMs: 2000 };
 
-const reconcileAll = () => dispatch => {
-    dispatch(reconcile());
-    dispatch(readPermissions());
-    dispatch(synchronize());
-};
+const reconcileAll =
+    () =>
+    (dispatch, getState, { tasks }) => {
+        // Native code's copy may have been damaged meanwhile, so the config is sent again.
+        tasks.sentConfig = null;
+        dispatch(reconcile());
+        dispatch(readPermissions());
+        dispatch(synchronize());
+    };
 
 /** Loads what is stored and reads the phone, which is all that the first screen waits for. */
 export const launch =
     () =>
-    async (dispatch, getState, { application, log }) => {
+    async (dispatch, getState, { application, dnsApplier, log }) => {
         if (application.inBackground()) return;
         try {
-            const [os, network] = await Promise.all([dispatch(readOs()), dispatch(readNetwork()), dispatch(load())]);
+            const [os, network] = await Promise.all([readOs(dnsApplier), dispatch(readNetwork()), dispatch(load())]);
             dispatch(phoneRead({ os, network }));
         } catch (error) {
             log.error('Could not launch', error);
@@ -44,9 +50,14 @@ export const launch =
 const checkWhenQuiet =
     () =>
     (dispatch, getState, { tasks }) => {
-        const { signal } = tasks.latestCheck();
+        const { signal } = tasks.latestCheck.start();
         dispatch(checkStarted());
-        tasks.checking = sleep(QUIET_MS, signal).then(() => signal.aborted || dispatch(reconcile()));
+        const recent = tasks.eventCheckTimes.filter(time => performance.now() - time < FLAPPING.withinMs);
+        tasks.checking = sleep(recent.length < FLAPPING.checks ? QUIET_MS : FLAPPING.quietMs, signal).then(() => {
+            if (signal.aborted) return;
+            tasks.eventCheckTimes = [...recent, performance.now()];
+            dispatch(reconcile());
+        });
     };
 
 /**
@@ -56,7 +67,7 @@ const checkWhenQuiet =
 const onNetworkChange =
     () =>
     async (dispatch, getState, { tasks }) => {
-        const { signal } = tasks.latestNetworkEvent();
+        const { signal } = tasks.latestNetworkEvent.start();
         const network = await dispatch(readNetwork());
         if (signal.aborted) return;
         if (!dequal(network, { ...selectNetwork(getState()), limited: network.limited })) return dispatch(checkWhenQuiet());
@@ -68,10 +79,12 @@ const onNetworkChange =
     };
 
 /** The app's own changes are announced too, but the store has those already. */
-const onDnsChange = () => async (dispatch, getState) => {
-    const { basis } = await dispatch(readOs());
-    if (basis !== selectOs(getState()).basis) dispatch(checkWhenQuiet());
-};
+const onDnsChange =
+    () =>
+    async (dispatch, getState, { dnsApplier }) => {
+        const { basis } = await readOs(dnsApplier);
+        if (basis !== selectOs(getState()).basis) dispatch(checkWhenQuiet());
+    };
 
 /** Keeps the app in step with the phone. Returns the function that stops it, and any check under way. */
 export const observePhone = () => (dispatch, getState, services) => {
@@ -85,8 +98,8 @@ export const observePhone = () => (dispatch, getState, services) => {
         networkMonitor.onChange(whileInUse(onNetworkChange)),
         dnsApplier.onChange(whileInUse(onDnsChange)),
         syncStore.onChange(whileInUse(synchronize)),
-        tasks.latestCheck,
-        tasks.latestNetworkEvent,
+        tasks.latestCheck.abort,
+        tasks.latestNetworkEvent.abort,
     ];
     return () => stops.forEach(stop => stop());
 };

@@ -1,4 +1,4 @@
-import { Failure } from '~/dns/failure';
+import { Failure, isNativeFailure } from '~/dns/failure';
 import { discloseLocation } from '~/global/locationDisclosure';
 
 import { permissionsRead } from '../reducers/permissions';
@@ -13,7 +13,7 @@ const NO_PROMPT = 'The phone could not ask for that permission. Allow it in Sett
 /** A prompt waits for the user, so unlike other calls to native code it has no deadline. */
 const showPrompt = request =>
     request().catch(cause => {
-        throw cause.code ? new Failure('no_prompt', NO_PROMPT, { cause }) : cause;
+        throw isNativeFailure(cause) ? new Failure('no_prompt', NO_PROMPT, { cause }) : cause;
     });
 
 /** Never rejects: the store keeps what it last knew. */

@@ -1,5 +1,5 @@
 import { withDeadline } from '~/dns/deadline';
-import { failureFrom, NATIVE_BUG } from '~/dns/failure';
+import { failureFrom, isNativeFailure } from '~/dns/failure';
 
 /** Longer than native code waits for the OS, so that its own error arrives first. */
 const CALL_TIMEOUT_MS = 10_000;
@@ -21,8 +21,7 @@ const UNREADABLE_NETWORK = {
 /** Makes a call to native code. One that fails or hangs becomes a Failure, with this code unless it has a better one. */
 export const callPhone = (code, call, timeoutMs = CALL_TIMEOUT_MS) =>
     withDeadline({ timeoutMs }, call).catch(error => {
-        // Every error that crosses the bridge has a code, so one without is a bug in the app.
-        if (!error.code || error.code === NATIVE_BUG) throw error;
+        if (!isNativeFailure(error)) throw error;
         throw failureFrom(error, NATIVE_CODES.includes(error.code) ? error.code : code);
     });
 
@@ -36,7 +35,4 @@ export const readNetwork =
             return { ...UNREADABLE_NETWORK, location };
         });
 
-export const readOs =
-    () =>
-    (dispatch, getState, { dnsApplier }) =>
-        callPhone('unconfirmed', () => dnsApplier.status());
+export const readOs = dnsApplier => callPhone('unconfirmed', () => dnsApplier.status());

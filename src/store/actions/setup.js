@@ -1,4 +1,4 @@
-import { Failure, failureFrom } from '~/dns/failure';
+import { Failure, failureFrom, isNativeFailure } from '~/dns/failure';
 
 import { settingsChanged } from '../reducers/settings';
 import { selectDesired, selectOs } from '../selectors';
@@ -36,7 +36,7 @@ export const grantWithShizuku =
     () =>
     async (dispatch, getState, { permissions, log }) => {
         const answer = await permissions.grantWithShizuku().catch(error => {
-            if (!error.code) throw error;
+            if (!isNativeFailure(error)) throw error;
             log.error('Could not ask Shizuku', failureFrom(error, 'disabled_by_os'));
             return 'failed';
         });

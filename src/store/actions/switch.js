@@ -29,21 +29,22 @@ async function send({ resolverId, remove, ...options }, state, { dnsApplier, tas
     }
 }
 
-/** Resolves with the change's error, if any, once the store has what the phone is doing. Rejects if that is unknown. */
+/** Resolves with `{ changeError }` once the store has what the phone is doing. Rejects if that is unknown. */
 const sendAndRead = (change, signal) => async (dispatch, getState, services) => {
     const before = getState();
     const sequence = ++services.tasks.changeCount;
     const network = dispatch(readNetwork());
-    let error = null;
-    const os = await callPhone('disabled_by_os', () => send(change, before, services)).catch(failure => {
-        error = failure;
-        return dispatch(readOs());
+    let changeError = null;
+    const os = await callPhone('disabled_by_os', () => send(change, before, services)).catch(error => {
+        changeError = error;
+        services.log.error('The phone did not take a change', error);
+        return readOs(services.dnsApplier);
     });
     dispatch(phoneRead({ os, network: await network, sequence, isLatest: sequence === services.tasks.changeCount }));
 
     // The rules depend on the location permission, which this reading may show to have changed.
     const outdated = before.protection.network && selectRules(before) !== selectRules(getState());
-    return outdated && !error && !signal.aborted ? dispatch(sendAndRead({}, signal)) : error;
+    return outdated && !changeError && !signal.aborted ? dispatch(sendAndRead({}, signal)) : { changeError };
 };
 
 /**
@@ -56,13 +57,13 @@ const sendAndRead = (change, signal) => async (dispatch, getState, services) => 
 export const applyChange =
     (change, { quietly = false } = {}) =>
     async (dispatch, getState, { tasks }) => {
-        const thisCheck = tasks.latestCheck();
+        const thisCheck = tasks.latestCheck.start();
         const { signal } = thisCheck;
         if (!quietly) dispatch(checkStarted(change));
 
         const sent = dispatch(sendAndRead(change, signal));
         const early = change.enabled || change.resolverId ? dispatch(startEarlyChecks(signal)) : null;
         tasks.checking = dispatch(check({ sent, early, signal })).finally(() => thisCheck.abort());
-        const error = await sent;
-        if (error) throw error;
+        const { changeError } = await sent;
+        if (changeError) throw changeError;
     };

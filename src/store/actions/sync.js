@@ -38,9 +38,9 @@ const writeEntry =
 /** Resolves with whether a resolver was left out because the list is full. */
 const download =
     (entries, account) =>
-    async (dispatch, getState, { random }) => {
+    async (dispatch, getState, { dnsApplier, random }) => {
         // An action may have chosen a resolver that the app has yet to hear of.
-        const selectedId = (await dispatch(readOs())).desired.resolver?.id;
+        const selectedId = (await readOs(dnsApplier)).desired.resolver?.id;
         const before = getState().resolvers;
         let applied;
         await dispatch(

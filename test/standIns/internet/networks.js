@@ -18,6 +18,7 @@
  * @property {boolean} rootInstalled Whether the phone has that root.
  * @property {boolean} namesTransport Whether the OS says how it made a lookup.
  * @property {boolean} keepsCache An iPhone keeps its cached answers even when the network or the resolver changes.
+ * @property {boolean} failsAsEmpty An iPhone reports every failed lookup as an empty answer.
  * @property {string[]} unresolvedHosts The network's own DNS says that these do not exist.
  */
 
@@ -43,6 +44,7 @@ const WIFI = {
     rootInstalled: false,
     namesTransport: true,
     keepsCache: false,
+    failsAsEmpty: false,
     unresolvedHosts: [],
 };
 

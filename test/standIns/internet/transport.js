@@ -136,7 +136,7 @@ export function createTransport({
     async function systemLookup({ name, type }, travel) {
         const lookup = await lookUp(name, type, travel).catch(error => {
             // iOS reports a resolver that it cannot use as "no such record".
-            if (kind === 'iphone' && error.code === 'refused') return { answer: { answers: [] } };
+            if (kind === 'iphone' && (error.code === 'refused' || traits().failsAsEmpty)) return { answer: { answers: [] } };
             throw error;
         });
         const { answers } = decodeMessage(

@@ -1,4 +1,4 @@
-import { compileRules, dependsOnUnreadName, matchRule } from '..';
+import { compileRules, dependsOnUnreadName, matchRule, protectsOn } from '..';
 import cases from '../../../../test/fixtures/ruleCases.json';
 
 // Android's watcher is held to the same table.
@@ -20,4 +20,10 @@ test.each([
     [[], { type: 'wifi', ssid: null }, false],
 ])('with %j trusted, whether the rules depend on the name of %j is %s', (excludeSsids, network, hangs) => {
     expect(dependsOnUnreadName(compileRules({ ruleMode: 'always', includeSsids: [], excludeSsids }), network)).toBe(hangs);
+});
+
+test('named networks protect where they match, and with none named nothing is protected', () => {
+    const rulesFor = includeSsids => compileRules({ ruleMode: 'ssids', includeSsids, excludeSsids: [] });
+    expect(['Cafe', 'Hotel'].map(ssid => protectsOn(rulesFor(['Cafe']), { type: 'wifi', ssid }))).toEqual([true, false]);
+    expect(rulesFor([])).toEqual([{ action: 'disconnect', interface: 'any' }]);
 });

@@ -1,7 +1,7 @@
 import { compileRules } from '..';
 import cases from '../../../../test/fixtures/ruleCases.json';
 import { CAUSES } from '../../status/wording';
-import { describeExceptions, explainRules, networkLabel, ruleLabel } from '../wording';
+import { describeExceptions, explainRules, MODE_WORDS, networkLabel, ruleHeadline, ruleLabel } from '../wording';
 
 const link = (type, ssid = null, location = 'granted') => ({ type, ssid, location });
 const inMode = ruleMode => ({ ruleMode, includeSsids: ['Cafe'], excludeSsids: ['Home'] });
@@ -95,4 +95,43 @@ test('the exceptions in compiled rules are told by group', () => {
         { title: 'Local names', detail: 'lan, home.arpa, internal' },
         { title: 'Your own exceptions', detail: 'a.org, b.org, c.org, d.org, e.org and 2 more' },
     ]);
+});
+
+test.each([
+    ['always', ['Home'], 'On, except on trusted Wi-Fi'],
+    ['wifi', [], 'On, for Wi-Fi only'],
+    ['wifi', ['Home'], 'On, for untrusted Wi-Fi only'],
+    ['cellular', ['Home'], 'On, for cellular only'],
+    ['ssids', ['Home'], 'On, for chosen Wi-Fi only'],
+])('a widget states mode %s, trusting %j, as %j', (mode, excludeSsids, headline) => {
+    expect(ruleHeadline(compileRules({ ...inMode(mode), excludeSsids }))).toBe(headline);
+});
+
+test.each([
+    [
+        'always',
+        link('cellular', null, 'denied'),
+        'Always on',
+        'include cellular, as on every network that you do not trust.',
+    ],
+    ['wifi', link('other'), 'Wi-Fi only', 'leave this network out, because the rule is Wi-Fi only.'],
+    ['cellular', link('cellular'), 'Cellular only', 'include cellular, because the rule is cellular only.'],
+    ['ssids', link('cellular'), 'Specific Wi-Fi networks', 'leave cellular out, because the rule is specific Wi-Fi only.'],
+    [
+        'ssids',
+        link('cellular', null, 'denied'),
+        'Specific Wi-Fi networks',
+        'leave cellular out, because without location the rule is Wi-Fi only.',
+    ],
+])('mode %s on %j has a title and a reason', (mode, network, title, ending) => {
+    expect([MODE_WORDS[mode].title, explain(inMode(mode), network, 'off').sentence]).toEqual([
+        title,
+        `These rules ${ending}`,
+    ]);
+});
+
+test('five exceptions are named in full, and rules that never connect have none', () => {
+    const exceptions = [...'abcde'].map(letter => `${letter}.example`);
+    expect(describeExceptions([{ action: 'connect', exceptions }])[0].detail).toBe(exceptions.join(', '));
+    expect(describeExceptions([{ action: 'disconnect' }])).toEqual([]);
 });

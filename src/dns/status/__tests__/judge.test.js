@@ -43,8 +43,8 @@ describe('without traffic', () => {
         ['a link that never took up the setting', { ...ANDROID, os: { settled: false } }, 'not_applied', NOT_APPLIED],
         ['a pause on this very Wi-Fi', { ...PAUSED_AT_HOTEL, network: { ssid: 'Hotel' } }, 'paused_here', {}],
         [
-            'a pause on a Wi-Fi that may be another',
-            { ...PAUSED_AT_HOTEL, network: { ssid: null } },
+            'a pause on a Wi-Fi that the phone has dropped',
+            { ...PAUSED_AT_HOTEL, network: OFFLINE },
             'paused_on_one_wifi',
             {},
         ],
@@ -52,6 +52,18 @@ describe('without traffic', () => {
             'a timed pause with no network',
             { os: { cause: 'paused_until_resumed' }, desired: { pause: { wifi: null } }, network: OFFLINE },
             'paused_until_resumed',
+            {},
+        ],
+        [
+            'a pause to sign in here',
+            { ...ANDROID, os: { cause: 'paused_network' }, desired: { pause: { wifi: '7', forSignIn: true } } },
+            'paused_for_sign_in',
+            {},
+        ],
+        [
+            'a pause to sign in on a Wi-Fi that the phone has dropped',
+            { ...PAUSED_AT_HOTEL, desired: { pause: { wifi: 'Hotel', forSignIn: true } }, network: OFFLINE },
+            'paused_on_one_wifi',
             {},
         ],
         ['a network that cannot be read', { network: { unreadable: true } }, 'os_silent', { applied: true }],
@@ -107,13 +119,13 @@ describe('without traffic', () => {
 describe('with traffic', () => {
     const judge = ({ context, ...options }, facts) =>
         judgeTraffic(
-            { ...inputsOf(options), isPreset: true, isPublic: true, beforeBuild: false, ...context },
+            { ...inputsOf(options), isWellKept: true, isPublic: true, beforeBuild: false, ...context },
             { probe: { ok: true }, lookup: 'encrypted', ...facts },
         );
     const failing = (code, facts) => ({ probe: { ok: false, code }, lookup: 'failed', ...facts });
     const untrusted = certificate => failing('tls', { certificate: { trusted: false, ...certificate } });
     const INSTALLED_ROOT = { certificate: { trusted: true, userRoot: true } };
-    const OWN_RESOLVER = { context: { isPreset: false, isPublic: false } };
+    const OWN_RESOLVER = { context: { isWellKept: false, isPublic: false } };
     const NEEDS_NAME = { ...ANDROID, desired: { rules: NOT_AT_HOME } };
 
     test.each([

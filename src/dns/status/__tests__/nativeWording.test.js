@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { DEFAULT_WORDING } from '../nativeWording';
+import { DEFAULT_WORDING, nativeWording } from '../nativeWording';
 
 const MODULE = join(__dirname, '../../../../modules/sotto-dns');
 
@@ -12,3 +12,9 @@ test.each(['ios/Core/DefaultWording.swift', 'android/src/main/java/expo/modules/
         expect(JSON.parse(json)).toEqual(DEFAULT_WORDING);
     },
 );
+
+test('the app’s own wording differs from the default in the rule that it states', () => {
+    const { statuses, messages } = DEFAULT_WORDING;
+    const stated = { ...statuses.on_by_rules, headline: 'On, for Wi-Fi only' };
+    expect(nativeWording(stated.headline)).toEqual({ statuses: { ...statuses, on_by_rules: stated }, messages });
+});

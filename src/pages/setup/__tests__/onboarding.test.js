@@ -86,7 +86,7 @@ describe.each(['granted', 'missing'])('on Android with the grant %s', permission
         await press(/Block ads/, 'radio');
         await press(INSTALL);
         expect(phone.resolverInUse().serverName).toBe('kids.example.net');
-        expectText('This phone uses kids.example.net');
+        expectText(permission === 'granted' ? 'Keep kids.example.net?' : 'This phone uses kids.example.net');
 
         await press('Keep it');
         expectText(/go straight to kids\.example\.net/);

@@ -6,7 +6,9 @@ import { createFiles } from './files';
 import { Snapshot } from './formats';
 
 const SNAPSHOT = 'snapshot.json';
-const CHECK_LIFETIME_MS = 60 * 60_000;
+
+/** An outage often ends unseen, as when the user signs in or finds a network, so it is not shown for long. */
+const lifetimeMs = ({ tone }) => (tone === 'bad' ? 5 : 60) * 60_000;
 
 /** The causes under which a tap on the tile, the control or the widget's button turns off. */
 const SWITCHED_ON = [
@@ -71,12 +73,12 @@ function withoutCheck(device, status, config) {
 function withCheck(device, unchecked, checked, config) {
     const time = Date.parse(checked.checkedAt);
     const footnote = fillIn(messageOf(config, 'checked'), { time: formatTime(device, time) });
-    return { ...unchecked, ...checked, footnote, expiresAt: time + CHECK_LIFETIME_MS, afterExpiry: unchecked };
+    return { ...unchecked, ...checked, footnote, expiresAt: time + lifetimeMs(checked), afterExpiry: unchecked };
 }
 
 function stillStands(stored, status, now) {
     const age = now - Date.parse(stored?.checkedAt);
-    return stored?.basis === status.basis && age >= 0 && age < CHECK_LIFETIME_MS;
+    return stored?.basis === status.basis && age >= 0 && age < lifetimeMs(stored);
 }
 
 /**

@@ -89,13 +89,13 @@ export function openStore(device, memory, errors) {
             }
             if (change.enabled === false) return recordOff(turnedOff(before));
 
-            let desired = before;
+            let desired = before.pause && (change.enabled || change.pause === 'end') ? recordResumed(before) : before;
             errors.require('record the change', () => {
                 if (store.isLocked()) throw new NativeError('storage');
                 if (change.config) files.write(CONFIG, change.config);
                 store.config = change.config ?? store.config;
-                const changed = afterChange(before, change, store.config, moment);
-                if (!dequal(changed, before)) desired = store.saveDesired(changed);
+                const changed = afterChange(desired, change, store.config, moment);
+                if (!dequal(changed, desired)) desired = store.saveDesired(changed);
             });
             return desired;
         },
@@ -120,6 +120,13 @@ export function openStore(device, memory, errors) {
         if (store.ownership) files.write(OWNERSHIP, store.ownership);
         files.write(DESIRED, stored);
         outdated.forEach(files.delete);
+    }
+
+    /** Protection comes back even if that cannot be recorded. */
+    function recordResumed(paused) {
+        let desired = { ...paused, pause: null };
+        errors.attempt('record the end of the pause', () => (desired = store.saveDesired(desired)));
+        return desired;
     }
 
     function recordOff(off) {
