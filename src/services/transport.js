@@ -42,7 +42,7 @@ import { native } from './native';
  *
  * @typedef {object} PeerChain
  * @property {Uint8Array[]} chain DER, leaf first, as the server sent it. An invalid chain is recorded, never accepted.
- * @property {boolean} trusted The OS's verdict on the chain and the host together.
+ * @property {boolean} trusted Whether the OS trusts the chain for this host.
  * @property {boolean} userRoot The chain leads to a root that the user or an administrator installed.
  *
  * @typedef {object} SystemAnswer

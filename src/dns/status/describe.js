@@ -13,7 +13,7 @@ import { CAUSES, fillIn, OTHER_DNS } from './wording';
  * @typedef {import('./judge').CheckResult & StatusWords} Status
  */
 
-export const OUTAGE = 'Sites won’t load.';
+const OUTAGE = 'Sites won’t load.';
 
 /** The causes under which lookups go, or may go, somewhere other than the resolver that iOS is set to use. */
 const BYPASSED = [
