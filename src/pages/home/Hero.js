@@ -57,14 +57,20 @@ function PausedButtons({ hasNotice, onResume }) {
     const offersSignIn = desired.pause.forSignIn && mayNeedSignIn && !hasNotice;
 
     return (
-        <View style={styles.pausedButtons}>
-            {offersSignIn && (
-                <Button onPress={() => dispatch(pauseAndSignIn()).catch(toastFailure)}>Open sign-in page</Button>
+        <>
+            <View style={styles.pausedButtons}>
+                {offersSignIn && (
+                    <Button onPress={() => dispatch(pauseAndSignIn()).catch(toastFailure)}>Open sign-in page</Button>
+                )}
+                <Button kind={offersSignIn || hasNotice ? 'tonal' : 'filled'} icon={Play} onPress={onResume}>
+                    Resume
+                </Button>
+            </View>
+            {/* Until a portal lets it through, Android sends the browser over mobile data. */}
+            {offersSignIn && capabilities.flagsPortals && (
+                <Text style={[type.note, styles.centered]}>If no page opens, turn mobile data off.</Text>
             )}
-            <Button kind={offersSignIn || hasNotice ? 'tonal' : 'filled'} icon={Play} onPress={onResume}>
-                Resume
-            </Button>
-        </View>
+        </>
     );
 }
 
