@@ -25,6 +25,7 @@ test('Acceptance 12: a resolver created on one iPhone appears on the other', asy
     const other = await startSecond(context);
     await expect(other.text('No custom resolvers yet.')).toBeVisible();
 
+    await app.page.bringToFront();
     await addResolver(app, 'Home lab', LAB_URL);
     await expect(rowOf(other, 'Home lab')).toBeVisible();
 });
@@ -38,6 +39,7 @@ test('a phone stays protected, and says so, when its resolver is changed or dele
     await child.turnOn();
 
     const url = 'https://lab.example.net/stricter';
+    await app.page.bringToFront();
     await actOn(app, 'Kids', 'Edit');
     await addressField(app).fill(url);
     await app.button('Save').click();
