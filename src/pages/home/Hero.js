@@ -68,7 +68,7 @@ function PausedButtons({ hasNotice, onResume }) {
             </View>
             {/* Until a portal lets it through, Android sends the browser over mobile data. */}
             {offersSignIn && capabilities.flagsPortals && (
-                <Text style={[type.note, styles.centered]}>If no page opens, turn mobile data off.</Text>
+                <Text style={[type.note, styles.hint]}>If no page opens, turn mobile data off.</Text>
             )}
         </>
     );
@@ -158,6 +158,7 @@ const styles = StyleSheet.create({
     centered: { textAlign: 'center' },
     summary: { alignSelf: 'stretch', color: colors.muted, textAlign: 'center' },
     buttons: { alignItems: 'center' },
+    hint: { textAlign: 'center', marginTop: space.sm },
     pausedButtons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm, marginTop: space.lg },
     // These two keep their room when empty, so that the switch stays under the thumb from off to connected.
     twoLines: { minHeight: type.body.lineHeight * 2 },

@@ -11,7 +11,7 @@ import { selectCapabilities, selectSettings } from '~/store/selectors';
 import { PROTOCOL_OPTIONS } from './options';
 import ResolverRow from './ResolverRow';
 
-const PROTOCOL_NOTE = 'Both encrypt your lookups. Keep DoH if unsure: fewer networks block it.';
+const PROTOCOL_NOTE = 'Both encrypt your lookups.\nKeep DoH if unsure: fewer networks block it.';
 
 export default function Presets() {
     const dispatch = useDispatch();
