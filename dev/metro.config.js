@@ -1,4 +1,10 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+const phoneConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
+
+module.exports = config;
