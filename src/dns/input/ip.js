@@ -11,7 +11,8 @@ import { foldWidth, visibleText } from './pasted';
  */
 export function parseIp(text) {
     const bare = foldWidth(visibleText(text)).replace(/^\[(.*)\]$/, '$1');
-    if (ipaddr.IPv4.isValidFourPartDecimal(bare)) return bare;
+    // ipaddr.js refuses other text by catching an error of its own, which is slow over hundreds of stored addresses.
+    if (/^[\d.]+$/.test(bare) && ipaddr.IPv4.isValidFourPartDecimal(bare)) return bare;
     if (bare.includes('%') || !ipaddr.IPv6.isValid(bare)) return null;
     return ipaddr.IPv6.parse(bare).toRFC5952String();
 }
