@@ -79,7 +79,7 @@ test('a resolver that fails says so in place, with the way back', async ({ app }
     await rowOf(app, 'Old lab').click();
     await expect(app.status).toContainText('DNS error');
 
-    await app.button('Go back to Cloudflare').click();
+    await app.button('Go back to Cloudflare (no filter)').click();
     await expect(app.status).toHaveText('Connected to Cloudflare');
 });
 

@@ -50,7 +50,7 @@ test('"How we know" lists the four facts, and follows the network', async ({ app
 });
 
 test('Android: another Private DNS is named before it is replaced, comes back after, and can be kept', async ({ app }) => {
-    const notice = app.screen.getByRole('alert').filter({ hasText: 'This phone uses kids.example.net' });
+    const notice = app.screen.getByRole('alert').filter({ hasText: 'Keep kids.example.net?' });
     await app.start({ phone: 'android' });
     await app.phone('setPrivateDns', 'kids.example.net');
     await app.skipUntil(notice);

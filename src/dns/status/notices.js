@@ -133,10 +133,7 @@ export const NOTICES = {
             'openDateSettings',
             'pause',
         ),
-    name_not_found: unreachable(
-        'The resolver’s name gets no address',
-        'The phone has to ask this network for it first. The name may be blocked here or, if you entered it, mistyped.',
-    ),
+    name_not_found: unreachable('Its name gets no address', 'This network may block the name, or it may be mistyped.'),
     timeout: unreachable('The resolver is out of reach', 'It may be down, or this network may block it.'),
     tls: untrustedCertificate,
     refused: context => unreachable('The resolver gave no answer', context.facts.probe.message)(context),

@@ -1,6 +1,7 @@
 import { createTransport } from '../../../../test/standIns/internet';
 import { playUntil } from '../../../../test/support/clock';
-import { inputsOf } from '../../../../test/support/statusInputs';
+import { inputsOf, NOT_AT_HOME } from '../../../../test/support/statusInputs';
+import { sleep } from '../../deadline';
 import { PRESETS } from '../../presets';
 import { endpointOf, serverOf } from '../../resolver';
 import { asOsReachesIt, checkProtection, startDirectChecks } from '../check';
@@ -14,7 +15,10 @@ const dot = (serverName, ...bootstrapIps) => ({ protocol: 'dot', serverName, por
 
 beforeEach(() => jest.useFakeTimers());
 
-/** Checks a phone whose OS uses this resolver. Resolves with each report and its time, and the app's contacts. */
+/**
+ * Checks a phone whose OS uses this resolver. Resolves with each report and its time, and the app's contacts. `systemSays`
+ * gives the transport of a system lookup by its name, or 'empty' for an empty answer.
+ */
 async function check({
     abortAtMs,
     kind = 'iphone',
@@ -23,6 +27,9 @@ async function check({
     traits = {},
     clockOffsetMs = 0,
     builtAt = 0,
+    lastLookup = null,
+    systemSays,
+    lookupDelayMs = 0,
     ...options
 }) {
     const inputs = inputsOf({ kind, ...options });
@@ -35,20 +42,27 @@ async function check({
         clockOffsetMs: () => clockOffsetMs,
         onTraffic: ({ by, port, readable }) => by === 'app' && contacts.push(readable ?? port),
     });
+    if (systemSays) {
+        transport.lookup = async ({ name }) => {
+            await sleep(lookupDelayMs);
+            return { answers: systemSays(name) === 'empty' ? [] : [{}], transport: systemSays(name) };
+        };
+    }
+    const request = jest.spyOn(transport, 'request');
     const ended = new AbortController();
     if (abortAtMs) setTimeout(() => ended.abort(), abortAtMs);
     const subject = {
         ...{ inputs, resolver, transport, builtAt, signal: ended.signal, justChanged: false },
         endpoint: asOsReachesIt(endpoint, resolver, inputs.os.capabilities),
-        evidence: { read: async () => null, write() {} },
-        random: { bytes: count => new Uint8Array(count).fill(7) },
+        evidence: { read: async () => lastLookup, write() {} },
+        random: { bytes: count => new Uint8Array(count).fill(7), uuid: () => 'made-up' },
         clock: { now: () => Date.now() + clockOffsetMs },
     };
     const startedAt = performance.now();
     const reports = [];
     await playUntil(checkProtection(subject, result => reports.push({ ...result, ms: performance.now() - startedAt })));
     ended.abort();
-    return { reports, contacts };
+    return { reports, contacts, request };
 }
 
 test.each([
@@ -243,4 +257,59 @@ test.each([
     const { probe, certificate } = startDirectChecks({ transport, endpoint, inputs: inputsOf() });
     expect([probe !== null, certificate !== null]).toEqual(started);
     await playUntil(Promise.all([probe, certificate]));
+});
+
+const MAY_BE_PAUSED = {
+    os: { cause: 'paused_on_one_wifi' },
+    desired: { pause: { wifi: 'Hotel' } },
+    network: { ssid: null },
+};
+
+test.each([
+    ['encrypted', { network: { vpn: true } }, 'connected', true],
+    ['unknown', {}, 'connected', true],
+    ['unknown', { network: { vpn: true } }, 'unconfirmed_vpn', false],
+    [
+        'unknown',
+        { os: { cause: 'on_by_rules' }, desired: { rules: NOT_AT_HOME }, network: { ssid: null } },
+        'unconfirmed_name',
+        false,
+    ],
+    ['unknown', MAY_BE_PAUSED, 'paused_on_one_wifi', false],
+    ['plain', MAY_BE_PAUSED, 'paused_on_one_wifi', false],
+    ['empty', MAY_BE_PAUSED, 'unusable', false],
+    ['cached', {}, 'unconfirmed_cache', false],
+    ['plain', { resolver: doh('https://dns.example.net/q') }, 'taken_over', true],
+])(
+    'a system lookup that is %s, given %j, means %s; whether iOS may look the DoH host up is %s',
+    async (said, options, cause, sendsRequest) => {
+        const { reports, request } = await check({ ...options, protocol: 'doh', systemSays: () => said });
+        expect(reports).toMatchObject([{ cause }]);
+        expect(request).toHaveBeenCalledTimes(sendsRequest ? 1 : 0);
+    },
+);
+
+describe('with only a remembered lookup', () => {
+    const finalReport = async (traits, reserveNameSays) => {
+        const systemSays = name => (name.endsWith('.root-servers.net') ? reserveNameSays : 'cached');
+        return (await check({ traits, network: { type: 'cellular' }, lastLookup: 'encrypted', systemSays })).reports.at(-1);
+    };
+
+    test.each([
+        ['encrypted', 'slow', { lookup: 'encrypted', remembered: false }],
+        ['empty', 'timeout', { lookup: 'failed' }],
+        ['cached', 'timeout', { lookup: 'encrypted', remembered: true }],
+    ])('a silent resolver calls for a fresh one, and if that is %s the cause is %s', async (said, cause, facts) => {
+        expect(await finalReport({ silenced: ['Quad9'] }, said)).toMatchObject({ cause, facts });
+    });
+
+    test('a resolver that answers uses up no long-lived name', async () => {
+        const report = await finalReport({ inspectedPorts: [853], rootInstalled: true }, 'encrypted');
+        expect(report).toMatchObject({ cause: 'inspected', facts: { remembered: true } });
+    });
+});
+
+test('a resolver that answers is not Connected while the system lookup is still under way', async () => {
+    const { reports } = await check({ ...ANDROID, lookupDelayMs: 5000, systemSays: () => 'encrypted' });
+    expect(reports).toMatchObject([{ cause: 'unusable', provisional: true }, { cause: 'connected' }]);
 });

@@ -36,7 +36,11 @@ const CASES = [
     ['tls', {}, failing('tls', { certificate: { otherHost: true } })],
     ['trusted_network', {}, { applied: true, rulesApply: false }],
     ['outside_mode', { ...ANDROID, os: { inUse: OTHER } }, { applied: true, rulesApply: false }],
-    ['outside_mode', { ...ANDROID, os: { inUse: OTHER } }, { applied: true, rulesApply: false, lookup: 'failed' }],
+    ...['outside_mode', 'trusted_network'].map(cause => [
+        cause,
+        { ...ANDROID, os: { cause, inUse: OTHER } },
+        { applied: true, rulesApply: false, lookup: 'failed' },
+    ]),
     ...[
         'paused_timed',
         'paused_network',
