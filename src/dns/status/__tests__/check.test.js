@@ -313,3 +313,8 @@ test('a resolver that answers is not Connected while the system lookup is still 
     const { reports } = await check({ ...ANDROID, lookupDelayMs: 5000, systemSays: () => 'encrypted' });
     expect(reports).toMatchObject([{ cause: 'unusable', provisional: true }, { cause: 'connected' }]);
 });
+
+test('iOS is not left to look a DoH host up while the system lookup is still under way', async () => {
+    const { request } = await check({ protocol: 'doh', lookupDelayMs: 5000, systemSays: () => 'plain' });
+    expect(request).not.toHaveBeenCalled();
+});

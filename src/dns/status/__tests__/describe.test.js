@@ -33,6 +33,7 @@ const CASES = [
     ['off_other_dns', { ...ANDROID, desired: OFF, os: { inUse: OTHER } }, { lookup: 'failed' }],
     ['off_other_dns', { ...ANDROID, desired: OFF, network: { portal: true } }, { lookup: 'failed' }],
     ['still_on', { ...ANDROID, desired: OFF }, { lookup: 'failed' }],
+    ['paused_timed', { ...ANDROID, ...PAUSE, os: { inUse: OTHER } }, { lookup: 'failed' }],
     ['tls', {}, failing('tls', { certificate: { otherHost: true } })],
     ['trusted_network', {}, { applied: true, rulesApply: false }],
     ['outside_mode', { ...ANDROID, os: { inUse: OTHER } }, { applied: true, rulesApply: false }],
