@@ -53,7 +53,7 @@ export function endpointFor(resolver, settings, protocols) {
 export const addressOf = ({ protocol, url, serverName }) => (protocol === 'doh' ? url : serverName);
 
 /** Whether the resolver is known to be on the public internet, with a certificate from a public authority. */
-export const isPublicResolver = resolver => resolver.isPreset || hostedFilterOf(addressOf(resolver)) !== null;
+export const hasKnownProvider = resolver => resolver.isPreset || hostedFilterOf(addressOf(resolver)) !== null;
 
 /** Whether the resolver blocks anything. A hosted profile is taken to, even if the user has not said what. */
 export function hasFilter(resolver) {

@@ -2,7 +2,7 @@ import { createClient } from '~/dns/client';
 import { countDown } from '~/dns/client/countDown';
 import { isAnswer } from '~/dns/client/reply';
 import { isUnderAny } from '~/dns/domains';
-import { isPublicResolver } from '~/dns/resolver';
+import { hasKnownProvider } from '~/dns/resolver';
 
 import { isBlocked } from './blocking';
 import { invalid, readDomain } from './input';
@@ -61,7 +61,7 @@ export async function findSiteOutcome(name, context) {
     if (isUnderAny(name, NEVER_SENT)) return 'never_sent';
     if (isUnderAny(name, exceptedDomains)) return 'excepted';
     // A resolver of the user's own may know their local names.
-    if (local && isPublicResolver(resolver)) return 'local';
+    if (local && hasKnownProvider(resolver)) return 'local';
 
     const outcome = await askResolver(name, context).catch(onFailure(() => 'resolver_down'));
     return local && outcome === 'no_such_name' ? 'local' : outcome;

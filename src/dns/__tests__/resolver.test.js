@@ -1,6 +1,6 @@
 import { parseResolverAddress } from '../input/address';
 import { PRESETS } from '../presets';
-import { addressOf, endpointFor, hasFilter, isPublicResolver, unsupportedReason } from '../resolver';
+import { addressOf, endpointFor, hasFilter, hasKnownProvider, unsupportedReason } from '../resolver';
 
 const BOTH = ['doh', 'dot'];
 const DOT_ONLY = ['dot'];
@@ -28,7 +28,7 @@ test('a resolver is unsupported only if no usable endpoint can be derived', () =
 });
 
 test('presets and hosted filters are public', () => {
-    expect([PRESETS[0], hosted, selfHosted].map(isPublicResolver)).toEqual([true, true, false]);
+    expect([PRESETS[0], hosted, selfHosted].map(hasKnownProvider)).toEqual([true, true, false]);
 });
 
 test('a hosted profile counts as a filter, whatever its label', () => {

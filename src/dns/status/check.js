@@ -3,7 +3,7 @@ import { sleep } from '../deadline';
 import { isUnderAny } from '../domains';
 import { isPrivateIp, parseIp } from '../input/ip';
 import { dialsByAddress, probe, PROBE_TIMEOUT_MS, probeByAddress } from '../probe';
-import { isPublicResolver, peerOf, serverOf } from '../resolver';
+import { hasKnownProvider, peerOf, serverOf } from '../resolver';
 import { LOCAL_DOMAINS } from '../rules/exceptions';
 import { diagnose, readCertificate } from './diagnose';
 import { judgeTraffic, judgeWithoutTraffic, mayGoElsewhere, otherResolverMayBeDown } from './judge';
@@ -104,7 +104,7 @@ async function checkWithTraffic(subject, report) {
     const context = {
         ...inputs,
         anotherWorked,
-        isWellKept: isPublicResolver(resolver),
+        hasKnownProvider: hasKnownProvider(resolver),
         isPublic: isPublic(endpoint),
         beforeBuild: clock.now() < builtAt,
     };

@@ -86,9 +86,9 @@ export function otherResolverMayBeDown({ os, network }) {
     return network.limited || CAUSES[os.cause].state === 'error';
 }
 
-function causeOfFailedProbe({ os, network, isWellKept, beforeBuild, anotherWorked }, facts) {
+function causeOfFailedProbe({ os, network, hasKnownProvider, beforeBuild, anotherWorked }, facts) {
     const { probe, lookup, remembered, certificate, alternative } = facts;
-    const datesBlameClock = isWellKept && certificate?.outsideDates && !certificate.otherHost;
+    const datesBlameClock = hasKnownProvider && certificate?.outsideDates && !certificate.otherHost;
     const lookupsWork = isProtected(lookup) && !remembered;
 
     if (probe.code === 'local_network_denied') return probe.code;
@@ -129,8 +129,8 @@ function causeFromTraffic(context, facts) {
 /**
  * The result for inputs that `judgeWithoutTraffic` left open.
  *
- * @param {StatusInputs & { isWellKept: boolean, isPublic: boolean, beforeBuild: boolean, anotherWorked: boolean }} context
- *     `isWellKept` means that a large provider runs the resolver, so its certificate is unlikely to have expired.
+ * @param {StatusInputs & { hasKnownProvider: boolean, isPublic: boolean, beforeBuild: boolean, anotherWorked: boolean }} context
+ *     `hasKnownProvider` means that a large provider runs the resolver, so its certificate is unlikely to have expired.
  *     `beforeBuild` means that the phone's date is earlier than this app.
  * @param {Facts} facts
  */

@@ -1,4 +1,4 @@
-import { isPublicResolver } from '~/dns/resolver';
+import { hasKnownProvider } from '~/dns/resolver';
 
 import { joinSentences } from '../report/wording';
 import { fetchResolverChain } from '../support/chain';
@@ -16,6 +16,6 @@ export async function certInspector(context) {
 
     const result = describeChain(chain, clock.now());
     // A public resolver keeps its certificate valid, so a bad one is probably someone else's.
-    const suspicion = chain.error && isPublicResolver(resolver) && INTERCEPTED;
+    const suspicion = chain.error && hasKnownProvider(resolver) && INTERCEPTED;
     return { ...result, detail: joinSentences(`From a connection to ${resolver.name}.`, result.detail, suspicion) };
 }
