@@ -45,8 +45,14 @@ test('a set-up shared from an iPhone is imported on an Android, once confirmed',
     await openFromSettings(android, 'Import set-up');
     await android.field('Shared set-up').fill(sharedText.slice(0, -40));
     await expect(android.text('The end of the set-up is cut off')).toBeVisible();
-    await android.page.evaluate(text => navigator.clipboard.writeText(text), sharedText);
-    await android.button('Paste').click();
+    async function paste(text) {
+        await android.page.evaluate(copied => navigator.clipboard.writeText(copied), text);
+        await android.button('Paste').click();
+    }
+    await paste('> Some earlier words.\n'.repeat(40_000));
+    await expect(android.text('There is no set-up in this text')).toBeVisible();
+    await expect(android.field('Shared set-up')).toHaveValue('');
+    await paste(sharedText);
     await expect(android.text('lab.example.net')).toBeVisible();
     await expectFinished(android, 'Import set-up');
     expect(JSON.stringify((await android.memory()).storage)).not.toContain('Home lab');

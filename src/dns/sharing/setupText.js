@@ -8,8 +8,15 @@ import { ExceptedDomains, RuleMode, SharedResolver, validate, WifiNames } from '
 const VERSION = 1;
 const MAX_BYTES = 1_000_000;
 
-const OPENING = /BEGINSOTTOV\d+SETUP/i;
-const BLOCK = /^BEGINSOTTOV(\d+)SETUP(.*?)ENDSOTTOSETUP/i;
+/** All that Base64 lacks. Ignoring it, it does not matter how the lines were wrapped, indented or quoted. */
+const FILLER = '[^A-Za-z\\d+/]';
+const withoutFiller = text => text.replace(new RegExp(`${FILLER}+`, 'g'), '');
+const spaced = word => [...word].map(letter => `${letter}${FILLER}*`).join('');
+
+/** The first line of a set-up, with its version in the group, or the last line. */
+const MARKER = new RegExp(`${spaced('BEGINSOTTOV')}(\\d+)${FILLER}*${spaced('SETUP')}|${spaced('ENDSOTTOSETUP')}`, 'gi');
+
+const LIGATURES_AND_FULL_WIDTH = /[\ufb00-\ufb06\uff01-\uff5e]+/g;
 
 const INTRODUCTION =
     'Resolvers and rules from Sotto. To use them, copy this whole message, open Sotto, and go to Settings, then Import set-up. Keep it private: it holds any account id that is in an address.';
@@ -50,25 +57,33 @@ export function writeSetupText({ resolvers, settings, takesExceptions }) {
     return [INTRODUCTION, '', `BEGIN SOTTO V${VERSION} SETUP`, ...lines, 'END SOTTO SETUP'].join('\n');
 }
 
-export const isTooLong = text => text.length > MAX_BYTES || new TextEncoder().encode(text).length > MAX_BYTES;
+const isTooLong = text => text.length > MAX_BYTES || new TextEncoder().encode(text).length > MAX_BYTES;
 
 /** @returns {{ version: number, base64: string } | { error: string }} */
 function findBlock(text) {
-    // Without all that Base64 lacks, it does not matter how the lines were wrapped, indented or quoted.
-    const bare = foldWidth(text).replace(/[^A-Za-z\d+/]+/g, '');
-    const start = bare.search(OPENING);
-    if (start < 0) return { error: /ENDSOTTOSETUP/i.test(bare) ? ERRORS.noStart : ERRORS.none };
-
-    const [block, version, base64] = BLOCK.exec(bare.slice(start)) ?? [];
-    if (!block || OPENING.test(base64)) return { error: ERRORS.noEnd };
-    if (OPENING.test(bare.replaceAll(block, ''))) return { error: ERRORS.several };
-    return { version: Number(version), base64 };
+    let opening, block;
+    let error = ERRORS.none;
+    for (const marker of text.matchAll(MARKER)) {
+        if (marker[1]) {
+            if (opening) break;
+            opening = marker;
+        } else if (opening) {
+            const base64 = withoutFiller(text.slice(opening.index + opening[0].length, marker.index));
+            if (block && block.base64 !== base64) return { error: ERRORS.several };
+            block = { version: Number(opening[1]), base64 };
+            opening = null;
+        } else {
+            error = ERRORS.noStart;
+        }
+    }
+    if (opening) return { error: block ? ERRORS.several : ERRORS.noEnd };
+    return block ?? { error };
 }
 
 /** @returns {{ setup: object } | { error: string }} The error is fit to show, and says what to do. */
 export function readSetupText(text) {
     if (isTooLong(text)) return { error: ERRORS.tooLong };
-    const { version, base64, error } = findBlock(text);
+    const { version, base64, error } = findBlock(text.replace(LIGATURES_AND_FULL_WIDTH, foldWidth));
     if (error) return { error };
     if (version > VERSION) return { error: ERRORS.newer };
 

@@ -7,11 +7,14 @@ import Button from '~/components/Button';
 import Dock from '~/components/Dock';
 import Field from '~/components/Field';
 import Screen from '~/components/Screen';
-import { isTooLong, readSetupText } from '~/dns/sharing/setupText';
+import { readSetupText } from '~/dns/sharing/setupText';
 import { space, type } from '~/global/theme';
 import { readClipboard } from '~/store/actions/clipboard';
 
 import ImportPreview from './ImportPreview';
+
+/** A longer text is read, but is not put in the field, where it would freeze the screen. */
+const MAX_SHOWN_LENGTH = 100_000;
 
 const NOTHING_PASTED = { text: '', error: 'Nothing could be pasted. Copy the message first, or paste it into this field.' };
 
@@ -20,8 +23,8 @@ export default function ImportSetup() {
     const [{ text, setup, error }, setEntry] = useState({ text: '' });
 
     function enter(entered) {
-        // A field that holds a megabyte would freeze the screen.
-        setEntry({ text: isTooLong(entered) ? '' : entered, ...(entered !== '' && readSetupText(entered)) });
+        const shown = entered.length > MAX_SHOWN_LENGTH ? '' : entered;
+        setEntry({ text: shown, ...(entered !== '' && readSetupText(entered)) });
     }
 
     async function paste() {

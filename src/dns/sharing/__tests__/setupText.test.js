@@ -58,6 +58,8 @@ test.each([
     ['put in a code block, with bold markers', text => `\`\`\`\n${text.replace(/^.* SETUP$/gm, '*$&*')}\`\`\``],
     ['made full-width', text => text.replace(/[!-~]/g, letter => String.fromCharCode(letter.charCodeAt(0) + 0xfee0))],
     ['pasted twice', text => text + text],
+    ['pasted below the end of another', text => text.slice(-200) + text],
+    ['given symbols that Unicode would spell out', text => text.replace(/\n/g, '™\n')],
 ])('a text that was %s gives the same set-up', (_, change) => {
     expect(readSetupText(change(TEXT))).toEqual({ setup: SETUP });
 });
@@ -66,6 +68,9 @@ test.each([
     ['no set-up', 'https://dns.example.net/dns-query'],
     ['start of the set-up is cut off', TEXT.slice(-200)],
     ['more than one set-up', TEXT + textOf({ ...SETUP, resolvers: [] })],
+    ['more than one set-up', TEXT + TEXT.slice(0, -200)],
+    ['end of the set-up is cut off', TEXT.slice(0, -200) + TEXT],
+    ['end of the set-up is cut off', 'BEGIN SOTTO V1 SETUP\n'.repeat(47_000)],
     ['newer Sotto', TEXT.replace('V1', 'V2')],
     ['lost or changed', TEXT.replace(/\n\S{64}\n/, '\n')],
     ['lost or changed', TEXT.replace(/\n\S{64}\n/, '$&[10:32] Kim: ')],
