@@ -23,12 +23,8 @@ export default function Row({
     ...props
 }) {
     const content = (
-        <View style={styles.row}>
-            {Icon && (
-                <View>
-                    <Icon size={size.icon} color={iconColor} />
-                </View>
-            )}
+        <>
+            {Icon && <Icon size={size.icon} color={iconColor} />}
             <View style={styles.words}>
                 <View style={styles.heading}>
                     <Text style={styles.title}>{title}</Text>
@@ -38,11 +34,11 @@ export default function Row({
                 {children}
             </View>
             {trailing && <View>{trailing}</View>}
-        </View>
+        </>
     );
-    if (!onPress) return content;
+    if (!onPress) return <View style={styles.row}>{content}</View>;
     return (
-        <Touchable role="button" onPress={onPress} {...props}>
+        <Touchable role="button" style={styles.row} onPress={onPress} {...props}>
             {content}
         </Touchable>
     );

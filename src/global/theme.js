@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { DarkTheme } from '@react-navigation/native';
 import { DefaultTheme } from 'react-native-paper';
 
@@ -29,7 +29,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { badge: 6, field: 12, card: 16, round: 999 };
 export const size = { touch: 44, icon: 22, column: 640 };
 
-export const type = {
+export const type = StyleSheet.create({
     display: { fontSize: 28, lineHeight: 36, fontWeight: '500', color: colors.text },
     title: { fontSize: 20, lineHeight: 26, fontWeight: '700', color: colors.text },
     body: { fontSize: 16, lineHeight: 22, color: colors.text },
@@ -42,7 +42,7 @@ export const type = {
         fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
         color: colors.text,
     },
-};
+});
 
 // Paper's Babel plugin does not know MD3DarkTheme, so starting from that would put all of Paper in the bundle.
 export const paperTheme = {

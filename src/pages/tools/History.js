@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { memo } from 'react';
 import { Text } from 'react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import { useSelector } from 'react-redux';
@@ -10,7 +10,6 @@ import Row from '~/components/Row';
 import Screen from '~/components/Screen';
 import { type } from '~/global/theme';
 import { HISTORY_LENGTH } from '~/store/reducers/history';
-import { fromToolRun } from '~/tools/report/toolRun';
 import { TOOLS } from '~/tools/table';
 
 import CardList from './CardList';
@@ -20,7 +19,7 @@ import { OUTCOMES } from './outcomes';
 
 const KEPT = `The last ${HISTORY_LENGTH} results are kept here, on this phone only.`;
 
-function Entry({ run, onPress }) {
+const Entry = memo(function Entry({ run, navigation }) {
     const { tone, word } = OUTCOMES[run.outcome];
     return (
         <Row
@@ -28,20 +27,18 @@ function Entry({ run, onPress }) {
             title={TOOLS[run.tool].name}
             badge={<Badge tone={tone}>{word}</Badge>}
             trailing={null}
-            onPress={onPress}
+            onPress={() => navigation.navigate('PastRun', { id: run.id, tool: run.tool })}
         >
             <Text style={type.note} numberOfLines={2}>
-                {run.input || fromToolRun(run).result.headline}
+                {run.input || run.headline}
             </Text>
             <Text style={type.note}>{formatWhen(run.at)}</Text>
         </Row>
     );
-}
+});
 
 export default function History({ navigation }) {
     const history = useSelector(state => state.history);
-    // The screen starts to slide in at once, and its rows are drawn while it does.
-    const opened = useDeferredValue(true, false);
     if (history.length === 0) {
         return (
             <Screen>
@@ -51,13 +48,12 @@ export default function History({ navigation }) {
             </Screen>
         );
     }
-    if (!opened) return null;
     return (
         <CardList
             data={history}
-            renderRow={run => (
-                <Entry run={run} onPress={() => navigation.navigate('PastRun', { id: run.id, tool: run.tool })} />
-            )}
+            renderRow={run => <Entry run={run} navigation={navigation} />}
+            // The screen starts to slide in with the newest run, and the list draws the others while it does.
+            initialNumToRender={1}
             footer={<Text style={type.note}>{KEPT} You can clear them in Settings.</Text>}
         />
     );

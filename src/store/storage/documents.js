@@ -41,7 +41,7 @@ const DOCUMENTS = {
         },
     },
     history: {
-        select: ({ history }) => ({ history }),
+        select: ({ history }) => ({ history: history.map(run => ({ ...run, headline: undefined })) }),
         read: (stored, report) => ({ history: mendHistory(stored.history, report) }),
     },
 };

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { Filtering, Timestamp } from '~/dns/schema';
+import { Filtering, Timestamp, validate } from '~/dns/schema';
 import { TOOLS } from '~/tools/table';
 
 // These follow the typedefs in tools/report, and check all that History's screens and Copy rely on.
@@ -59,7 +59,8 @@ const ToolRun = v.object({
 export function mendHistory(list, report) {
     const runs = [];
     for (const run of Array.isArray(list) ? list : [list]) {
-        if (v.is(ToolRun, run)) runs.push(run);
+        const result = validate(ToolRun, run).value?.resultJson;
+        if (result) runs.push({ ...run, headline: result.headline });
         else report('history', run);
     }
     return runs;

@@ -41,7 +41,11 @@ test('an entry in the stored format opens, and is copied as labelled text', () =
 
 test('a result that fits is stored whole', () => {
     const report = reportWith([fields('Headers', [{ label: 'policy', value: 'x'.repeat(9000) }])]);
-    expect(toToolRun(report, 'a')).toEqual({ ...RUN, resultJson: JSON.stringify(report.result) });
+    expect(toToolRun(report, 'a')).toEqual({
+        ...RUN,
+        resultJson: JSON.stringify(report.result),
+        headline: report.result.headline,
+    });
 });
 
 test('a long list loses its end, and says so', () => {

@@ -2,11 +2,12 @@ import { tryReading } from '../input';
 import { TOOLS } from '../table';
 
 /**
- * @typedef {object} ToolRun A History entry, as stored.
+ * @typedef {object} ToolRun A History entry.
  * @property {string} id
  * @property {string} tool A key of TOOLS.
  * @property {string} input
  * @property {string} resultJson A Result. It stays text until it is shown, so a full History costs a launch little.
+ * @property {string} headline The result's, so that listing a run needs no parsing. It is not stored a second time.
  * @property {'ok' | 'warn' | 'fail'} outcome
  * @property {number} durationMs
  * @property {string} at ISO 8601.
@@ -39,8 +40,9 @@ function cutToFit(result) {
  * @returns {ToolRun}
  */
 export function toToolRun({ tool, input, result, durationMs, at }, id) {
-    const resultJson = JSON.stringify(storedBytes(result) <= MAX_RESULT_BYTES ? result : cutToFit(result));
-    return { id, tool, input: clip(input), resultJson, outcome: result.outcome, durationMs, at };
+    const kept = storedBytes(result) <= MAX_RESULT_BYTES ? result : cutToFit(result);
+    const { headline, outcome } = kept;
+    return { id, tool, input: clip(input), resultJson: JSON.stringify(kept), headline, outcome, durationMs, at };
 }
 
 /** @returns {import('./result').Report} */
