@@ -28,6 +28,9 @@ const inNode = (displayName, ...testMatch) => ({ ...shared, displayName, testMat
 module.exports = {
     // No test measures time, so this only has to outlast a busy machine.
     testTimeout: 60_000,
+    // Jest gives a worker half a second to exit, and blames a timer if it takes longer. A worker that is never replaced grows
+    // past 1 GB, and on a busy machine needs longer than that just to free its memory.
+    workerIdleMemoryLimit: '400MB',
     projects: [
         inNode('logic', '<rootDir>/src/{dns,tools,store}/**/*.test.js', '<rootDir>/test/standIns/**/*.test.js'),
         inNode('interop', '<rootDir>/test/interop/**/*.test.js'),
