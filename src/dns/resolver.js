@@ -1,4 +1,7 @@
+import { isUnderAny } from './domains';
+import { isPrivateIp, parseIp } from './input/ip';
 import { hostedFilterOf, otherEndpoint } from './providers';
+import { LOCAL_DOMAINS } from './rules/exceptions';
 
 /**
  * @typedef {object} Resolver A preset has both `url` and `serverName`, a `summary`, and no `protocol` or dates.
@@ -52,7 +55,7 @@ export function endpointFor(resolver, settings, protocols) {
 /** A custom resolver's or an endpoint's DoH URL or DoT name. */
 export const addressOf = ({ protocol, url, serverName }) => (protocol === 'doh' ? url : serverName);
 
-/** Whether the resolver is known to be on the public internet, with a certificate from a public authority. */
+/** Whether a large provider runs the resolver, and so keeps its certificate valid and knows no local names. */
 export const hasKnownProvider = resolver => resolver.isPreset || hostedFilterOf(addressOf(resolver)) !== null;
 
 /** Whether the resolver blocks anything. A hosted profile is taken to, even if the user has not said what. */
@@ -71,6 +74,13 @@ export function peerOf({ protocol, url, serverName, port }) {
     if (protocol === 'dot') return { host: serverName, port };
     const [, ipv6, name, urlPort = DEFAULT_PORTS.doh] = /^https:\/\/(?:\[(.+?)\]|([^:/]+))(?::(\d+))?/.exec(url);
     return { host: ipv6 ?? name, port: Number(urlPort) };
+}
+
+/** A resolver on the user's own network may well have a certificate from their own root. A public one should not. */
+export function isPublicResolver(resolver) {
+    const { host } = peerOf(endpointOf(resolver));
+    const addresses = [parseIp(host), ...resolver.bootstrapIps].filter(Boolean);
+    return !addresses.some(isPrivateIp) && !isUnderAny(host, [...LOCAL_DOMAINS, 'local']);
 }
 
 /** Why a phone whose OS has these protocols cannot apply the resolver, or null if it can. */

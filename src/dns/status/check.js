@@ -1,10 +1,7 @@
 import { countDown } from '../client/countDown';
 import { sleep } from '../deadline';
-import { isUnderAny } from '../domains';
-import { isPrivateIp, parseIp } from '../input/ip';
 import { dialsByAddress, probe, PROBE_TIMEOUT_MS, probeByAddress } from '../probe';
-import { hasKnownProvider, peerOf, serverOf } from '../resolver';
-import { LOCAL_DOMAINS } from '../rules/exceptions';
+import { hasKnownProvider, isPublicResolver, serverOf } from '../resolver';
 import { diagnose, readCertificate } from './diagnose';
 import { judgeTraffic, judgeWithoutTraffic, mayGoElsewhere, otherResolverMayBeDown } from './judge';
 import { isProtected, lookUpFresh, lookUpThroughSystem, renewLookup } from './systemLookup';
@@ -51,14 +48,7 @@ export function startDirectChecks(subject) {
     };
 }
 
-/** A resolver on the user's own network may well have a certificate from their own root. Any other should not. */
-function isPublic(endpoint) {
-    const { host } = peerOf(endpoint);
-    const addresses = [parseIp(host), ...endpoint.bootstrapIps].filter(Boolean);
-    return !addresses.some(isPrivateIp) && !isUnderAny(host, [...LOCAL_DOMAINS, 'local']);
-}
-
-const mayBeInspected = ({ inputs, endpoint }) => inputs.os.capabilities.trustsInstalledRoots && isPublic(endpoint);
+const mayBeInspected = ({ inputs, resolver }) => inputs.os.capabilities.trustsInstalledRoots && isPublicResolver(resolver);
 
 /** Resolves with undefined if there is no way to find the resolver's host. */
 async function probeByName({ inputs, transport, endpoint, signal }, systemLookup, timeLeft) {
@@ -98,14 +88,14 @@ function withDiagnosis(facts, diagnosis) {
 }
 
 async function checkWithTraffic(subject, report) {
-    const { inputs, resolver, endpoint, clock, builtAt, anotherWorked, signal } = subject;
+    const { inputs, resolver, clock, builtAt, anotherWorked, signal } = subject;
     const timeLeft = countDown({ timeoutMs: PROBE_TIMEOUT_MS, signal });
     const within = (ms, promise, otherwise) => Promise.race([promise, sleep(ms, signal).then(() => otherwise)]);
     const context = {
         ...inputs,
         anotherWorked,
         hasKnownProvider: hasKnownProvider(resolver),
-        isPublic: isPublic(endpoint),
+        isPublic: isPublicResolver(resolver),
         beforeBuild: clock.now() < builtAt,
     };
 

@@ -307,6 +307,12 @@ describe('on iphone', () => {
         expect(await run(setActiveProtocol('dot'))).toMatchObject({ state: 'connected' });
     });
 
+    test('a resolver at a private address may have a root of its own, also on a port of its own', async () => {
+        const { run } = await openApp({ network: { inspectedPorts: [8443], rootInstalled: true } });
+        const resolver = { protocol: 'doh', url: 'https://nas.example.net:8443/q', bootstrapIps: ['192.168.1.5'] };
+        expect(await run(chooseCustom(resolver), ON)).toMatchObject({ cause: 'connected' });
+    });
+
     test('the other protocol is not offered if it is inspected too', async () => {
         const { run } = await openApp({ network: { inspectedPorts: [443, 853], rootInstalled: true } });
         expect(await run(ON)).toMatchObject({ cause: 'inspected', facts: { alternative: { usable: false } } });

@@ -1,4 +1,4 @@
-import { hasKnownProvider } from '~/dns/resolver';
+import { hasKnownProvider, isPublicResolver } from '~/dns/resolver';
 
 import { joinSentences } from '../report/wording';
 import { fetchResolverChain } from '../support/chain';
@@ -15,7 +15,8 @@ export async function certInspector(context) {
     if (isOutsideItsDates(chain) && (await isClockWrong(context))) return describeWrongClock(context, chain);
 
     const result = describeChain(chain, clock.now());
-    // A public resolver keeps its certificate valid, so a bad one is probably someone else's.
-    const suspicion = chain.error && hasKnownProvider(resolver) && INTERCEPTED;
+    // A chain that is trusted and still has an error ends in an installed root.
+    const isUnexpected = chain.trusted ? isPublicResolver(resolver) : hasKnownProvider(resolver);
+    const suspicion = chain.error && isUnexpected && INTERCEPTED;
     return { ...result, detail: joinSentences(`From a connection to ${resolver.name}.`, result.detail, suspicion) };
 }

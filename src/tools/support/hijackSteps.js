@@ -1,7 +1,7 @@
 import ipaddr from 'ipaddr.js';
 
 import { firstToAnswer, queryOnce } from '~/dns/client';
-import { endpointOf, hasKnownProvider, peerOf } from '~/dns/resolver';
+import { endpointOf, isPublicResolver, peerOf } from '~/dns/resolver';
 
 import { HOSTS, PORTAL_PROBE_URL } from '../hosts';
 import { fetchChain, fetchResolverChain } from './chain';
@@ -136,8 +136,7 @@ export async function checkResolverCertificate(context) {
 
     if (!chain.error) return pass(`The certificate of ${resolver.name} is valid and matches its name.`);
     if (isOutsideItsDates(chain) && (await isClockWrong(context))) return WRONG_CLOCK;
-    // Someone who runs a resolver may well run its CA too. No public one has such a certificate.
-    return chain.trusted && !hasKnownProvider(resolver)
+    return chain.trusted && !isPublicResolver(resolver)
         ? warn(chain.error.detail)
         : fail(chain.error.detail, 'bad_resolver');
 }

@@ -254,7 +254,7 @@ test.each([
     ['no addresses', dot('dns.example.net'), [false, false]],
 ])('before iOS has switched, nothing is started that needs a lookup: %s', async (_, endpoint, started) => {
     const transport = createTransport({ kind: 'iphone', network: () => 'wifi', systemResolver: () => null });
-    const { probe, certificate } = startDirectChecks({ transport, endpoint, inputs: inputsOf() });
+    const { probe, certificate } = startDirectChecks({ transport, resolver: endpoint, endpoint, inputs: inputsOf() });
     expect([probe !== null, certificate !== null]).toEqual(started);
     await playUntil(Promise.all([probe, certificate]));
 });
