@@ -38,3 +38,6 @@ export function sleep(ms, signal) {
         else signal?.addEventListener('abort', wake);
     });
 }
+
+/** The promise's result if it comes within this time, and otherwise undefined. The work behind it goes on either way. */
+export const resultWithin = (ms, promise, signal) => Promise.race([promise, sleep(ms, signal)]);

@@ -1,5 +1,5 @@
 import { dependsOnUnreadName, matchRule } from '../rules';
-import { isProtected } from './systemLookup';
+import { isProtected, isUnanswered } from './systemLookup';
 import { CAUSES } from './wording';
 
 /**
@@ -39,8 +39,7 @@ const mayBePausedHere = ({ os, network }) =>
     os.cause === 'paused_on_one_wifi' && network.type === 'wifi' && network.ssid === null;
 
 /** Whether iOS may be sending lookups elsewhere than to the resolver, for a reason that the app cannot see into. */
-export const mayGoElsewhere = inputs =>
-    inputs.network.vpn || mayBePausedHere(inputs) || dependsOnUnreadName(inputs.os.desired.rules, inputs.network);
+export const mayGoElsewhere = ({ os, network }) => network.vpn || dependsOnUnreadName(os.desired.rules, network);
 
 /** Android's watcher has matched the rules already. On iOS the app has to work out which rule the OS is following. */
 function causeOnThisNetwork({ os: { cause, desired }, network }) {
@@ -50,9 +49,9 @@ function causeOnThisNetwork({ os: { cause, desired }, network }) {
     return rule.ssids ? 'trusted_network' : 'outside_mode';
 }
 
-function causeOfPause({ os: { cause, desired }, network }) {
+function causeOfPause({ os: { cause, desired }, network }, { signedIn = false } = {}) {
     const isHere = cause !== 'paused_on_one_wifi' || network.ssid === desired.pause.wifi;
-    if (isHere && desired.pause.forSignIn) return 'paused_for_sign_in';
+    if (isHere && desired.pause.forSignIn && !signedIn) return 'paused_for_sign_in';
     return isHere && cause === 'paused_on_one_wifi' ? 'paused_here' : cause;
 }
 
@@ -86,6 +85,16 @@ export function otherResolverMayBeDown({ os, network }) {
     return network.limited || CAUSES[os.cause].state === 'error';
 }
 
+/** The result during a pause for a sign-in. If the sign-in is over and has not helped, it is a pause like any other. */
+export function judgeSignIn(inputs, facts) {
+    const { os, network } = inputs;
+    const signedIn = os.capabilities.flagsPortals ? !network.portal : Boolean(facts.alternative || facts.probe.reached);
+    return resultOf(facts.probe.ok ? 'paused_for_sign_in' : causeOfPause(inputs, { signedIn }), facts);
+}
+
+/** Whether a probe over DoT failed to get through while the same resolver answers over DoH. */
+export const isPortBlocked = ({ probe, alternative }) => alternative?.protocol === 'doh' && probe.code !== 'tls';
+
 function causeOfFailedProbe({ os, network, hasKnownProvider, beforeBuild, anotherWorked }, facts) {
     const { probe, lookup, remembered, certificate, alternative } = facts;
     const datesBlameClock = hasKnownProvider && certificate?.outsideDates && !certificate.otherHost;
@@ -95,7 +104,7 @@ function causeOfFailedProbe({ os, network, hasKnownProvider, beforeBuild, anothe
     if (probe.code === 'tls' && (beforeBuild || datesBlameClock)) return 'wrong_clock';
     if (lookupsWork && probe.code === 'timeout') return 'slow';
     if (probe.reached || lookupsWork) return probe.code;
-    if (alternative) return alternative.protocol === 'doh' && probe.code !== 'tls' ? 'port_blocked' : probe.code;
+    if (alternative) return isPortBlocked(facts) ? 'port_blocked' : probe.code;
 
     const looksLikePortal = !anotherWorked && (!certificate || certificate.otherHost);
     return looksLikePortal && network.type === 'wifi' && !os.capabilities.flagsPortals ? 'portal_likely' : probe.code;
@@ -108,7 +117,7 @@ function causeFromTraffic(context, facts) {
     // The watcher cannot read a name that is allowed only while the app is in use.
     const asRulesSeeIt = network.location === 'foreground' ? { ...network, ssid: null } : network;
     const unreadName = os.setupDone && dependsOnUnreadName(os.desired.rules, asRulesSeeIt);
-    const lookupFails = lookup === 'failed' || lookup === 'pending';
+    const lookupFails = isUnanswered(lookup);
 
     if (mayBePausedHere(context) && !lookupFails) return os.cause;
     if (lookup === 'plain' && network.vpn) return 'vpn';

@@ -1,4 +1,6 @@
 import { PROTOCOL_NAMES } from '../resolver';
+import { isPortBlocked } from './judge';
+import { CAUSES } from './wording';
 
 /**
  * @typedef {object} Notice What Home adds beneath a status: the cause in full, and the ways through.
@@ -42,8 +44,10 @@ function changedOutside({ os, name }) {
     return notice(title, message, os.setupDone ? 'switchBack' : 'setUp', 'keepInUse');
 }
 
+const otherRoute = (name, { protocol }) => `${name} can be reached over ${PROTOCOL_NAMES[protocol]} here.`;
+
 function wayAround({ facts: { alternative }, os, name }) {
-    if (alternative?.usable) return `${name} can be reached over ${PROTOCOL_NAMES[alternative.protocol]} here.`;
+    if (alternative?.usable) return otherRoute(name, alternative);
     return os.setupDone ? 'You can pause protection meanwhile.' : 'To get online meanwhile, set Private DNS to Automatic.';
 }
 
@@ -77,6 +81,14 @@ function portal({ os }) {
     const message = 'The button pauses protection and opens the sign-in page. It resumes when you come back signed in.';
     const otherWays = os.capabilities.flagsPortals ? [] : ['checkNetwork'];
     return notice('Pause to sign in', message, 'signIn', ...otherWays);
+}
+
+/** Only a pause that outlasts its sign-in has a probe. */
+function pauseNotice({ facts: { probe, alternative }, name }) {
+    if (!probe) return null;
+    const title = isPortBlocked({ probe, alternative }) ? CAUSES.port_blocked.headline : `${name} still does not answer`;
+    if (!alternative?.usable) return notice(title, 'Sotto stays paused, so that sites load.', 'checkNetwork');
+    return notice(title, `${otherRoute(name, alternative)} Using it ends the pause.`, 'otherProtocol');
 }
 
 const LOCATION_STEPS = {
@@ -116,6 +128,11 @@ export const NOTICES = {
             'Your DNS setting is unaffected. “Copy log” in Settings has the details.',
             'checkAgain',
         ),
+
+    paused_timed: pauseNotice,
+    paused_network: pauseNotice,
+    paused_until_resumed: pauseNotice,
+    paused_here: pauseNotice,
 
     portal,
     portal_likely: portal,

@@ -28,6 +28,7 @@ const RESERVE_NAMES = [...'abcdefghijklm'].map(letter => `${letter}.root-servers
 export const CHECK_NAMES = [...SHORT_LIVED_NAMES, ...RESERVE_NAMES];
 
 export const isProtected = lookup => lookup === 'encrypted' || lookup === 'unknown';
+export const isUnanswered = lookup => lookup === 'failed' || lookup === 'pending';
 
 /** Resolves with the answer, or with null if there is none. */
 async function ask({ transport, signal }, name) {

@@ -50,7 +50,7 @@ export const CAUSES = {
         'Your DNS lookups are encrypted and go straight to {resolver}.',
     ),
     paused_here: paused('Paused', 'Protection comes back when you leave this Wi-Fi.'),
-    paused_for_sign_in: paused('Paused', 'Protection comes back once you have signed in and return here.'),
+    paused_for_sign_in: paused('Paused', 'Sign in, then return here. Protection comes back once {resolver} answers.'),
     unread_name: off('Off on this network', 'The phone is not applying protection here.'),
     no_network: error('no_network', 'No network', 'Protection resumes when the phone is back online.'),
     portal: error('timeout', 'This Wi-Fi needs a sign-in', '{resolver} is out of reach until you sign in.'),

@@ -1,8 +1,11 @@
+import { createPhone } from '../../../test/standIns/phone';
 import { ON, TRUST_HOME } from '../../../test/support/changes';
 import { play } from '../../../test/support/clock';
 import { openApp } from '../../../test/support/openApp';
 import { pauseAndSignIn, pauseProtection, resumeProtection, selectCanPauseOnWifi } from '../actions/pause';
-import { reconcile } from '../actions/protection';
+import { reconcile, setActiveProtocol, setPresetProtocol } from '../actions/protection';
+import { keepChecking } from '../actions/recheck';
+import { selectCheck } from '../selectors';
 
 const MINUTE = 60_000;
 const SIGNED_IN = { ssid: 'Hotel Guest', dnsServers: ['172.16.0.1'] };
@@ -23,6 +26,55 @@ describe.each(['iphone', 'android'])('on %s', kind => {
         phone.setNetwork(SIGNED_IN);
         phone.foreground();
         expect(await run()).toMatchObject({ state: 'connected' });
+    });
+
+    test('a block that outlasts the sign-in is named without flicker, and the pause ends when the block does', async () => {
+        const { app, run, phone } = await openApp({ kind, network: 'portal' });
+        await run(setPresetProtocol('dot'), ON, pauseAndSignIn());
+        phone.setNetwork({ ...SIGNED_IN, blockedPorts: [853] });
+        const status = await run(reconcile());
+        expect(status).toMatchObject({
+            headline: 'Paused',
+            summary: expect.stringContaining('leave this Wi-Fi'),
+            notice: { title: 'This network blocks port 853' },
+        });
+
+        const causes = new Set();
+        app.subscribe(() => causes.add(selectCheck(app.getState()).cause));
+        const stop = app.dispatch(keepChecking());
+        await play(MINUTE);
+        expect([[...causes], phone.lookupPath()]).toEqual([[status.cause], 'plain']);
+        phone.setNetwork(SIGNED_IN);
+        await play(10_000);
+        stop();
+        expect(phone.lookupPath()).toBe('encrypted');
+    });
+
+    test('a sign-in pause that cannot be ended is tried again at the next check, and not before', async () => {
+        const phone = createPhone({ kind, network: 'portal' });
+        const { apply } = phone.services.dnsApplier;
+        const endPause = jest.fn().mockRejectedValue(Object.assign(new Error(), { code: 'storage' }));
+        phone.services.dnsApplier.apply = (...args) => (args[2].pause === 'end' ? endPause(...args) : apply(...args));
+        const { run } = await openApp({}, phone);
+        await run(ON, pauseAndSignIn());
+        phone.background();
+        phone.setNetwork(SIGNED_IN);
+        await play(1000);
+        phone.foreground();
+        expect(await run()).toMatchObject({ headline: 'Paused' });
+        expect(endPause).toHaveBeenCalledTimes(1);
+
+        endPause.mockImplementation(apply);
+        expect(await run(reconcile())).toMatchObject({ state: 'connected' });
+    });
+
+    test('a sign-in pause ends at the next launch too, on a full disk', async () => {
+        const { run, phone, close, relaunch } = await openApp({ kind, network: 'portal' });
+        await run(ON, pauseAndSignIn());
+        close();
+        phone.setFault('disk-full');
+        phone.setNetwork(SIGNED_IN);
+        expect(await (await relaunch()).run()).toMatchObject({ state: 'connected' });
     });
 
     test('after a sign-in, the phone is protected on the next network with the app closed', async () => {
@@ -56,6 +108,34 @@ describe.each(['iphone', 'android'])('on %s', kind => {
         expect(phone.lookupPath()).toBe(kind === 'android' ? 'encrypted' : 'plain');
         expect(await (await relaunch()).run()).toMatchObject({ state: 'connected' });
     });
+});
+
+test.each([
+    ['dot', 853, 'doh'],
+    ['doh', 443, 'dot'],
+])(
+    'an iPhone on %s that finds port %i blocked after a sign-in is offered %s, which ends the pause',
+    async (from, port, to) => {
+        const { run, phone } = await openApp({ network: 'portal' });
+        expect(await run(setPresetProtocol(from), ON, pauseAndSignIn())).toMatchObject({
+            cause: 'paused_for_sign_in',
+            notice: null,
+        });
+        phone.setNetwork({ ...SIGNED_IN, blockedPorts: [port] });
+        expect(await run(reconcile())).toMatchObject({
+            notice: { remedies: ['otherProtocol'] },
+            facts: { alternative: { protocol: to, usable: true } },
+        });
+        expect(await run(setActiveProtocol(to))).toMatchObject({ state: 'connected' });
+    },
+);
+
+test('an iPhone ends a sign-in pause even if its one-time location permission ran out meanwhile', async () => {
+    const { run, phone } = await openApp({ network: 'portal' });
+    await run(ON, pauseAndSignIn());
+    phone.setLocation('undetermined');
+    phone.setNetwork(SIGNED_IN);
+    expect(await run(reconcile())).toMatchObject({ state: 'connected' });
 });
 
 test('on Android, a pause gets sites loading where the earlier Private DNS is blocked too', async () => {

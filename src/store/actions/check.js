@@ -1,11 +1,11 @@
 import { dequal } from 'dequal';
 
-import { sleep } from '~/dns/deadline';
+import { resultWithin } from '~/dns/deadline';
 import { isBug } from '~/dns/failure';
-import { PROBE_TIMEOUT_MS, probeByAddress } from '~/dns/probe';
 import { protectsOn } from '~/dns/rules';
 import { networkLabel } from '~/dns/rules/wording';
-import { asOsReachesIt, checkProtection, startDirectChecks } from '~/dns/status/check';
+import { checkProtection } from '~/dns/status/check';
+import { asOsReachesIt, startDirectChecks } from '~/dns/status/gather';
 import { resultOf } from '~/dns/status/judge';
 
 import { checkFinished, phoneRead } from '../reducers/protection';
@@ -58,40 +58,18 @@ export const startEarlyChecks = signal => (dispatch, getState, services) => {
     return { endpoint: subject.endpoint, network, started: startDirectChecks(subject) };
 };
 
-const takeOs = (os, signal) => (dispatch, getState) => {
-    if (!signal.aborted) dispatch(phoneRead({ os, network: selectNetwork(getState()) }));
-};
-
 const waitUntilSettled =
     signal =>
     async (dispatch, getState, { dnsApplier }) => {
         const endsAt = performance.now() + SETTLE_TIMEOUT_MS;
         while (!selectOs(getState()).settled && performance.now() < endsAt && !signal.aborted) {
             let unsubscribe;
-            await Promise.race([
-                new Promise(resolve => (unsubscribe = dnsApplier.onChange(resolve))),
-                sleep(SETTLE_POLL_MS, signal),
-            ]);
+            await resultWithin(SETTLE_POLL_MS, new Promise(resolve => (unsubscribe = dnsApplier.onChange(resolve))), signal);
             unsubscribe();
-            dispatch(takeOs(await readOs(dnsApplier), signal));
+            const os = await readOs(dnsApplier);
+            if (!signal.aborted) dispatch(phoneRead({ os, network: selectNetwork(getState()) }));
         }
     };
-
-/** A pause for a sign-in ends as soon as the resolver answers. Resolves with whether it has. */
-const endSignInPause = signal => async (dispatch, getState, services) => {
-    const { inputs, transport, endpoint } = subjectOf(getState(), services, signal);
-    if (!inputs.os.desired.pause?.forSignIn || inputs.network.portal) return false;
-    const { ok } = await probeByAddress(transport, endpoint, { timeoutMs: PROBE_TIMEOUT_MS, signal });
-    if (!ok || signal.aborted) return false;
-    try {
-        const os = await callPhone('disabled_by_os', () => services.dnsApplier.apply(null, null, { pause: 'end' }));
-        dispatch(takeOs(os, signal));
-        return true;
-    } catch (error) {
-        services.log.error('Could not end the pause', error);
-        return false;
-    }
-};
 
 /** What the widgets should show of this status, or null if what native code knows by itself is the better thing to say. */
 function checkedStatusOf(state) {
@@ -138,19 +116,17 @@ export const check =
         const { log, tasks } = services;
         try {
             await sent;
-            do {
-                await dispatch(waitUntilSettled(signal));
-                if (signal.aborted) return;
-                const subject = subjectOf(getState(), services, signal);
-                const { os, network } = subject.inputs;
-                const started = dequal([early?.endpoint, early?.network], [subject.endpoint, network])
-                    ? early.started
-                    : undefined;
-                const justChanged = os.basis !== tasks.checkedBasis;
-                tasks.checkedBasis = null;
-                await checkProtection({ ...subject, started, justChanged }, result => dispatch(report(result, signal)));
-                if (!signal.aborted) tasks.checkedBasis = os.basis;
-            } while (await dispatch(endSignInPause(signal)));
+            await dispatch(waitUntilSettled(signal));
+            if (signal.aborted) return;
+            const subject = subjectOf(getState(), services, signal);
+            const { os, network } = subject.inputs;
+            const started = dequal([early?.endpoint, early?.network], [subject.endpoint, network])
+                ? early.started
+                : undefined;
+            const justChanged = os.basis !== tasks.checkedBasis;
+            tasks.checkedBasis = null;
+            await checkProtection({ ...subject, started, justChanged }, result => dispatch(report(result, signal)));
+            if (!signal.aborted) tasks.checkedBasis = os.basis;
         } catch (error) {
             log.error('The check failed', error);
             dispatch(report(resultOf(isBug(error) ? 'bug' : 'os_silent'), signal));

@@ -1,5 +1,5 @@
 import { hasFilter } from '~/dns/resolver';
-import { asOsReachesIt } from '~/dns/status/check';
+import { asOsReachesIt } from '~/dns/status/gather';
 import { findSiteOutcome } from '~/tools/siteCheck';
 
 import { selectActiveEndpoint, selectActiveResolver, selectStatus, selectStatusInputs } from '../selectors';

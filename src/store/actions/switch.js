@@ -1,5 +1,5 @@
 import { checkStarted, phoneRead } from '../reducers/protection';
-import { selectNativeConfig, selectRules, selectSettingsReadable } from '../selectors';
+import { selectCheck, selectNativeConfig, selectOs, selectRules, selectSettingsReadable } from '../selectors';
 import { check, startEarlyChecks } from './check';
 import { callPhone, readNetwork, readOs } from './phone';
 
@@ -47,6 +47,14 @@ const sendAndRead = (change, signal) => async (dispatch, getState, services) => 
     return outdated && !changeError && !signal.aborted ? dispatch(sendAndRead({}, signal)) : { changeError };
 };
 
+/** A pause for a sign-in ends as soon as a check finds that the resolver answers. */
+const endPauseIfSignedIn =
+    () =>
+    (dispatch, getState, { log }) => {
+        const signedIn = selectOs(getState())?.desired.pause?.forSignIn && selectCheck(getState()).facts.probe?.ok;
+        if (signedIn) dispatch(applyChange({ pause: 'end' })).catch(error => log.error('Could not end the pause', error));
+    };
+
 /**
  * Asks native code for a change, and then checks the result. With no change, it makes the OS match what is already
  * recorded and saved. It settles once the OS has been told, and the check goes on. Only the latest check sets the status.
@@ -63,7 +71,11 @@ export const applyChange =
 
         const sent = dispatch(sendAndRead(change, signal));
         const early = change.enabled || change.resolverId ? dispatch(startEarlyChecks(signal)) : null;
-        tasks.checking = dispatch(check({ sent, early, signal })).finally(() => thisCheck.abort());
+        tasks.checking = dispatch(check({ sent, early, signal })).then(() => {
+            // A pause that has just failed to end waits for the next check, or this would repeat without a break.
+            if (!signal.aborted && change.pause !== 'end') dispatch(endPauseIfSignedIn());
+            thisCheck.abort();
+        });
         const { changeError } = await sent;
         if (changeError) throw changeError;
     };

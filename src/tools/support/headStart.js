@@ -1,4 +1,4 @@
-import { sleep } from '~/dns/deadline';
+import { resultWithin } from '~/dns/deadline';
 
 import { attempt } from './failures';
 
@@ -7,6 +7,6 @@ const HEAD_START_MS = 1000;
 
 /** Whether a request succeeds within a moment. If it fails or stalls, the caller can start looking for the reason. */
 export async function succeedsQuickly({ timeLeft }, request) {
-    const outcome = await Promise.race([attempt(request), sleep(HEAD_START_MS, timeLeft().signal)]);
+    const outcome = await resultWithin(HEAD_START_MS, attempt(request), timeLeft().signal);
     return outcome?.value !== undefined;
 }

@@ -4,7 +4,8 @@ import { inputsOf, NOT_AT_HOME } from '../../../../test/support/statusInputs';
 import { sleep } from '../../deadline';
 import { PRESETS } from '../../presets';
 import { endpointOf, serverOf } from '../../resolver';
-import { asOsReachesIt, checkProtection, startDirectChecks } from '../check';
+import { checkProtection } from '../check';
+import { asOsReachesIt, startDirectChecks } from '../gather';
 
 const QUAD9 = PRESETS[5];
 const YEAR_MS = 365 * 24 * 3_600_000;

@@ -50,6 +50,9 @@ const CASES = [
         'paused_here',
         'paused_for_sign_in',
     ].map(cause => [cause, PAUSE]),
+    ...[null, { protocol: 'doh', usable: false }, { protocol: 'doh', usable: true }, { protocol: 'dot', usable: true }].map(
+        alternative => ['paused_network', PAUSE, { probe: { ok: false, code: 'timeout' }, alternative }],
+    ),
     ['needs_setup', { os: { setupDone: false, inUse: null } }, { applied: false }],
     ['needs_setup', byHand({ inUse: null })],
     ['needs_setup', byHand({ inUse: OTHER })],
