@@ -50,8 +50,8 @@ async function measure(step) {
  * @param {import('./resolver').Endpoint} endpoint
  * @returns {Promise<ProbeResult>}
  */
-export const probe = (transport, endpoint, signal, timeoutMs = PROBE_TIMEOUT_MS) =>
-    measure(() => query(transport, endpoint, { timeoutMs, signal }));
+export const probe = (transport, endpoint, signal) =>
+    measure(() => query(transport, endpoint, { timeoutMs: PROBE_TIMEOUT_MS, signal }));
 
 /**
  * A probe that works while the phone's DNS is dead, given the resolver's addresses. Where a query would have to look the

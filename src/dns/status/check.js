@@ -75,15 +75,16 @@ async function checkWithTraffic(subject, report) {
         if (!signal.aborted) report({ ...judgeTraffic(contextOf(subject), facts), ...flags });
     }
 
-    const gathering = gatherFacts(subject, lookupWithin(PROBE_TIMEOUT_MS), timeLeft);
-    const { facts, diagnosis } = await diagnoseIfNeeded(gathering, startDiagnosis, signal);
+    const { inTime, probing } = gatherFacts(subject, lookupWithin(PROBE_TIMEOUT_MS), timeLeft);
+    const { facts, diagnosis } = await diagnoseIfNeeded(inTime, startDiagnosis, signal);
     if (!diagnosis) return judge(facts);
 
-    if (facts.lookup === 'pending' || facts.remembered) judge(withDiagnosis(facts, diagnosis), { provisional: true });
-    const lookupFact = await systemLookup;
+    const mayChange = facts.lookup === 'pending' || facts.probe?.pending || facts.remembered;
+    if (mayChange) judge(withDiagnosis(facts, diagnosis), { provisional: true });
+    const [lookupFact, probe] = await Promise.all([systemLookup, probing]);
     // A remembered result says nothing about a resolver that has stopped answering since.
-    const latest = lookupFact.remembered && !facts.probe.ok ? await renewLookup(subject, lookupFact) : lookupFact;
-    judge(withDiagnosis({ ...facts, ...latest }, diagnosis));
+    const latest = lookupFact.remembered && !probe.ok ? await renewLookup(subject, lookupFact) : lookupFact;
+    judge(withDiagnosis({ ...facts, ...latest, probe }, diagnosis));
 }
 
 /** Finds out whether the resolver can be reached yet, during a pause for a sign-in. */
@@ -102,8 +103,8 @@ async function checkOtherResolver(subject, result) {
 }
 
 /**
- * Finds out what the phone's DNS is doing, and reports it within 3 seconds. If a system lookup is still under way by then,
- * it reports again when that ends. What it reports after the signal has aborted means nothing.
+ * Finds out what the phone's DNS is doing, and reports it within 3 seconds. If a lookup or the probe is still under way by
+ * then, it reports again when that ends. What it reports after the signal has aborted means nothing.
  *
  * @param {Subject} subject
  * @param {(result: import('./judge').CheckResult) => void} report

@@ -1,3 +1,4 @@
+import { resultWithin } from '../deadline';
 import { dialsByAddress, probe, PROBE_TIMEOUT_MS, probeByAddress } from '../probe';
 import { isPublicResolver, serverOf } from '../resolver';
 import { readCertificate } from './diagnose';
@@ -5,7 +6,7 @@ import { mayGoElsewhere } from './judge';
 
 /** @typedef {{ probe: Promise<object> | null, certificate: Promise<object | null> | null }} DirectChecks */
 
-const NO_TIME_LEFT = { ok: false, code: 'timeout' };
+const TOO_SLOW = { ok: false, code: 'timeout' };
 
 /** Leaves out bootstrap IPs that the OS does not use. A preset's are known to be right, and save a lookup. */
 export function asOsReachesIt(endpoint, { isPreset }, { usesBootstrapIps }) {
@@ -28,28 +29,38 @@ export function startDirectChecks(subject) {
 
 const mayBeInspected = ({ inputs, resolver }) => inputs.os.capabilities.trustsInstalledRoots && isPublicResolver(resolver);
 
-/** Resolves with undefined if there is no way to find the resolver's host. */
+/** Resolves with null if there is no way to find the resolver's host. */
 async function probeByName({ inputs, transport, endpoint, signal }, systemLookup, timeLeft) {
     // Lookups may be plain during a pause, and the resolver's answer is still needed to end one.
     if (inputs.os.desired.pause) return probeByAddress(transport, endpoint, timeLeft());
     // The OS never looks this host up, so the app does so only once its lookups are known not to be plain.
     if (endpoint.bootstrapIps.length > 0) {
         const { lookup } = await systemLookup;
-        if (lookup === 'plain' || lookup === 'failed') return undefined;
-        if (lookup === 'pending') return NO_TIME_LEFT;
+        if (lookup === 'plain' || lookup === 'failed') return null;
+        if (lookup === 'pending') return TOO_SLOW;
         const mayBePlain = lookup === 'cached' || (lookup === 'unknown' && mayGoElsewhere(inputs));
         if (mayBePlain) return probeByAddress(transport, endpoint, timeLeft());
     }
-    return probe(transport, endpoint, signal, timeLeft().timeoutMs);
+    return probe(transport, endpoint, signal);
 }
 
-/** Resolves with the facts of every check: the system lookup, the probe and, where it matters, the certificate. */
-export async function gatherFacts(subject, systemLookup, timeLeft) {
-    const { endpoint, started = startDirectChecks(subject) } = subject;
-    const [lookupFact, probed, certificate] = await Promise.all([
+/**
+ * Starts what every check needs besides the system lookup: the probe and, where it matters, the certificate.
+ *
+ * @returns `inTime` resolves with the facts as they stand within the check's time. A probe that had to wait for the lookup
+ *     still gets its own 3 seconds, so it may be `pending` there. `probing` resolves with its result.
+ */
+export function gatherFacts(subject, systemLookup, timeLeft) {
+    const { endpoint, signal, started = startDirectChecks(subject) } = subject;
+    const probing = started.probe ?? probeByName(subject, systemLookup, timeLeft);
+    const inTime = Promise.all([
         systemLookup,
-        started.probe ?? probeByName(subject, systemLookup, timeLeft),
+        resultWithin(PROBE_TIMEOUT_MS, probing, signal),
         started.certificate ?? (mayBeInspected(subject) ? readCertificate(subject, endpoint, timeLeft()) : null),
-    ]);
-    return { ...lookupFact, probe: probed, certificate };
+    ]).then(([lookupFact, probed = { ...TOO_SLOW, pending: true }, certificate]) => ({
+        ...lookupFact,
+        probe: probed,
+        certificate,
+    }));
+    return { inTime, probing };
 }

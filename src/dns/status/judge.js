@@ -21,7 +21,7 @@ import { CAUSES } from './wording';
  * @property {'checking' | 'connected' | 'error' | 'off'} state
  * @property {string | null} errorCode
  * @property {Facts} facts
- * @property {true} [provisional] A system lookup is still under way.
+ * @property {true} [provisional] Part of the check is still under way.
  */
 
 /** The native causes under which the OS has what the desired state asks for, with the switch on. */

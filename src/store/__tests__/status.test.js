@@ -80,6 +80,14 @@ describe.each(['iphone', 'android'])('on %s', kind => {
         expect(await run(ON)).toMatchObject({ cause: 'slow', errorCode: 'timeout', tone: 'warning', outage: false });
     });
 
+    test.each(['doh', 'dot'])(
+        'a resolver that answers within 3 seconds over a satellite link is not slow (%s)',
+        async protocol => {
+            const { run } = await openApp({ kind, network: { delayMs: 700 } });
+            expect(await run(setPresetProtocol(protocol), ON)).toMatchObject({ cause: 'connected' });
+        },
+    );
+
     test.each(['1970-01-02', '2099-01-01'])('a clock that says %s is named', async date => {
         const { run, phone } = await openApp({ kind });
         phone.setClock(date);

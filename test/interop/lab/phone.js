@@ -6,18 +6,18 @@ import { createPhone } from '../../standIns/phone';
 
 /**
  * A stand-in phone whose traffic is real: the app's goes through Node's sockets, and what the OS is told goes to the lab's
- * system resolver. stubby has no DoH, so this phone can apply only DoT.
+ * system resolver. stubby has no DoH, so by default this phone can apply only DoT.
  *
  * @param {'iphone' | 'android'} kind
  */
-export function createLabPhone(lab, kind) {
+export function createLabPhone(lab, kind, protocols = ['dot']) {
     const phone = createPhone({ kind, latency: 0 });
     const os = phone.services.dnsApplier;
     const enqueue = createQueue();
 
     async function readStatus() {
         const status = await os.status();
-        return { ...status, capabilities: { ...status.capabilities, protocols: ['dot'] } };
+        return { ...status, capabilities: { ...status.capabilities, protocols } };
     }
 
     async function applyToLab(change) {

@@ -97,7 +97,8 @@ export function createTransport({
         const target = parseUrl(options.url);
         const address = target.secure && !dialsHttps ? undefined : options.address;
         // A second request to a server saves the time of the lookup and the handshakes, but fails wherever they would.
-        const connection = `${target.host} ${target.port} ${address}`;
+        // No connection outlives a change to the network.
+        const connection = JSON.stringify([target.host, target.port, address, traits()]);
         const cold = !keptAlive.has(connection);
 
         const link = await locate({ ...target, address }, travel, cold ? 1 : 0);

@@ -170,7 +170,7 @@ test.each([
     ],
     ['a slow link', { protocol: 'doh', traits: { delayMs: 1200 } }, 'slow', {}],
     ['a link that is only slower than most', { ...ANDROID, traits: { delayMs: 800 } }, 'connected', {}],
-    ['a VPN', { protocol: 'doh', traits: { vpn: true }, network: { vpn: true } }, 'vpn', { probe: undefined }],
+    ['a VPN', { protocol: 'doh', traits: { vpn: true }, network: { vpn: true } }, 'vpn', { probe: null }],
 ])('%s is named within the probe’s 3 seconds', async (_, options, cause, facts) => {
     const [first] = (await check(options)).reports;
     expect(first).toMatchObject({ cause, facts });
