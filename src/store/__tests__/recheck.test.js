@@ -1,0 +1,73 @@
+import { ON } from '../../../test/support/changes';
+import { play } from '../../../test/support/clock';
+import { openApp } from '../../../test/support/openApp';
+import { keepChecking } from '../actions/recheck';
+import { selectCheck, selectStatus } from '../selectors';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe.each(['iphone', 'android'])('on %s', kind => {
+    test('while Home is in view, it notices a resolver that is blocked and one that comes back', async () => {
+        const { app, run, phone } = await openApp({ kind });
+        await run(ON);
+        const stop = app.dispatch(keepChecking());
+        const states = [];
+        app.subscribe(() => states.push(selectCheck(app.getState()).state));
+
+        phone.setNetwork({ silenced: ['Cloudflare'] });
+        await play(45_000);
+        expect(selectStatus(app.getState())).toMatchObject({ errorCode: 'timeout', outage: true });
+        phone.setNetwork('wifi');
+        await play(12_000);
+        expect(selectStatus(app.getState()).state).toBe('connected');
+        expect(states).not.toContain('checking');
+
+        stop();
+        await play(0);
+        expect(jest.getTimerCount()).toBe(0);
+    });
+
+    test('while Sotto is off, Home sends nothing however long it is in view', async () => {
+        const { app, traffic } = await openApp({ kind });
+        const stop = app.dispatch(keepChecking());
+        await play(120_000);
+        stop();
+        expect(traffic).toEqual([]);
+    });
+
+    test('1,000 network flaps in 10 seconds make one check', async () => {
+        const { run, phone, traffic } = await openApp({ kind });
+        await run(ON);
+        traffic.length = 0;
+        for (let flap = 0; flap < 1000; flap++) {
+            phone.setNetwork(flap % 2 ? 'wifi' : 'cellular');
+            await play(10);
+        }
+        expect(await run()).toMatchObject({ state: 'connected' });
+        expect(traffic.length).toBeLessThanOrEqual(8);
+    });
+
+    test('flaps that come in bursts make few checks too', async () => {
+        const { run, phone, traffic } = await openApp({ kind });
+        await run(ON);
+        traffic.length = 0;
+        for (let burst = 0; burst < 50; burst++) {
+            phone.setNetwork(burst % 2 ? 'wifi' : 'cellular');
+            await play(300);
+        }
+        expect(await run()).toMatchObject({ state: 'connected' });
+        expect(traffic.length).toBeLessThanOrEqual(50);
+    });
+
+    test('on a very slow link, Home does not flicker between slow and down', async () => {
+        const { app, run } = await openApp({ kind, network: { delayMs: 4000 } });
+        await run(ON);
+        const causes = new Set();
+        app.subscribe(() => causes.add(selectCheck(app.getState()).cause));
+        const stop = app.dispatch(keepChecking());
+        await play(40_000);
+        stop();
+        expect([...causes]).toEqual(['slow']);
+    });
+});
