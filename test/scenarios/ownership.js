@@ -209,6 +209,7 @@ const withTheGrant = [
             openApp(TRUST_HOME),
             action('setResolver', 'Cloudflare'),
             pause('timed'),
+            { error: 'nothing_to_pause' },
             turnOff,
             action('turnOff'),
             remove,

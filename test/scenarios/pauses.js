@@ -78,10 +78,6 @@ const onBothPhones = [
     },
     { name: 'a clock that is set back ends a pause', steps: [pause('timed'), set({ now: 1000 }), reconcile, RESUMED] },
     {
-        name: 'a pause that cannot be recorded is refused',
-        steps: [set({ diskFull: true }), pause('timed'), { error: 'storage', dns: CLOUDFLARE, pause: null }],
-    },
-    {
         name: 'a pause ends on a full disk',
         steps: [
             pause('timed'),
@@ -103,7 +99,7 @@ const onBothPhones = [
         steps: [pause('timed'), set({ diskFull: true }), wait(16 * MINUTE), pause('end'), RESUMED],
     },
     {
-        name: 'actions pause, but only while protection is on',
+        name: 'actions pause',
         steps: [
             action('pause'),
             {
@@ -113,9 +109,6 @@ const onBothPhones = [
             },
             action('pauseOnWifi'),
             { ok: true, pause: { kind: 'network' } },
-            turnOff,
-            action('pause'),
-            { ok: false, message: 'Protection is not on, so there is nothing to pause.' },
         ],
     },
 ];
@@ -217,9 +210,26 @@ const onAndroid = [
         ],
     },
     {
-        name: 'a pause that nothing could end is refused',
-        given: { watcherAllowed: false },
-        steps: [pause('timed'), { error: 'watcher_unavailable', settingWrites: [], ...RESUMED }],
+        name: 'a pause works as soon as the selected resolver has been put back by hand',
+        steps: [
+            changeInSettings(strict(FOREIGN)),
+            set({ setting: strict(CLOUDFLARE) }),
+            pause('timed'),
+            { ...PAUSED, cause: 'paused_timed' },
+            wait(15 * MINUTE),
+            RESUMED,
+        ],
+    },
+    {
+        name: 'a pause works on a trusted Wi-Fi where the selected resolver was set by hand',
+        steps: [
+            openApp(TRUST_HOME),
+            join(HOME),
+            changeInSettings(strict(CLOUDFLARE)),
+            { cause: 'on' },
+            action('pause'),
+            { ...PAUSED, ok: true, cause: 'paused_timed' },
+        ],
     },
     {
         name: 'a change in Settings during a pause is left alone when the pause is over',

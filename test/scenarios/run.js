@@ -6,6 +6,7 @@ import { failures, interruptedChanges } from './failures';
 import { migration } from './migration';
 import { ownership } from './ownership';
 import { pauses } from './pauses';
+import { refusals } from './refusals';
 import { rules } from './rules';
 import { CAFE, cutShort, reconcile, START, turnOff } from './steps';
 import { surfaces } from './surfaces';
@@ -18,7 +19,7 @@ import { surfaces } from './surfaces';
  * @property {(Function | object)[]} steps A function acts. An object holds some of what `observe` must then give.
  */
 
-const TABLE = { ownership, rules, pauses, failures, actions, surfaces, migration };
+const TABLE = { ownership, rules, pauses, refusals, failures, actions, surfaces, migration };
 
 /** Where lookups go now: a host or URL, or else the way in which the phone uses none. */
 function dnsOf(kind, { setting, profile, selected, links }) {

@@ -10,11 +10,12 @@ import { NATIVE_CAUSES, OTHER_DNS } from './wording';
 const MESSAGES = {
     not_set_up: 'Open Sotto once to set it up.',
     resolver_not_found: 'Resolver not found',
-    needs_grant: 'Sotto needs its one-time permission to change Private DNS. Open Sotto to set it up.',
-    nothing_to_pause: 'Protection is not on, so there is nothing to pause.',
+    needs_grant: `${ERROR_MESSAGES.needs_grant} Open Sotto to set it up.`,
+    nothing_to_pause: ERROR_MESSAGES.nothing_to_pause,
     wrong_token: 'Automation is off in Sotto, or the token is wrong.',
     disabled_by_os: ERROR_MESSAGES.disabled_by_os,
     storage: ERROR_MESSAGES.storage,
+    state_unreadable: ERROR_MESSAGES.state_unreadable,
     watcher_unavailable: ERROR_MESSAGES.watcher_unavailable,
 
     selected: '{resolver} is selected.',

@@ -5,7 +5,7 @@ import { failureFrom, isNativeFailure } from '~/dns/failure';
 const CALL_TIMEOUT_MS = 10_000;
 const NETWORK_TIMEOUT_MS = 2000;
 
-const NATIVE_CODES = ['storage', 'not_set_up', 'watcher_unavailable'];
+const NATIVE_CODES = ['storage', 'state_unreadable', 'not_set_up', 'nothing_to_pause', 'needs_grant', 'watcher_unavailable'];
 
 const UNREADABLE_NETWORK = {
     type: 'other',

@@ -61,7 +61,7 @@ describe('the switch, on real files', () => {
     test('does not take a state file that cannot be read for an absent one', () => {
         const folder = folderWith();
         mkdirSync(join(folder, 'desired-state.json'));
-        expect(() => createPhone({ folder }).run(openApp())).toThrow('storage');
+        expect(() => createPhone({ folder }).run(openApp())).toThrow('state_unreadable');
     });
 });
 

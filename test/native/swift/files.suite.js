@@ -54,7 +54,7 @@ describeOnPhone('the routine, on real files,', () => {
         await turnOn();
         rmSync(pathOf(STATE));
         mkdirSync(pathOf(STATE));
-        await expect(change({ pause: 'timed' })).rejects.toMatchObject({ code: 'storage' });
+        await expect(change({ pause: 'timed' })).rejects.toMatchObject({ code: 'state_unreadable' });
         expect(phone.os.saved.rules).toEqual(ON);
 
         expect(await change({ enabled: false })).toMatchObject({ cause: 'off' });
@@ -65,7 +65,7 @@ describeOnPhone('the routine, on real files,', () => {
         writeFileSync(phone.shared, '');
         phone.os.saved = { server: KIDS.server, rules: ON };
         expect(await runAction('turnOff')).toMatchObject({ ok: true });
-        await expect(turnOn()).rejects.toThrow(/^storage, caused by NSCocoaErrorDomain \d+/);
+        await expect(turnOn()).rejects.toThrow(/^state_unreadable, caused by storage, caused by NSCocoaErrorDomain \d+/);
         expect(phone.os.saved.rules).toEqual(OFF);
     });
 

@@ -37,7 +37,6 @@ export function runAction({ read, update }, type, resolverName) {
         change = { resolver: { id: entry.id, name: entry.name, server: entry.server } };
     }
     if (status.capabilities.needsGrant && !status.setupDone) return refused('needs_grant');
-    if (change.pause && (!status.desired.enabled || status.cause === 'changed_outside')) return refused('nothing_to_pause');
 
     try {
         const { snapshot, errors } = update(change);

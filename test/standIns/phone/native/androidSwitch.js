@@ -4,7 +4,15 @@ import { matchRule } from '~/dns/rules';
 
 import { AUTOMATIC, strict, write } from '../device';
 import { asRoutine, commonCalls, runAction } from './actions';
-import { dependsOnNetwork, FIRST_STATE, resolverAt, unlistedResolver, withNotice, withoutEndedPause } from './desiredState';
+import {
+    dependsOnNetwork,
+    FIRST_STATE,
+    resolverAt,
+    startsPause,
+    unlistedResolver,
+    withNotice,
+    withoutEndedPause,
+} from './desiredState';
 import { createErrorList, NativeError } from './errors';
 import { messageOf, renewSnapshot } from './snapshots';
 import { openStore } from './store';
@@ -169,8 +177,9 @@ function createCalls(device, memory) {
         if (owns(ownership, setting)) return ownership;
         const taken = { version: 2, earlier: setting, written: [setting], resolver: desired.resolver };
 
-        // The user has put the selected resolver back by hand. Where the rules would undo that, it is left alone.
-        const handedBack = before.enabled && isSelected(before, setting) && !(desired.enabled && suspension(desired, link));
+        // The user has put the selected resolver back by hand. It is left alone where Sotto would undo that unasked.
+        const wouldUndo = desired.enabled && suspension(desired, link) && !(startsPause(change) && desired.pause);
+        const handedBack = before.enabled && isSelected(before, setting) && !wouldUndo;
         if (handedBack) return { ...taken, earlier: ownership?.earlier ?? setting };
         if (!desired.enabled) return null;
         if (ownership && !change.enabled) return { ...ownership, written: [] };
@@ -183,7 +192,7 @@ function createCalls(device, memory) {
         device.watcherRunning = wanted && (device.watcherRunning || (mayStart && device.watcherAllowed));
         if (!state.desired.pause || device.watcherRunning) return;
         state.desired = { ...state.desired, pause: null };
-        if (!change.pause) return;
+        if (!startsPause(change)) return;
         errors.require('pause', () => {
             throw new NativeError('watcher_unavailable');
         });
@@ -229,7 +238,13 @@ function createCalls(device, memory) {
         const leftUnprotected = !memory.hasRun && wasLeftUnprotected(state, link, moment);
         memory.hasRun = true;
 
-        state.desired = withoutEndedPause(store.record(before, change, moment), moment);
+        function checkCanPause(desired) {
+            if (!device.granted) throw new NativeError('needs_grant');
+            const ownership = reviewOwnership({ ...state, desired }, before, change, link);
+            if (!owns(ownership, device.setting)) throw new NativeError('nothing_to_pause');
+        }
+
+        state.desired = withoutEndedPause(store.record(before, change, moment, checkCanPause), moment);
         if (!store.isLocked() || change.enabled === false) {
             if (leftUnprotected) state.desired = withNotice(state.desired, 'left_unprotected');
             if (!device.granted && change.enabled !== false) adoptSetting(state);

@@ -20,6 +20,8 @@ export const everConnects = rules => rules.some(({ action }) => action === 'conn
 
 export const dependsOnNetwork = rules => everConnects(rules) && rules.some(({ action }) => action === 'disconnect');
 
+export const startsPause = ({ pause }) => Boolean(pause) && pause !== 'end';
+
 export const turnedOff = desired => ({ ...desired, enabled: false, pause: null });
 
 export const withNotice = (desired, notice) => ({ ...desired, notices: [...new Set([...desired.notices, notice])] });
@@ -66,7 +68,7 @@ export function withoutEndedPause(desired, { now, wifi, bootId }) {
  * The desired state that a change asks for.
  *
  * @param {Moment} moment
- * @throws {NativeError} `not_set_up` if it would be on with no resolver or no rules.
+ * @throws {NativeError} `not_set_up` if it would be on with no resolver or no rules, and `nothing_to_pause` if paused while off.
  */
 export function afterChange(before, change, config, moment) {
     const renewed = findResolver(change.config, ({ id }) => id === before.resolver?.id);
@@ -74,8 +76,9 @@ export function afterChange(before, change, config, moment) {
     const rules = change.rules ?? before.rules;
     const enabled = change.enabled ?? before.enabled;
     if (enabled && !(resolver && rules)) throw new NativeError('not_set_up');
+    if (!enabled && startsPause(change)) throw new NativeError('nothing_to_pause');
 
     let pause = change.enabled === undefined ? before.pause : null;
-    if (change.pause) pause = enabled && change.pause !== 'end' ? startPause(change.pause, moment) : null;
+    if (change.pause) pause = startsPause(change) ? startPause(change.pause, moment) : null;
     return { ...before, enabled, resolver, rules, pause, notices: change.dismissNotices ? [] : before.notices };
 }

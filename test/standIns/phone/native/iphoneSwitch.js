@@ -155,7 +155,9 @@ function createCalls(device, memory) {
         if (os || store.hasDesired() || change.enabled === false) {
             const link = change.enabled === undefined && (change.pause || before.pause) ? readLink() : null;
             const moment = { now: device.now, wifi: link?.ssid ?? null, bootId: null };
-            desired = store.record(endPauseIfOver(before, link), change, moment);
+            desired = store.record(endPauseIfOver(before, link), change, moment, () => {
+                if (!statusOf(before, os, store.config).setupDone) throw new NativeError('nothing_to_pause');
+            });
         }
         if (os && (!store.isLocked() || change.enabled === false)) {
             const profile = change.remove ? null : profileFor(desired, os.profile, change.install);

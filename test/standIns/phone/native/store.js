@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 
-import { afterChange, turnedOff, withNotice } from './desiredState';
+import { afterChange, startsPause, turnedOff, withNotice } from './desiredState';
 import { NativeError } from './errors';
 import { createFiles, DamagedFile } from './files';
 import { createFormat1Reader, FORMAT_1 } from './format1';
@@ -68,7 +68,7 @@ export function openStore(device, memory, errors) {
         /** Returns the state with its new revision. Skipped if nothing has changed. */
         saveDesired(desired) {
             if (dequal(desired, stored) && !memory.unsaved) return desired;
-            if (store.isLocked()) throw new NativeError('storage');
+            if (store.isLocked()) throw new NativeError('state_unreadable');
             const revised = { ...desired, revision: desired.revision + 1 };
             files.write(DESIRED, revised);
             stored = revised;
@@ -82,8 +82,12 @@ export function openStore(device, memory, errors) {
             store.ownership = ownership;
         },
 
-        /** Records a change, and returns the state to carry out: `before` if the change failed, unless it turns off. */
-        record(before, change, moment) {
+        /**
+         * Records a change, and returns the state to carry out: `before` if the change failed, unless it turns off.
+         *
+         * @param {(paused: object) => void} checkCanPause Throws the reason why the phone cannot take a new pause.
+         */
+        record(before, change, moment, checkCanPause) {
             if (!store.isLocked()) {
                 for (const name of damaged) errors.attempt('set a file aside', () => files.rename(name, `${name}.damaged`));
             }
@@ -91,10 +95,11 @@ export function openStore(device, memory, errors) {
 
             let desired = before.pause && (change.enabled || change.pause === 'end') ? recordResumed(before) : before;
             errors.require('record the change', () => {
-                if (store.isLocked()) throw new NativeError('storage');
+                if (store.isLocked()) throw new NativeError('state_unreadable');
                 if (change.config) files.write(CONFIG, change.config);
                 store.config = change.config ?? store.config;
                 const changed = afterChange(desired, change, store.config, moment);
+                if (startsPause(change)) checkCanPause(changed);
                 if (!dequal(changed, desired)) desired = store.saveDesired(changed);
             });
             return desired;
