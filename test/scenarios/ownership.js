@@ -2,17 +2,14 @@ import { AUTOMATIC, PRIVATE_DNS_OFF, strict } from '../standIns/phone/device';
 import {
     action,
     ADGUARD,
-    CAFE,
     CELLULAR,
     changeInSettings,
     CLOUDFLARE,
-    custom,
     FAMILIES,
     FOREIGN,
     HOME,
     install,
     join,
-    KIDS,
     kill,
     openApp,
     pause,
@@ -35,147 +32,8 @@ const EARLIER_SETTINGS = [
     { mode: 'opportunistic', specifier: FOREIGN },
 ];
 
-const onBothPhones = [
-    {
-        name: 'one change turns on, and one turns off',
-        steps: [
-            openApp(),
-            { cause: 'off', resolver: 'Cloudflare' },
-            turnOn,
-            { dns: CLOUDFLARE, cause: 'on', inUse: 'Cloudflare', setupDone: true },
-            turnOff,
-            { dns: 'automatic', cause: 'off', inUse: null },
-        ],
-    },
-    {
-        name: 'a run with nothing to change writes nothing',
-        steps: [openApp(), turnOn, openApp(), { wrote: false }, turnOn, { wrote: false }],
-    },
-    {
-        name: 'selecting while off changes no lookup, and is used at the next turn on',
-        steps: [openApp(), select('Quad9'), { dns: 'automatic', enabled: false }, turnOn, { dns: QUAD9 }],
-    },
-    {
-        name: 'an edit of the selected resolver is applied',
-        steps: [
-            openApp(),
-            select('Kids'),
-            turnOn,
-            openApp({ resolvers: [custom('kids', 'Teens', { serverName: 'teens.example.net' })] }),
-            { dns: 'teens.example.net', resolver: 'Teens' },
-        ],
-    },
-    {
-        name: 'the phone stays on a resolver that has left the list',
-        steps: [openApp(), select('Kids'), turnOn, openApp({ resolvers: [] }), { dns: KIDS, cause: 'on', inUse: 'Kids' }],
-    },
-    {
-        name: 'nothing turns on before the app has sent its settings',
-        steps: [turnOn, { error: 'not_set_up', enabled: false, dns: 'automatic' }],
-    },
-];
-
-const onIphone = [
-    {
-        name: 'capabilities',
-        steps: [
-            {
-                capabilities: {
-                    protocols: ['doh', 'dot'],
-                    followsRules: true,
-                    takesExceptions: true,
-                    endsTimedPause: false,
-                    trustsInstalledRoots: true,
-                    usesBootstrapIps: true,
-                    flagsPortals: false,
-                    needsGrant: false,
-                    hasShortcutsApp: true,
-                    syncsLive: true,
-                },
-            },
-        ],
-    },
-    {
-        name: 'only installing or turning on adds the profile, and off keeps it as a lone disconnect rule',
-        steps: [
-            openApp(),
-            select('Quad9'),
-            turnOff,
-            { profile: null },
-            install,
-            { dns: 'automatic', profile: { server: { serverName: QUAD9 } } },
-            turnOn,
-            turnOff,
-            { setupDone: true, profile: { rules: [{ action: 'disconnect', interface: 'any' }] } },
-        ],
-    },
-    {
-        name: 'a removed profile stays removed',
-        steps: [
-            openApp(),
-            turnOn,
-            remove,
-            action('turnOff'),
-            { ok: true },
-            select('Quad9'),
-            action('setResolver', 'Kids'),
-            openApp(TRUST_HOME),
-            { profile: null, cause: 'off' },
-            turnOn,
-            { cause: 'needs_setup' },
-        ],
-    },
-    {
-        name: 'first set-up is told from being deselected later',
-        given: { selected: false },
-        steps: [
-            openApp(),
-            turnOn,
-            { cause: 'needs_setup', setupDone: false },
-            set({ selected: true }),
-            reconcile,
-            { cause: 'on' },
-            set({ selected: false }),
-            kill,
-            openApp(),
-            { cause: 'changed_outside', inUse: null, widget: { alert: null, buttonLabel: null } },
-        ],
-    },
-    {
-        name: 'a DoH URL is applied exactly',
-        steps: [
-            openApp(),
-            select('Web'),
-            turnOn,
-            {
-                dns: 'https://doh.example.net/Ab12/Kid%20Tablet?k=1',
-                cause: 'on',
-                inUseDetails: { id: 'doh', name: 'Web', host: null },
-            },
-        ],
-    },
-];
-
-const withTheGrant = [
-    {
-        name: 'capabilities',
-        steps: [
-            {
-                capabilities: {
-                    protocols: ['dot'],
-                    followsRules: false,
-                    takesExceptions: false,
-                    endsTimedPause: true,
-                    trustsInstalledRoots: false,
-                    usesBootstrapIps: false,
-                    flagsPortals: true,
-                    needsGrant: true,
-                    hasShortcutsApp: false,
-                    syncsLive: false,
-                },
-            },
-        ],
-    },
+/** Guarantee 1, for Android's Private DNS setting: Sotto undoes only what it did. */
+export const ownership = [
     {
         name: 'the phone is never on a third setting between two writes',
         steps: [
@@ -329,95 +187,4 @@ const withTheGrant = [
             { dns: 'automatic' },
         ],
     },
-];
-
-const withoutTheGrant = [
-    {
-        name: 'the switch waits for the user, and follows what they set',
-        steps: [
-            openApp(TRUST_HOME),
-            turnOn,
-            { cause: 'needs_setup', setupDone: false, watcher: 'unneeded' },
-            changeInSettings(strict(CLOUDFLARE)),
-            join(HOME),
-            { cause: 'on' },
-            select('Quad9'),
-            {
-                cause: 'finish_in_settings',
-                resolver: 'Quad9',
-                widget: { summary: 'This phone still uses Cloudflare.', tone: 'warning', resolverInUse: 'Cloudflare' },
-            },
-            turnOff,
-            reconcile,
-            { cause: 'finish_in_settings', enabled: false },
-            changeInSettings(AUTOMATIC),
-            { cause: 'off' },
-        ],
-    },
-    {
-        name: 'a preset that was set before the first launch is selected and on',
-        given: { setting: strict('DNS.Quad9.net') },
-        steps: [reconcile, openApp(), { cause: 'on', enabled: true, resolver: 'Quad9' }],
-    },
-    {
-        name: 'a resolver that is pasted while Sotto is off is selected and on',
-        steps: [
-            openApp(),
-            changeInSettings(strict(KIDS)),
-            { cause: 'on', resolver: 'Kids' },
-            changeInSettings(strict(QUAD9)),
-            { cause: 'on', resolver: 'Quad9' },
-        ],
-    },
-    {
-        name: 'a mistyped host is named, and a later change is told from first set-up',
-        steps: [
-            openApp(),
-            turnOn,
-            changeInSettings(strict('one.one.one.on')),
-            { cause: 'needs_setup', inUse: 'one.one.one.on' },
-            changeInSettings(strict(CLOUDFLARE)),
-            changeInSettings(strict(FOREIGN)),
-            { cause: 'changed_outside', inUse: FOREIGN, alert: null },
-        ],
-    },
-    {
-        name: 'a deleted resolver that is still in use keeps its name',
-        steps: [
-            openApp(),
-            changeInSettings(strict(KIDS)),
-            select('Cloudflare'),
-            openApp({ resolvers: [] }),
-            { cause: 'finish_in_settings', inUse: 'Kids' },
-        ],
-    },
-    {
-        name: 'the grant finishes a turn on that was waiting for it',
-        given: { setting: strict(FOREIGN), links: [CAFE] },
-        steps: [openApp(), turnOn, set({ granted: true }), reconcile, { dns: CLOUDFLARE }, turnOff, { dns: FOREIGN }],
-    },
-    {
-        name: 'the grant finishes a turn off that was waiting for it',
-        steps: [
-            openApp(),
-            changeInSettings(strict(CLOUDFLARE)),
-            turnOff,
-            set({ granted: true }),
-            reconcile,
-            { dns: 'automatic', cause: 'off' },
-        ],
-    },
-];
-
-/** Guarantee 1: Sotto undoes only what it did. */
-export const ownership = [
-    ...onBothPhones,
-    ...onIphone.map(scenario => ({ ...scenario, on: 'iphone' })),
-    ...withTheGrant.map(scenario => ({ ...scenario, on: 'android' })),
-    ...withoutTheGrant.map(({ name, given, steps }) => ({
-        name: `without the grant, ${name}`,
-        on: 'android',
-        given: { ...given, granted: false },
-        steps,
-    })),
-];
+].map(scenario => ({ ...scenario, on: 'android' }));

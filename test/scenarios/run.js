@@ -6,10 +6,13 @@ import { failures, interruptedChanges } from './failures';
 import { migration } from './migration';
 import { ownership } from './ownership';
 import { pauses } from './pauses';
+import { profiles } from './profiles';
 import { refusals } from './refusals';
 import { rules } from './rules';
 import { CAFE, cutShort, reconcile, START, turnOff } from './steps';
 import { surfaces } from './surfaces';
+import { switching } from './switching';
+import { withoutGrant } from './withoutGrant';
 
 /**
  * @typedef {object} Scenario
@@ -19,7 +22,19 @@ import { surfaces } from './surfaces';
  * @property {(Function | object)[]} steps A function acts. An object holds some of what `observe` must then give.
  */
 
-const TABLE = { ownership, rules, pauses, refusals, failures, actions, surfaces, migration };
+const TABLE = {
+    switching,
+    profiles,
+    ownership,
+    withoutGrant,
+    rules,
+    pauses,
+    refusals,
+    failures,
+    actions,
+    surfaces,
+    migration,
+};
 
 /** Where lookups go now: a host or URL, or else the way in which the phone uses none. */
 function dnsOf(kind, { setting, profile, selected, links }) {
@@ -82,8 +97,9 @@ function play(kind, routine, { given, steps }) {
  */
 export function describeScenarios(kind, routine) {
     const applying = scenarios => scenarios.filter(({ on = kind }) => on === kind);
+    const groups = Object.entries(TABLE).filter(([, scenarios]) => applying(scenarios).length > 0);
 
-    describe.each(Object.entries(TABLE))(`scenarios on ${kind}: %s`, (_, scenarios) => {
+    describe.each(groups)(`scenarios on ${kind}: %s`, (_, scenarios) => {
         test.each(applying(scenarios))('$name', scenario => void play(kind, routine, scenario));
     });
 
