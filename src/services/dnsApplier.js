@@ -63,8 +63,8 @@ import { listen, native } from './native';
  * @property {(resolver: NativeResolver | null, rules: Rule[] | null, options?: ApplyOptions) => Promise<DnsStatus>} apply
  *     Records the change, makes the OS match, reads the OS back and redraws the widgets. Null leaves the resolver or the
  *     rules as they are, so a call with no change finishes one that was cut short. It rejects with `disabled_by_os` if
- *     the OS refuses a change, which stays recorded; and with `storage`, `not_set_up` or `watcher_unavailable` if the
- *     change was not made.
+ *     the OS refuses a change, which stays recorded. If the change was not made, it rejects with `storage`,
+ *     `state_unreadable`, `not_set_up`, `nothing_to_pause`, `needs_grant` or `watcher_unavailable`.
  * @property {() => Promise<DnsStatus>} remove Turns off, and takes Sotto's configuration out of the OS.
  * @property {() => Promise<DnsStatus>} status Changes nothing.
  * @property {(listener: () => void) => () => void} onChange Fires when `status()` may have changed.
