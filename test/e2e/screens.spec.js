@@ -71,6 +71,22 @@ test('each kind of status is accessible, and keeps its main button in view with 
     await expectHome('Still on', 'Try again');
 });
 
+test('notices about damaged data leave the switch and the main button in view', async ({ app, page }) => {
+    await app.start();
+    await app.turnOn();
+    for (const key of ['sotto/data', 'sotto/history']) {
+        await page.evaluate(name => window.phone.services.storage.setItem(name, '{damaged'), key);
+    }
+    await page.reload();
+    await app.expectStatus('Connected');
+    await expect(app.toggle).toBeInViewport({ ratio: 1 });
+    await expect(app.text('Your saved resolvers and rules could not be read')).toBeInViewport({ ratio: 1 });
+
+    await app.phone('setNetwork', 'portal');
+    await app.expectStatus('may need a sign-in');
+    await expect(app.button('Pause and sign in')).toBeInViewport({ ratio: 1 });
+});
+
 test('with reduced motion, the switch keeps still while checking', async ({ app, page }) => {
     await app.start();
     await app.phone('setNetwork', { silenced: ['Cloudflare'] });

@@ -63,14 +63,14 @@ export default function Home({ navigation: { navigate } }) {
 
     return (
         <Screen>
-            <StorageNotices />
-            <PhoneNotices />
-            <KeptResolverNotice />
             <Hero status={status} />
             <SetupDoneNotice />
             {notice && (
                 <Banner tone={notice.tone ?? status.tone} title={notice.title} message={notice.message} actions={remedies} />
             )}
+            <StorageNotices />
+            <PhoneNotices />
+            <KeptResolverNotice />
             <Card>
                 <Row
                     icon={Server}
