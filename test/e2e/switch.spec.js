@@ -39,7 +39,8 @@ for (const phone of ['iphone', 'android']) {
     });
 }
 
-test('"How we know" lists the four facts, and follows the network', async ({ app }) => {
+test('"How we know" lists the four facts, follows the network, and has one "Check again" in view', async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
     await app.start();
     await app.turnOn();
     await app.button(/How we know/).click();
@@ -47,6 +48,8 @@ test('"How we know" lists the four facts, and follows the network', async ({ app
 
     await app.phone('setNetwork', 'vpn');
     await app.skipUntil(app.text('The system reports that it sent a lookup unencrypted.'));
+    await expect(app.button('Check again')).toHaveCount(1);
+    await expect(app.button('Check again')).toBeInViewport({ ratio: 1 });
 });
 
 test('Android: another Private DNS is named before it is replaced, comes back after, and can be kept', async ({ app }) => {

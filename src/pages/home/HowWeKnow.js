@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '~/components/Button';
 import Card from '~/components/Card';
+import Dock from '~/components/Dock';
 import OutcomeRow from '~/components/OutcomeRow';
 import Screen from '~/components/Screen';
 import { describeFacts } from '~/dns/status/facts';
@@ -19,10 +20,17 @@ export default function HowWeKnow() {
     const resolver = useSelector(selectActiveResolver);
     const endpoint = useSelector(selectActiveEndpoint);
     const checking = check.state === 'checking';
+    const footer = (
+        <Dock>
+            <Button loading={checking} onPress={() => dispatch(reconcile())}>
+                Check again
+            </Button>
+        </Dock>
+    );
 
     return (
-        <Screen>
-            <StatusLine />
+        <Screen footer={footer}>
+            <StatusLine omitRemedy="checkAgain" />
             <Text style={type.note}>
                 A resolver can be up while the phone ignores it. So Sotto checks four things before it says “Connected”.
             </Text>
@@ -31,9 +39,6 @@ export default function HowWeKnow() {
                     <OutcomeRow key={label} title={label} outcome={checking ? 'pending' : outcome} detail={detail} />
                 ))}
             </Card>
-            <Button loading={checking} onPress={() => dispatch(reconcile())}>
-                Check again
-            </Button>
             <ExceptionsInUse />
             <Text style={type.note}>
                 Encrypted DNS hides the names you look up. The network still sees the addresses you connect to, and often the

@@ -28,12 +28,13 @@ function wordsFor({ cause, headline, summary }, name) {
     return brief[cause] ? { lead: brief[cause], rest: '' } : { lead: `${headline}. `, rest: summary };
 }
 
-/** Home's status in one line, with its first way out, for screens that change it. */
-export default function StatusLine() {
+/** Home's status in one line, with its first way out. `omitRemedy` names one for which the screen has its own button. */
+export default function StatusLine({ omitRemedy }) {
     const dispatch = useDispatch();
     const status = useSelector(selectStatus);
     const { name } = useSelector(selectActiveResolver);
-    const [firstRemedy] = useRemedies(status, NEXT_STEPS[status.cause]);
+    const offered = (NEXT_STEPS[status.cause] ?? status.notice?.remedies)?.filter(each => each !== omitRemedy);
+    const [firstRemedy] = useRemedies(status, offered);
     const paused = status.cause.startsWith('paused');
     const remedy = paused
         ? { label: 'Resume', onPress: () => dispatch(resumeProtection()).catch(toastFailure) }
