@@ -19,13 +19,17 @@ const ICONS = { checking: CircleDashed, connected: ShieldCheck, error: ShieldAle
 const NEXT_STEPS = { off: ['turnOn'], off_other_dns: ['turnOn'] };
 
 /** The words to stress, and any that follow them. */
-function wordsFor({ cause, headline, summary }, name) {
+function wordsFor({ cause, headline, summary, notice }, name) {
     const brief = {
         checking: `Checking ${name}…`,
         connected: `Connected to ${name}`,
         off: 'Protection is off',
     };
-    return brief[cause] ? { lead: brief[cause], rest: '' } : { lead: `${headline}. `, rest: summary };
+    if (brief[cause]) return { lead: brief[cause], rest: '' };
+
+    // The button for location does not name it, so the notice's message has to.
+    const asksForLocation = notice?.remedies[0] === 'allowLocation';
+    return { lead: `${headline}. `, rest: asksForLocation ? notice.message : summary };
 }
 
 /** Home's status in one line, with its first way out. `omitRemedy` names one for which the screen has its own button. */
