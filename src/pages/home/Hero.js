@@ -20,6 +20,9 @@ import useCheckedAgo from './useCheckedAgo';
 
 const CAN_PAUSE = ['connected', 'slow'];
 
+/** While a pause is asked for, these causes mean that the phone has not taken it. */
+const PAUSE_REFUSED = ['not_applied', 'still_on'];
+
 /** For a tablet, a phone and a small phone. */
 const LAYOUTS = [
     { minHeight: 1000, alone: { diameter: 208 }, withNotice: { diameter: 208 } },
@@ -49,12 +52,13 @@ function useStatusFeedback({ state, headline }) {
 }
 
 /** A banner beneath has the screen's one filled button. At a portal, resuming before the sign-in would only fail again. */
-function PausedButtons({ hasNotice, onResume }) {
+function PausedButtons({ status: { cause, notice }, onResume }) {
     const dispatch = useDispatch();
     const { desired, capabilities } = useSelector(selectOs);
     const { portal, type: linkType } = useSelector(selectNetwork);
     const mayNeedSignIn = capabilities.flagsPortals ? portal : linkType === 'wifi';
-    const offersSignIn = desired.pause.forSignIn && mayNeedSignIn && !hasNotice;
+    const offersSignIn = desired.pause.forSignIn && mayNeedSignIn && !notice;
+    const refused = PAUSE_REFUSED.includes(cause);
 
     return (
         <>
@@ -62,8 +66,8 @@ function PausedButtons({ hasNotice, onResume }) {
                 {offersSignIn && (
                     <Button onPress={() => dispatch(pauseAndSignIn()).catch(toastFailure)}>Open sign-in page</Button>
                 )}
-                <Button kind={offersSignIn || hasNotice ? 'tonal' : 'filled'} icon={Play} onPress={onResume}>
-                    Resume
+                <Button kind={offersSignIn || notice ? 'tonal' : 'filled'} icon={!refused && Play} onPress={onResume}>
+                    {refused ? 'Cancel the pause' : 'Resume'}
                 </Button>
             </View>
             {/* Until a portal lets it through, Android sends the browser over mobile data. */}
@@ -144,7 +148,7 @@ export default function Hero({ status }) {
             <ProtectionSwitch enabled={enabled} status={status} diameter={diameter} onPress={toggle} />
             <StatusWords status={status} compact={compact} />
             <View style={[styles.buttons, !hasNotice && styles.twoButtons]}>
-                {enabled && paused && <PausedButtons hasNotice={hasNotice} onResume={resume} />}
+                {enabled && paused && <PausedButtons status={status} onResume={resume} />}
                 {enabled && !paused && status.state !== 'checking' && <ProtectingButtons status={status} />}
             </View>
         </View>

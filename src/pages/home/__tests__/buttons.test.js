@@ -25,3 +25,14 @@ test('the status line says that "Continue" asks for location', async () => {
     await press('Continue');
     expect(phone.memory.location).toBe('granted');
 });
+
+test.each(['iphone', 'android'])('a pause that the phone has refused can be cancelled (%s)', async kind => {
+    const phone = await openHome(kind, ON);
+    await press('Pause');
+    await settle(() => phone.setFault('os-refuses'));
+    await press(/15 minutes/);
+    await press('Back');
+
+    await press('Cancel the pause');
+    expectText('Connected');
+});
