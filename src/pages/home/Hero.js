@@ -30,7 +30,7 @@ const LAYOUTS = [
     { minHeight: 0, alone: { diameter: 112 }, withNotice: { diameter: 88, compact: true } },
 ];
 
-/** A longer headline is set narrower, so that its two lines are of about the same length. */
+/** On a phone a longer headline is set narrower, so that its two lines are of about the same length. */
 const ONE_LINE_HEADLINE_LENGTH = 21;
 const WRAPPED_HEADLINE_WIDTH = 220;
 
@@ -99,10 +99,11 @@ function ProtectingButtons({ status: { cause, notice, tone } }) {
 
 function StatusWords({ status: { cause, headline, notice, summary, tone }, compact }) {
     const { fontScale } = useWindowDimensions();
-    const wraps = !compact && headline.length > ONE_LINE_HEADLINE_LENGTH;
+    const narrow = useFrameSize(frame => frame.width < size.column);
+    const wraps = narrow && !compact && headline.length > ONE_LINE_HEADLINE_LENGTH;
 
     return (
-        <View role="status" style={[styles.words, compact && styles.compactWords]}>
+        <View role="status" style={[styles.words, narrow && styles.narrowWords, compact && styles.compactWords]}>
             <Text
                 style={[
                     compact ? type.title : type.display,
@@ -157,7 +158,8 @@ export default function Hero({ status }) {
 
 const styles = StyleSheet.create({
     hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-    words: { alignItems: 'center', gap: space.xs, marginTop: space.md, maxWidth: 288 },
+    words: { alignItems: 'center', gap: space.xs, marginTop: space.md },
+    narrowWords: { maxWidth: 288 },
     compactWords: { marginTop: space.sm },
     centered: { textAlign: 'center' },
     summary: { alignSelf: 'stretch', color: colors.muted, textAlign: 'center' },

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Image, StyleSheet, Text, View } from 'react-native';
+import { Image, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 
 import Banner from '~/components/Banner';
@@ -19,6 +19,9 @@ import { describeInUse } from './inUse';
 import PurposePicker from './PurposePicker';
 import { purposesWith } from './purposes';
 
+/** In a taller window, half of the extra height goes above the content. */
+const TALLEST_PHONE = 960;
+
 const describePermission = ({ needsGrant }) =>
     needsGrant
         ? 'Sotto uses Android’s Private DNS. Set it by hand, or give Sotto a one-time permission.'
@@ -31,6 +34,7 @@ export default function Onboarding({ navigation }) {
     const { dispatch, getState } = useStore();
     const os = useSelector(selectOs);
     const current = useSelector(selectCurrentResolver);
+    const extraHeight = Math.max(0, useWindowDimensions().height - TALLEST_PHONE);
     const [pickedId, setPickedId] = useState(null);
     const [pressed, setPressed] = useState(null);
 
@@ -76,7 +80,7 @@ export default function Onboarding({ navigation }) {
     return (
         <>
             <Screen>
-                <View style={styles.welcome}>
+                <View style={[styles.welcome, { marginTop: extraHeight / 2 }]}>
                     <View style={styles.masthead}>
                         <Image source={mark} alt="" style={styles.mark} />
                         <Text role="heading" style={styles.title}>
