@@ -66,3 +66,17 @@ test('Android: another Private DNS is named before it is replaced, comes back af
     await app.expectStatus('Connected');
     expect(await app.phone('resolverInUse')).toMatchObject({ serverName: 'kids.example.net' });
 });
+
+test('after a site check, the next link can be pasted without deleting the last', async ({ app, page }) => {
+    await app.start();
+    await app.phone('runAction', 'setResolver', 'AdGuard DNS');
+    await app.phone('runAction', 'turnOn');
+    await app.button('A site won’t open?').click();
+    await app.field('Link or site name').fill('nonexistent.org');
+    await app.button('Check').click();
+
+    await app.button('Check another site').click();
+    await page.evaluate(() => navigator.clipboard.writeText('https://ads.example.org/offer'));
+    await app.button('Paste and check').click();
+    await expect(app.text('AdGuard DNS blocks this site')).toBeVisible();
+});

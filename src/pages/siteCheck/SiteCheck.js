@@ -84,7 +84,14 @@ export default function SiteCheck() {
                     Check
                 </Button>
             )}
-            {outcome && <SiteResult site={site} outcome={outcome} onRecheck={() => check(text)} />}
+            {outcome && (
+                <>
+                    <SiteResult site={site} outcome={outcome} onRecheck={() => check(text)} />
+                    <Button kind="text" onPress={() => edit('')}>
+                        Check another site
+                    </Button>
+                </>
+            )}
         </Screen>
     );
 }
