@@ -55,7 +55,7 @@ function Notice({ name, status, damage }) {
     if (status === 'unreadable') return <Unreadable name={name} onAccept={accept} />;
     if (status === 'newer') {
         return (
-            <Banner title={unreadableTitle} message={`The data is from a newer Sotto, so update the app. ${untouched}`} />
+            <Banner title={unreadableTitle} message={`${untouched} The data is from a newer Sotto, so update the app.`} />
         );
     }
     if (damage.length === 0) return null;

@@ -29,7 +29,7 @@ const SENTENCES = {
     rule: () => 'A Wi-Fi name or an exception was lost. Check Rules.',
     setting: () => 'A setting was reset. Check Settings.',
     sync: () => 'A sync record was damaged. The next sync replaces it.',
-    history: () => 'Damaged results were set aside. Clear History in Settings erases them too.',
+    history: () => 'Damaged results were set aside. “Clear History” in Settings erases them too.',
 };
 
 function titleFor(kinds) {

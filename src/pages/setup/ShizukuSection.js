@@ -22,7 +22,7 @@ const STAGES = {
     },
     not_running: {
         title: 'Step 2 of 3: start Shizuku',
-        text: 'It is installed, but not running. Join a Wi-Fi, follow its steps for wireless debugging, and come back here.',
+        text: 'It is not running yet. Join a Wi-Fi, follow its steps for wireless debugging, and come back here.',
         label: 'Open Shizuku',
         action: () => openSettings('shizuku'),
     },

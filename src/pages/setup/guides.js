@@ -62,7 +62,7 @@ export function turnOnByHand({ cause }, name, hostname) {
 
 /** @returns {Guide} */
 export const turnOffByHand = name => ({
-    title: 'Turn Private DNS off',
+    title: 'Set Private DNS to Automatic',
     lead: `Until you do, this phone goes on using ${name}. Sotto checks the result when you return.`,
     steps: [FIND_PRIVATE_DNS, { text: 'Choose “Automatic”, save, and come back here.' }],
 });
