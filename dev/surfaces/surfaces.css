@@ -145,6 +145,11 @@
     }
 }
 
+/* The real widgets shrink a name to fit. At this size, the longest preset's fits. */
+.widgets .widget.small span {
+    font-size: 12px;
+}
+
 /* An icon beside two lines. */
 .panel .toggle,
 .notification .face {
