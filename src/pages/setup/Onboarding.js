@@ -47,20 +47,20 @@ export default function Onboarding({ navigation }) {
         navigation.reset({ index: names.length - 1, routes: names.map(name => ({ name })) });
     }
 
-    async function selectChosen() {
-        if (chosen.id !== selectActiveResolver(getState()).id) await attempt(chooseResolver(chosen.id));
-    }
+    /** Stays on this screen if the choice cannot be stored, since going on would set up another resolver. */
+    const withChosen = next => async () => {
+        const isSelected = () => selectActiveResolver(getState()).id === chosen.id;
+        if (!isSelected()) await attempt(chooseResolver(chosen.id));
+        if (isSelected()) await next();
+        else setPressed(null);
+    };
 
     async function install() {
-        await selectChosen();
         await attempt(installConfiguration());
         await (selectOs(getState()).setupDone ? leaveFor('Home') : leaveFor('Home', 'Setup'));
     }
 
-    async function skip() {
-        await selectChosen();
-        await leaveFor('Home');
-    }
+    const skip = () => leaveFor('Home');
 
     async function keep() {
         await attempt(keepResolverInUse());
@@ -108,8 +108,8 @@ export default function Onboarding({ navigation }) {
             </Screen>
             <Dock>
                 <View style={styles.buttons}>
-                    <Button {...buttonProps('install', install)}>Install DNS configuration</Button>
-                    <Button kind="text" {...buttonProps('skip', skip)}>
+                    <Button {...buttonProps('install', withChosen(install))}>Install DNS configuration</Button>
+                    <Button kind="text" {...buttonProps('skip', withChosen(skip))}>
                         Not now
                     </Button>
                 </View>

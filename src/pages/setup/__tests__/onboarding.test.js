@@ -45,6 +45,19 @@ test('the purpose is kept when iOS refuses the configuration', async () => {
     expect(phone.memory.opened).toBe('dns');
 });
 
+test('a purpose that cannot be stored does not lead to the steps for another resolver', async () => {
+    const phone = await renderApp(createPhone({ kind: 'android', permission: 'missing' }));
+    phone.setFault('disk-full');
+    await press(/For a child/, 'radio');
+    await press(INSTALL);
+    expectText(/^That could not be saved/);
+    expect(screen.getByRole('radio', { name: /For a child/ })).toBeChecked();
+
+    phone.setFault(null);
+    await press(INSTALL);
+    expectText('Switch to AdGuard Family');
+});
+
 test('after the steps Home says that one tap is left, until that tap', async () => {
     const phone = await renderApp(createPhone({ permission: 'missing' }));
     await press(INSTALL);
