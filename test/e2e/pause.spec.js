@@ -57,6 +57,14 @@ for (const phone of ['iphone', 'android']) {
     });
 }
 
+test('an iPhone that finds its protocol blocked after a sign-in gets back to Connected with one tap', async ({ app }) => {
+    await pauseAtPortal(app, 'iphone');
+    await app.phone('setNetwork', { ssid: 'Hotel Guest', blockedPorts: [443] });
+    await app.button('Use DoT').click();
+    await app.expectStatus('Connected');
+    await expectLookups(app, 'encrypted');
+});
+
 test('an iPhone reminds after 15 minutes, and Resume works with the app closed', async ({ app }) => {
     const notifications = app.region('Notifications');
     await pauseFor15Minutes(app, 'iphone');

@@ -44,8 +44,9 @@ export function networkLabel({ type, ssid }, settings) {
 
 /** The rule that decides on this network, in a few words. */
 export function ruleLabel(settings, network) {
-    const { label, applies, trusted } = decide(settings, network);
+    const { label, applies, trusted, guessed } = decide(settings, network);
     if (trusted) return 'Excluded as a trusted network';
+    if (guessed && settings.excludeSsids.length > 0) return `Rule: ${label}, unless trusted`;
     return applies || network.type === 'none' ? `Rule: ${label}` : `Rule: ${label}, so off here`;
 }
 

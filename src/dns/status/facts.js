@@ -56,11 +56,11 @@ export function describeFacts(result, { resolver: { name }, endpoint }) {
     const fact = (label, [outcome, detail]) => ({ label, outcome, detail });
     return [
         fact(
-            'The phone has the setting',
+            'The setting is applied',
             either(
                 applied,
-                `It has ${name} over ${protocol}, with your rules.`,
-                `It does not have ${name} selected with your latest settings.`,
+                `The phone has ${name} over ${protocol}, with your rules.`,
+                `The phone does not have ${name} selected with your latest settings.`,
             ),
         ),
         fact(

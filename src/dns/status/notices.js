@@ -53,14 +53,21 @@ function wayAround({ facts: { alternative }, os, name }) {
 
 const unreachable = (title, message) => context => notice(title, `${message} ${wayAround(context)}`, ...WAYS_AROUND);
 
+function portBlocked(context) {
+    if (context.facts.alternative?.usable)
+        return notice('Another route works', wayAround(context), 'otherProtocol', 'pause');
+    const message = context.os.setupDone ? `This phone has no other private route to ${context.name}.` : wayAround(context);
+    return notice('Pause to get online', message, 'pause');
+}
+
 function certificateError({ os, facts }) {
     const { userRoot, otherHost, outsideDates } = facts.certificate ?? {};
     const addresses = os.capabilities.usesBootstrapIps ? 'address and bootstrap IPs' : 'address';
     if (userRoot) return 'This network inspects connections, and the phone does not accept that for DNS.';
-    if (otherHost) return `It was issued for another name. Check the resolver’s ${addresses}.`;
+    if (otherHost) return `The certificate was issued for another name. Check the resolver’s ${addresses}.`;
     return outsideDates
-        ? 'It has expired, or the phone’s date is wrong.'
-        : 'No authority that this phone trusts has issued it.';
+        ? 'The certificate has expired, or the phone’s date is wrong.'
+        : 'No authority that this phone trusts has issued the certificate.';
 }
 
 function untrustedCertificate(context) {
@@ -136,13 +143,7 @@ export const NOTICES = {
 
     portal,
     portal_likely: portal,
-    port_blocked: context =>
-        notice(
-            context.facts.alternative?.usable ? 'Another route works' : 'Pause to get online',
-            wayAround(context),
-            'otherProtocol',
-            'pause',
-        ),
+    port_blocked: portBlocked,
     wrong_clock: () =>
         notice(
             'The phone’s clock looks wrong',

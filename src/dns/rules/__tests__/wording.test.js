@@ -25,13 +25,13 @@ test('a Wi-Fi with no readable name is just “Wi-Fi” until a rule needs the n
 test.each([
     ['always', link('cellular'), 'Rule: always on'],
     ['always', link('wifi', 'Home'), 'Excluded as a trusted network'],
-    ['always', link('wifi', 'Home', 'foreground'), 'Rule: always on'],
+    ['always', link('wifi', 'Home', 'foreground'), 'Rule: always on, unless trusted'],
     ['wifi', link('cellular'), 'Rule: Wi-Fi only, so off here'],
     ['wifi', link('none'), 'Rule: Wi-Fi only'],
     ['cellular', link('cellular'), 'Rule: cellular only'],
     ['ssids', link('wifi', 'Cafe'), 'Rule: specific Wi-Fi only'],
     ['ssids', link('wifi', 'Hotel'), 'Rule: specific Wi-Fi only, so off here'],
-    ['ssids', link('wifi', null, 'denied'), 'Rule: any Wi-Fi without location'],
+    ['ssids', link('wifi', null, 'denied'), 'Rule: any Wi-Fi without location, unless trusted'],
 ])('mode %s on %j is labelled %j', (mode, network, label) => {
     expect(ruleLabel(inMode(mode), network)).toBe(label);
 });
