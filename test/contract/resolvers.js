@@ -68,14 +68,17 @@ function filterAssumption(preset) {
     });
 }
 
+const checkNamesAssumption = preset =>
+    assumption(`${preset.name} has an address for every name that Home’s check looks up`, async transport => {
+        for (const name of CHECK_NAMES) assertAddress(await ask(transport, preset, name));
+    });
+
 export const RESOLVER_ASSUMPTIONS = [
     ...PRESETS.flatMap(preset => ['doh', 'dot'].flatMap(protocol => endpointAssumptions(preset, protocol))),
     ...PROVIDERS.filter(({ check }) => check).map(otherResolverAssumption),
     ...PRESETS.filter(filterTestName).map(filterAssumption),
+    ...PRESETS.map(checkNamesAssumption),
 
-    assumption('Every name that Home’s check looks up has an address', async transport => {
-        for (const name of CHECK_NAMES) assertAddress(await ask(transport, UNFILTERED, name));
-    }),
     assumption(`${CANARY.name} is at ${CANARY.address}`, async transport => {
         assert.equal(realAddressesIn(await ask(transport, UNFILTERED, CANARY.name)).join(), CANARY.address);
     }),
