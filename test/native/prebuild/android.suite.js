@@ -1,5 +1,5 @@
-import { existsSync } from 'node:fs';
-import { basename, dirname } from 'node:path';
+import { existsSync, readFileSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 
 import appConfig from '../../../app.config';
@@ -49,6 +49,13 @@ describe('the Android project', () => {
         expect(project.read('android/gradle.properties')).toMatch(/^android\.minSdkVersion=29$/m);
         expect(application['android:usesCleartextTraffic']).toBe('true');
         expect(application).not.toHaveProperty(['android:networkSecurityConfig']);
+    });
+
+    test('is built with the version of Kotlin that CI installs', () => {
+        const [, version] = /^kotlin = "(.+)"$/m.exec(project.read('node_modules/react-native/gradle/libs.versions.toml'));
+        const ci = readFileSync(join(__dirname, '../../../.ci/run'), 'utf8');
+        expect(project.read('android/gradle.properties')).not.toContain('kotlinVersion');
+        expect(/^install_kotlin\(\)[^}]+?version=(\S+)/m.exec(ci)[1]).toBe(version);
     });
 
     test('has the build number of the iPhone app', () => {
