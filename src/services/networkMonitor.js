@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { Platform } from 'react-native';
 import NetInfo from '@react-native-community/netinfo';
 
 import { listen, native } from './native';
@@ -24,24 +24,11 @@ import { listen, native } from './native';
 // By default NetInfo would call a Google host every minute.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-/** On Android, NetInfo reads the Wi-Fi name at each change for as long as it has a listener, which counts as using location. */
-function listenToNetInfoInForeground(listener) {
-    let unsubscribe = null;
-    function update(appState) {
-        if (appState === 'background') {
-            unsubscribe?.();
-            unsubscribe = null;
-        } else {
-            unsubscribe ??= NetInfo.addEventListener(() => listener());
-        }
-    }
-    const subscription = AppState.addEventListener('change', update);
-    update(AppState.currentState);
-    return () => {
-        subscription.remove();
-        unsubscribe?.();
-    };
-}
+/**
+ * Not on Android, where the module reports every change anyway. NetInfo reads the Wi-Fi name there, which counts as using
+ * location, and would go on doing so in the background: unsubscribing leaves its native listener in place.
+ */
+const listenToNetInfo = listener => (Platform.OS === 'android' ? () => {} : NetInfo.addEventListener(() => listener()));
 
 /** @type {NetworkMonitor} */
 export const networkMonitor = {
@@ -49,7 +36,7 @@ export const networkMonitor = {
     current: async () => JSON.parse(await native.readNetwork()),
     onChange(listener) {
         // NetInfo reports a new kind of link; the module, one Wi-Fi giving way to another and a VPN coming or going.
-        const stops = [listenToNetInfoInForeground(listener), listen('onNetworkChange', listener)];
+        const stops = [listenToNetInfo(listener), listen('onNetworkChange', listener)];
         return () => stops.forEach(stop => stop());
     },
 };

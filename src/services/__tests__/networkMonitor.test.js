@@ -1,37 +1,32 @@
-import { AppState } from 'react-native';
-import NetInfo from '@react-native-community/netinfo';
-
-import { networkMonitor } from '../networkMonitor';
-
-jest.mock('@react-native-community/netinfo', () => ({
-    configure: jest.fn(),
-    fetch: async () => ({ type: 'none', isConnected: false }),
-    addEventListener: jest.fn(),
-}));
 jest.mock('../native', () => ({ native: { readNetwork: async () => '{"type":"wifi"}' }, listen: () => () => {} }));
 
-test('NetInfo is told never to call out', () => {
-    const [[{ reachabilityShouldRun }]] = NetInfo.configure.mock.calls;
+/** The monitor on the real NetInfo, of which only the native half is replaced. */
+function loadOn(platform) {
+    jest.resetModules().clearAllMocks();
+    const { NativeModules, Platform } = require('react-native');
+    Platform.OS = platform;
+    NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ type: 'cellular', isConnected: true });
+    return { networkMonitor: require('../networkMonitor').networkMonitor, netInfo: NativeModules.RNCNetInfo };
+}
+
+test('on iOS, NetInfo reports a change, and is told never to call out or to read the Wi-Fi name', async () => {
+    const { networkMonitor, netInfo } = loadOn('ios');
+    await new Promise(resolve => networkMonitor.onChange(resolve));
+
+    const [[{ reachabilityShouldRun, shouldFetchWiFiSSID }]] = netInfo.configure.mock.calls;
     expect(reachabilityShouldRun()).toBe(false);
+    expect(shouldFetchWiFiSSID).toBeFalsy();
 });
 
 test('the link type comes from the OS, whatever NetInfo has cached', async () => {
-    expect(await networkMonitor.current()).toEqual({ type: 'wifi' });
+    expect(await loadOn('ios').networkMonitor.current()).toEqual({ type: 'wifi' });
 });
 
-test('NetInfo has no listener while the app is in the background', () => {
-    let listeners = 0;
-    NetInfo.addEventListener.mockImplementation(() => {
-        listeners++;
-        return () => listeners--;
-    });
+test('on Android, NetInfo gets neither of the calls that make it read the Wi-Fi name', () => {
+    const { networkMonitor, netInfo } = loadOn('android');
     const stop = networkMonitor.onChange(() => {});
-    const [, setAppState] = AppState.addEventListener.mock.lastCall;
-
-    const counts = ['inactive', 'background', 'active'].map(appState => {
-        setAppState(appState);
-        return listeners;
-    });
     stop();
-    expect([...counts, listeners]).toEqual([1, 0, 1, 0]);
+
+    expect(netInfo.addListener).not.toHaveBeenCalled();
+    expect(netInfo.getCurrentState).not.toHaveBeenCalled();
 });
