@@ -62,8 +62,10 @@ function otherResolverAssumption(provider) {
 function filterAssumption(preset) {
     const name = filterTestName(preset);
     return assumption(`${preset.name} blocks ${name}, which ${UNFILTERED.name} finds`, async transport => {
-        const reply = await ask(transport, preset, name);
-        assert(isBlocked(reply, preset), `Sotto does not read this as a block: ${JSON.stringify(reply)}`);
+        for (const [protocol, protocolName] of Object.entries(PROTOCOL_NAMES)) {
+            const reply = await queryOnce(transport, endpointOf(preset, protocol), name, 'A', LIMITS);
+            assert(isBlocked(reply, preset), `Over ${protocolName}, Sotto reads no block in ${JSON.stringify(reply)}`);
+        }
         assertAddress(await ask(transport, UNFILTERED, name));
     });
 }

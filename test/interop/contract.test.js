@@ -20,6 +20,7 @@ test('planted mismatches fail the assumptions about them, and no others', async 
     await servePreset(lab, PRESETS[0], 'dot', { '*.root-servers.net': 'A 192.0.2.66' });
     await servePreset(lab, PRESETS[0], 'doh', { '*.is-doh.help.every1dns.net': 'TXT "retired"' });
     await servePreset(lab, PRESETS[1], 'dot', { 'nudity.testcategory.com': 'A 192.0.2.80' });
+    await servePreset(lab, PRESETS[2], 'doh', { 'doubleclick.net': 'A 192.0.2.80' });
     await servePortalProbe(lab, 404);
 
     expect(await findBrokenAssumptions(lab.transport)).toEqual({
@@ -27,6 +28,7 @@ test('planted mismatches fail the assumptions about them, and no others', async 
         'Quad9 over DoH answers at the IPv6 address 2620:fe::9': expect.stringContaining('refused'),
         'Cloudflare for Families blocks nudity.testcategory.com, which Cloudflare finds':
             expect.stringContaining('192.0.2.80'),
+        'AdGuard DNS blocks doubleclick.net, which Cloudflare finds': expect.stringContaining('Over DoH'),
         'a.root-servers.net is at 198.41.0.4': expect.stringContaining('192.0.2.66'),
         'http://cp.cloudflare.com/generate_204 answers 204': expect.stringContaining('404'),
     });

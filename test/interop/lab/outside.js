@@ -1,6 +1,7 @@
 import { createServer as createHttpServer } from 'node:http';
 import { createSecureServer } from 'node:http2';
 import { connect, createServer as createTcpServer } from 'node:net';
+import { buffer } from 'node:stream/consumers';
 import { createServer as createTlsServer } from 'node:tls';
 
 import { PRESETS } from '~/dns/presets';
@@ -9,9 +10,10 @@ import { DEFAULT_PORTS, endpointOf } from '~/dns/resolver';
 import { bareNxdomain } from '../../standIns/internet/filters';
 import { serveRdap, whoisServer } from '../../standIns/internet/registries';
 import { json, notFound } from '../../standIns/internet/responses';
-import { framedServer } from '../../standIns/internet/wire';
+import { framedServer, replyTo } from '../../standIns/internet/wire';
 import { hostsOf } from './index';
 import { LOOPBACK } from './loopback';
+import { createSockets } from './transport/sockets';
 import { APEX } from './zones';
 
 const WEB = '192.0.2.80';
@@ -60,8 +62,9 @@ export async function servePreset(lab, preset, protocol, changes = {}) {
     const identity = await lab.authority.issue(hostsOf(endpoint));
     const { ports } = await lab.startResolver({ identity, zones, path: endpoint.url && new URL(endpoint.url).pathname });
     lab.network.route(hostsOf(endpoint), DEFAULT_PORTS[protocol], ports[protocol]);
-    if (preset.name === 'Quad9' && protocol === 'dot') {
-        await lab.serve(hostsOf(endpoint), DEFAULT_PORTS.dot, quad9Filter(identity, ports.plain));
+    if (preset.name === 'Quad9') {
+        const createFilter = protocol === 'dot' ? quad9Filter : quad9FilterOverDoh;
+        await lab.serve(hostsOf(endpoint), DEFAULT_PORTS[protocol], createFilter(identity, ports.plain));
     }
 }
 
@@ -84,6 +87,17 @@ function quad9Filter(identity, unboundPort) {
         };
     }
     return createTlsServer(identity, answering(createResponder));
+}
+
+function quad9FilterOverDoh(identity, unboundPort) {
+    const { exchange } = createSockets();
+    return createSecureServer(identity, async (request, response) => {
+        const query = await buffer(request);
+        const reply = query.includes('isitblocked')
+            ? replyTo(query, bareNxdomain('malware'))
+            : await exchange(unboundPort, query);
+        response.writeHead(200, { 'content-type': 'application/dns-message' }).end(reply);
+    });
 }
 
 function servePage({ authority, url }, response) {
