@@ -60,12 +60,22 @@ async function locate({ transport, random, inputs: { network } }, host, limits) 
     return [];
 }
 
-async function findAlternative(subject, addresses, limits) {
+/** A hosted filter's DoT name holds the account id that its DoH address keeps in the path, where the network cannot read it. */
+const wouldRevealAccount = ({ resolver, endpoint }, other) =>
+    !resolver.isPreset && other.protocol === 'dot' && other.serverName !== peerOf(endpoint).host;
+
+async function findAlternative(subject, addresses, readingCertificate, timeLeft) {
     const { resolver, endpoint, transport, inputs } = subject;
     const { protocols, trustsInstalledRoots } = inputs.os.capabilities;
     const other = endpointOf(resolver, endpoint.protocol === 'doh' ? 'dot' : 'doh');
     if (other.protocol === endpoint.protocol) return null;
+    if (wouldRevealAccount(subject, other)) {
+        // A network that inspects the connection has read the path already.
+        const shown = await readingCertificate;
+        if (!shown?.trusted || !shown.userRoot) return null;
+    }
 
+    const limits = timeLeft();
     const located = { ...other, bootstrapIps: addresses };
     const [{ ok }, certificate] = await Promise.all([
         probeByAddress(transport, located, limits),
@@ -90,10 +100,11 @@ export async function diagnose(subject, { lookupWorks, timeLeft }) {
     if (found?.length === 0) return { nameFound: false };
 
     const located = { ...endpoint, bootstrapIps: found ?? endpoint.bootstrapIps };
+    const readingCertificate = readCertificate(subject, located, timeLeft());
     const [probe, certificate, alternative] = await Promise.all([
         probeByAddress(transport, located, timeLeft()),
-        readCertificate(subject, located, timeLeft()),
-        findAlternative(subject, located.bootstrapIps, timeLeft()),
+        readingCertificate,
+        findAlternative(subject, located.bootstrapIps, readingCertificate, timeLeft),
     ]);
     return { probe, certificate, alternative };
 }

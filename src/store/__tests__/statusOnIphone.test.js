@@ -4,6 +4,7 @@ import { CHECK_NAMES } from '~/dns/status/systemLookup';
 import { chooseCustom, ON, trust, TRUST_HOME } from '../../../test/support/changes';
 import { play } from '../../../test/support/clock';
 import { openApp } from '../../../test/support/openApp';
+import { pauseAndSignIn } from '../actions/pause';
 import { chooseResolver, reconcile, setActiveProtocol, setPresetProtocol } from '../actions/protection';
 
 const [, , , , , QUAD9] = PRESETS;
@@ -130,6 +131,17 @@ test.each(['wifi', 'vpn'])('a DoH resolver with a bootstrap IP is never looked u
     await run(chooseCustom({ protocol: 'doh', url: 'https://doh.example.org/q', bootstrapIps: ['192.0.2.53'] }), ON);
     expect(traffic).not.toHaveLength(0);
     expect(traffic.filter(({ readable }) => readable?.includes('doh.example.org'))).toEqual([]);
+});
+
+test.each([
+    ['a slowish link', { delayMs: 300 }],
+    ['a portal', 'portal'],
+    ['a network that blocks DoH', { blockedPorts: [443] }],
+])('on %s, an account id in a DoH path is never put in a hostname', async (_, network) => {
+    const { run, traffic } = await openApp({ network });
+    await run(chooseCustom({ protocol: 'doh', url: 'https://dns.nextdns.io/ab12cd' }), ON, pauseAndSignIn());
+    expect(traffic).not.toHaveLength(0);
+    expect(JSON.stringify(traffic)).not.toContain('ab12cd');
 });
 
 test('being deselected is told from first set-up', async () => {
