@@ -40,4 +40,8 @@ export function sleep(ms, signal) {
 }
 
 /** The promise's result if it comes within this time, and otherwise undefined. The work behind it goes on either way. */
-export const resultWithin = (ms, promise, signal) => Promise.race([promise, sleep(ms, signal)]);
+export function resultWithin(ms, promise) {
+    let timer;
+    const timeUp = new Promise(resolve => (timer = setTimeout(resolve, ms)));
+    return Promise.race([promise, timeUp]).finally(() => clearTimeout(timer));
+}

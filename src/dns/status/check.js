@@ -33,8 +33,8 @@ const needsDiagnosis = ({ lookup, probe, certificate }) =>
  * Resolves with the facts, and with a diagnosis if they call for one. So that both fit in the probe's time, the diagnosis
  * starts as soon as the facts are late.
  */
-async function diagnoseIfNeeded(gathering, startDiagnosis, signal) {
-    const isLate = !(await resultWithin(HEAD_START_MS, gathering, signal));
+async function diagnoseIfNeeded(gathering, startDiagnosis) {
+    const isLate = !(await resultWithin(HEAD_START_MS, gathering));
     const startedEarly = isLate ? startDiagnosis() : null;
     const facts = await gathering;
     if (!needsDiagnosis(facts)) return { facts };
@@ -64,7 +64,7 @@ async function checkWithTraffic(subject, report) {
     const { signal } = subject;
     const timeLeft = countDown({ timeoutMs: PROBE_TIMEOUT_MS, signal });
     const systemLookup = lookUpThroughSystem(subject);
-    const lookupWithin = async ms => (await resultWithin(ms, systemLookup, signal)) ?? { lookup: 'pending' };
+    const lookupWithin = async ms => (await resultWithin(ms, systemLookup)) ?? { lookup: 'pending' };
 
     async function startDiagnosis() {
         const { lookup } = await lookupWithin(0);
@@ -76,7 +76,7 @@ async function checkWithTraffic(subject, report) {
     }
 
     const { inTime, probing } = gatherFacts(subject, lookupWithin(PROBE_TIMEOUT_MS), timeLeft);
-    const { facts, diagnosis } = await diagnoseIfNeeded(inTime, startDiagnosis, signal);
+    const { facts, diagnosis } = await diagnoseIfNeeded(inTime, startDiagnosis);
     if (!diagnosis) return judge(facts);
 
     const mayChange = facts.lookup === 'pending' || facts.probe?.pending || facts.remembered;
@@ -87,19 +87,34 @@ async function checkWithTraffic(subject, report) {
     judge(withDiagnosis({ ...facts, ...latest, probe }, diagnosis));
 }
 
-/** Finds out whether the resolver can be reached yet, during a pause for a sign-in. */
-async function checkSignIn(subject) {
-    const { inputs, transport, endpoint, signal } = subject;
+async function checkStatus(subject, report) {
+    const result = judgeWithoutTraffic(subject.inputs);
+    if (!result) return checkWithTraffic(subject, report);
+    if (!otherResolverMayBeDown(subject.inputs)) return report(result);
+
+    report({ ...result, provisional: true });
+    const lookup = await lookUpFresh(subject);
+    report(lookup === 'failed' ? { ...result, facts: { ...result.facts, lookup } } : result);
+}
+
+/** Resolves with the facts on whether the resolver can be reached, which the status of a paused phone does not show. */
+async function tryResolver(subject) {
+    const { transport, endpoint, signal } = subject;
     const timeLeft = countDown({ timeoutMs: PROBE_TIMEOUT_MS, signal });
     const gathering = probeByAddress(transport, endpoint, timeLeft()).then(probe => ({ probe }));
     const startDiagnosis = () => diagnose(subject, { lookupWorks: false, timeLeft });
-    const { facts, diagnosis } = await diagnoseIfNeeded(gathering, startDiagnosis, signal);
-    return judgeSignIn(inputs, { ...diagnosis, ...facts });
+    const { facts, diagnosis } = await diagnoseIfNeeded(gathering, startDiagnosis);
+    return { ...facts, ...diagnosis };
 }
 
-async function checkOtherResolver(subject, result) {
-    const lookup = await lookUpFresh(subject);
-    return lookup === 'failed' ? { ...result, facts: { ...result.facts, lookup } } : result;
+async function checkDuringSignIn(subject, report) {
+    let latest;
+    function reportMeanwhile(result) {
+        latest = result;
+        report({ ...result, provisional: true });
+    }
+    const [facts] = await Promise.all([tryResolver(subject), checkStatus(subject, reportMeanwhile)]);
+    if (!subject.signal.aborted) report(judgeSignIn(subject.inputs, latest, facts));
 }
 
 /**
@@ -109,13 +124,8 @@ async function checkOtherResolver(subject, result) {
  * @param {Subject} subject
  * @param {(result: import('./judge').CheckResult) => void} report
  */
-export async function checkProtection(subject, report) {
-    const result = judgeWithoutTraffic(subject.inputs);
-    if (!result) return checkWithTraffic(subject, report);
-
-    const mayBeSignedIn = result.cause === 'paused_for_sign_in' && !subject.inputs.network.portal;
-    if (!mayBeSignedIn && !otherResolverMayBeDown(subject.inputs)) return report(result);
-
-    report({ ...result, provisional: true });
-    report(await (mayBeSignedIn ? checkSignIn(subject) : checkOtherResolver(subject, result)));
+export function checkProtection(subject, report) {
+    const { os, network } = subject.inputs;
+    const mayBeSignedIn = os.desired.pause?.forSignIn && !network.portal;
+    return mayBeSignedIn ? checkDuringSignIn(subject, report) : checkStatus(subject, report);
 }

@@ -31,8 +31,6 @@ const mayBeInspected = ({ inputs, resolver }) => inputs.os.capabilities.trustsIn
 
 /** Resolves with null if there is no way to find the resolver's host. */
 async function probeByName({ inputs, transport, endpoint, signal }, systemLookup, timeLeft) {
-    // Lookups may be plain during a pause, and the resolver's answer is still needed to end one.
-    if (inputs.os.desired.pause) return probeByAddress(transport, endpoint, timeLeft());
     // The OS never looks this host up, so the app does so only once its lookups are known not to be plain.
     if (endpoint.bootstrapIps.length > 0) {
         const { lookup } = await systemLookup;
@@ -51,11 +49,11 @@ async function probeByName({ inputs, transport, endpoint, signal }, systemLookup
  *     still gets its own 3 seconds, so it may be `pending` there. `probing` resolves with its result.
  */
 export function gatherFacts(subject, systemLookup, timeLeft) {
-    const { endpoint, signal, started = startDirectChecks(subject) } = subject;
+    const { endpoint, started = startDirectChecks(subject) } = subject;
     const probing = started.probe ?? probeByName(subject, systemLookup, timeLeft);
     const inTime = Promise.all([
         systemLookup,
-        resultWithin(PROBE_TIMEOUT_MS, probing, signal),
+        resultWithin(PROBE_TIMEOUT_MS, probing),
         started.certificate ?? (mayBeInspected(subject) ? readCertificate(subject, endpoint, timeLeft()) : null),
     ]).then(([lookupFact, probed = { ...TOO_SLOW, pending: true }, certificate]) => ({
         ...lookupFact,

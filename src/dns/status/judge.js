@@ -21,6 +21,7 @@ import { CAUSES } from './wording';
  * @property {'checking' | 'connected' | 'error' | 'off'} state
  * @property {string | null} errorCode
  * @property {Facts} facts
+ * @property {boolean} [endsPause] The pause is for a sign-in, and the resolver answers.
  * @property {true} [provisional] Part of the check is still under way.
  */
 
@@ -39,7 +40,8 @@ const mayBePausedHere = ({ os, network }) =>
     os.cause === 'paused_on_one_wifi' && network.type === 'wifi' && network.ssid === null;
 
 /** Whether iOS may be sending lookups elsewhere than to the resolver, for a reason that the app cannot see into. */
-export const mayGoElsewhere = ({ os, network }) => network.vpn || dependsOnUnreadName(os.desired.rules, network);
+export const mayGoElsewhere = inputs =>
+    inputs.network.vpn || mayBePausedHere(inputs) || dependsOnUnreadName(inputs.os.desired.rules, inputs.network);
 
 /** Android's watcher has matched the rules already. On iOS the app has to work out which rule the OS is following. */
 function causeOnThisNetwork({ os: { cause, desired }, network }) {
@@ -49,9 +51,9 @@ function causeOnThisNetwork({ os: { cause, desired }, network }) {
     return rule.ssids ? 'trusted_network' : 'outside_mode';
 }
 
-function causeOfPause({ os: { cause, desired }, network }, { signedIn = false } = {}) {
+function causeOfPause({ os: { cause, desired }, network }) {
     const isHere = cause !== 'paused_on_one_wifi' || network.ssid === desired.pause.wifi;
-    if (isHere && desired.pause.forSignIn && !signedIn) return 'paused_for_sign_in';
+    if (isHere && desired.pause.forSignIn) return 'paused_for_sign_in';
     return isHere && cause === 'paused_on_one_wifi' ? 'paused_here' : cause;
 }
 
@@ -85,11 +87,17 @@ export function otherResolverMayBeDown({ os, network }) {
     return network.limited || CAUSES[os.cause].state === 'error';
 }
 
-/** The result during a pause for a sign-in. If the sign-in is over and has not helped, it is a pause like any other. */
-export function judgeSignIn(inputs, facts) {
-    const { os, network } = inputs;
-    const signedIn = os.capabilities.flagsPortals ? !network.portal : Boolean(facts.alternative || facts.probe.reached);
-    return resultOf(facts.probe.ok ? 'paused_for_sign_in' : causeOfPause(inputs, { signedIn }), facts);
+/**
+ * Adds to a check's result what was learned of the resolver during a pause for a sign-in.
+ *
+ * @returns {CheckResult}
+ */
+export function judgeSignIn({ os }, result, facts) {
+    const { probe, certificate, alternative } = facts;
+    if (probe.ok) return { ...result, endsPause: true };
+    // Where the OS flags portals, the resolver is asked only once the flag has gone.
+    const isPastPortal = os.capabilities.flagsPortals || alternative || (certificate && !certificate.otherHost);
+    return isPastPortal && result.state === 'off' ? resultOf('paused_out_of_reach', facts) : result;
 }
 
 /** Whether a probe over DoT failed to get through while the same resolver answers over DoH. */

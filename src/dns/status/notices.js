@@ -90,12 +90,13 @@ function portal({ os }) {
     return notice('Pause to sign in', message, 'signIn', ...otherWays);
 }
 
-/** Only a pause that outlasts its sign-in has a probe. */
-function pauseNotice({ facts: { probe, alternative }, name }) {
-    if (!probe) return null;
-    const title = isPortBlocked({ probe, alternative }) ? CAUSES.port_blocked.headline : `${name} still does not answer`;
-    if (!alternative?.usable) return notice(title, 'Sotto stays paused, so that sites load.', 'checkNetwork');
-    return notice(title, `${otherRoute(name, alternative)} Using it ends the pause.`, 'otherProtocol');
+function outOfReachAfterSignIn({ os, facts, name }) {
+    const title = isPortBlocked(facts) ? CAUSES.port_blocked.headline : 'Signing in was not enough';
+    if (facts.alternative?.usable) {
+        return notice(title, `${otherRoute(name, facts.alternative)} Using it ends the pause.`, 'otherProtocol');
+    }
+    const ending = os.desired.pause.wifi ? 'Protection comes back when you leave this Wi-Fi.' : 'Resume on another network.';
+    return notice(title, ending, 'checkNetwork');
 }
 
 const LOCATION_STEPS = {
@@ -136,13 +137,9 @@ export const NOTICES = {
             'checkAgain',
         ),
 
-    paused_timed: pauseNotice,
-    paused_network: pauseNotice,
-    paused_until_resumed: pauseNotice,
-    paused_here: pauseNotice,
-
     portal,
     portal_likely: portal,
+    paused_out_of_reach: outOfReachAfterSignIn,
     port_blocked: portBlocked,
     wrong_clock: () =>
         notice(

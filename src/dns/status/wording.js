@@ -51,6 +51,7 @@ export const CAUSES = {
     ),
     paused_here: paused('Paused', 'Protection comes back when you leave this Wi-Fi.'),
     paused_for_sign_in: paused('Paused', 'Sign in, then return here. Protection comes back once {resolver} answers.'),
+    paused_out_of_reach: paused('Paused', '{resolver} is still out of reach, so the pause goes on.'),
     unread_name: off('Off on this network', 'The phone is not applying protection here.'),
     no_network: error('no_network', 'No network', 'Protection resumes when the phone is back online.'),
     portal: error('timeout', 'This Wi-Fi needs a sign-in', '{resolver} is out of reach until you sign in.'),

@@ -1,5 +1,5 @@
 import { createPhone } from '../../../test/standIns/phone';
-import { ON, TRUST_HOME } from '../../../test/support/changes';
+import { chooseCustom, ON, TRUST_HOME } from '../../../test/support/changes';
 import { play } from '../../../test/support/clock';
 import { openApp } from '../../../test/support/openApp';
 import { pauseAndSignIn, pauseProtection, resumeProtection, selectCanPauseOnWifi } from '../actions/pause';
@@ -35,7 +35,6 @@ describe.each(['iphone', 'android'])('on %s', kind => {
         const status = await run(reconcile());
         expect(status).toMatchObject({
             headline: 'Paused',
-            summary: expect.stringContaining('leave this Wi-Fi'),
             notice: { title: 'This network blocks port 853' },
         });
 
@@ -66,6 +65,35 @@ describe.each(['iphone', 'android'])('on %s', kind => {
 
         endPause.mockImplementation(apply);
         expect(await run(reconcile())).toMatchObject({ state: 'connected' });
+    });
+
+    test('a sign-in pause that the OS refused ends too, once the resolver answers', async () => {
+        const { run, phone } = await openApp({ kind, network: 'portal' });
+        await run(ON);
+        phone.setFault('os-refuses');
+        await expect(run(pauseAndSignIn())).rejects.toMatchObject({ code: 'disabled_by_os' });
+        phone.signInAtPortal();
+        expect(await run()).toMatchObject({ state: 'connected' });
+    });
+
+    test('a portal that opens a moment late is not said to block a port', async () => {
+        const { app, run, phone } = await openApp({ kind, network: 'portal' });
+        await run(setPresetProtocol('dot'), ON, pauseAndSignIn());
+        const causes = new Set();
+        app.subscribe(() => causes.add(selectCheck(app.getState()).cause));
+        phone.setNetwork({ ...SIGNED_IN, silenced: ['Cloudflare'] });
+        phone.foreground();
+        await play(500);
+        phone.setNetwork(SIGNED_IN);
+        expect(await run()).toMatchObject({ state: 'connected' });
+        expect(causes).not.toContain('paused_out_of_reach');
+    });
+
+    test('a resolver that shows its own expired certificate is past the portal', async () => {
+        const { run, phone } = await openApp({ kind, network: 'portal' });
+        await run(chooseCustom({ serverName: 'expired.example.net' }), ON, pauseAndSignIn());
+        phone.signInAtPortal();
+        expect((await run()).notice).toMatchObject({ title: 'Signing in was not enough', remedies: ['checkNetwork'] });
     });
 
     test('a sign-in pause ends at the next launch too, on a full disk', async () => {
@@ -134,6 +162,8 @@ test('an iPhone ends a sign-in pause even if its one-time location permission ra
     const { run, phone } = await openApp({ network: 'portal' });
     await run(ON, pauseAndSignIn());
     phone.setLocation('undetermined');
+    phone.setNetwork({ ...SIGNED_IN, blockedPorts: [443] });
+    expect(await run(reconcile())).toMatchObject({ notice: { remedies: ['otherProtocol'] } });
     phone.setNetwork(SIGNED_IN);
     expect(await run(reconcile())).toMatchObject({ state: 'connected' });
 });

@@ -64,7 +64,7 @@ const waitUntilSettled =
         const endsAt = performance.now() + SETTLE_TIMEOUT_MS;
         while (!selectOs(getState()).settled && performance.now() < endsAt && !signal.aborted) {
             let unsubscribe;
-            await resultWithin(SETTLE_POLL_MS, new Promise(resolve => (unsubscribe = dnsApplier.onChange(resolve))), signal);
+            await resultWithin(SETTLE_POLL_MS, new Promise(resolve => (unsubscribe = dnsApplier.onChange(resolve))));
             unsubscribe();
             const os = await readOs(dnsApplier);
             if (!signal.aborted) dispatch(phoneRead({ os, network: selectNetwork(getState()) }));

@@ -1,5 +1,5 @@
 import { checkStarted, phoneRead } from '../reducers/protection';
-import { selectCheck, selectNativeConfig, selectOs, selectRules, selectSettingsReadable } from '../selectors';
+import { selectCheck, selectNativeConfig, selectRules, selectSettingsReadable } from '../selectors';
 import { check, startEarlyChecks } from './check';
 import { callPhone, readNetwork, readOs } from './phone';
 
@@ -51,8 +51,10 @@ const sendAndRead = (change, signal) => async (dispatch, getState, services) => 
 const endPauseIfSignedIn =
     () =>
     (dispatch, getState, { log }) => {
-        const signedIn = selectOs(getState())?.desired.pause?.forSignIn && selectCheck(getState()).facts.probe?.ok;
-        if (signedIn) dispatch(applyChange({ pause: 'end' })).catch(error => log.error('Could not end the pause', error));
+        if (!selectCheck(getState()).endsPause) return;
+        dispatch(applyChange({ pause: 'end' }, { quietly: true })).catch(error =>
+            log.error('Could not end the pause', error),
+        );
     };
 
 /**

@@ -6,7 +6,7 @@ import { attempt } from './failures';
 const HEAD_START_MS = 1000;
 
 /** Whether a request succeeds within a moment. If it fails or stalls, the caller can start looking for the reason. */
-export async function succeedsQuickly({ timeLeft }, request) {
-    const outcome = await resultWithin(HEAD_START_MS, attempt(request), timeLeft().signal);
+export async function succeedsQuickly(request) {
+    const outcome = await resultWithin(HEAD_START_MS, attempt(request));
     return outcome?.value !== undefined;
 }

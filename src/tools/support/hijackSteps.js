@@ -97,7 +97,7 @@ async function fetchProbePage(context) {
     const send = (address, limits) => transport.request({ ...PORTAL_PROBE, address, ...limits });
     const addresses = await locate(context, HOSTS.portalProbe.host);
     const page = firstToAnswer(addresses, timeLeft(), send);
-    if (addresses.length > 0 || (await succeedsQuickly(context, page))) return page;
+    if (addresses.length > 0 || (await succeedsQuickly(page))) return page;
 
     const intercepted = attempt(send(UNASSIGNED_ADDRESS, timeLeft()));
     const portalPage = intercepted.then(({ value }) => (value && isDiverted(value) ? value : page));
@@ -127,7 +127,7 @@ async function answersOn443(context) {
 export async function checkResolverCertificate(context) {
     const { resolver, inTime } = context;
     const request = inTime(fetchResolverChain(context));
-    const otherPort = (await succeedsQuickly(context, request)) ? {} : attempt(inTime(answersOn443(context)));
+    const otherPort = (await succeedsQuickly(request)) ? {} : attempt(inTime(answersOn443(context)));
     const { value: chain, failure } = await attempt(request);
     if (failure && (await otherPort).value) {
         return warn(`${resolver.name} answers on port 443, but not on DoT’s port 853.`, 'port_blocked');

@@ -27,7 +27,7 @@ const needsPhoneDns = (transport, endpoint) => !dialsByAddress(transport, endpoi
  */
 export async function requireFound(context, endpoint, query) {
     const { transport, timeLeft } = context;
-    if (!needsPhoneDns(transport, endpoint) || (await succeedsQuickly(context, query))) return query;
+    if (!needsPhoneDns(transport, endpoint) || (await succeedsQuickly(query))) return query;
 
     const { host } = peerOf(endpoint);
     const lookup = attempt(transport.lookup({ name: host, type: 'A', ...timeLeft(PROBE_TIMEOUT_MS) }));

@@ -51,8 +51,9 @@ const CASES = [
         'paused_for_sign_in',
     ].map(cause => [cause, PAUSE]),
     ...[null, { protocol: 'doh', usable: false }, { protocol: 'doh', usable: true }, { protocol: 'dot', usable: true }].map(
-        alternative => ['paused_network', PAUSE, { probe: { ok: false, code: 'timeout' }, alternative }],
+        alternative => ['paused_out_of_reach', PAUSE, { probe: { ok: false, code: 'timeout' }, alternative }],
     ),
+    ['paused_out_of_reach', { ...PAUSE, desired: { pause: { wifi: 'Hotel' } } }, { probe: { ok: false, code: 'tls' } }],
     ['needs_setup', { os: { setupDone: false, inUse: null } }, { applied: false }],
     ['needs_setup', byHand({ inUse: null })],
     ['needs_setup', byHand({ inUse: OTHER })],
