@@ -69,8 +69,9 @@ function findBlock(text) {
             opening = marker;
         } else if (opening) {
             const base64 = withoutFiller(text.slice(opening.index + opening[0].length, marker.index));
-            if (block && block.base64 !== base64) return { error: ERRORS.several };
-            block = { version: Number(opening[1]), base64 };
+            const version = Number(opening[1]);
+            if (block && (block.version !== version || block.base64 !== base64)) return { error: ERRORS.several };
+            block = { version, base64 };
             opening = null;
         } else {
             error = ERRORS.noStart;

@@ -71,6 +71,7 @@ test.each([
     ['more than one set-up', TEXT + TEXT.slice(0, -200)],
     ['end of the set-up is cut off', TEXT.slice(0, -200) + TEXT],
     ['end of the set-up is cut off', 'BEGIN SOTTO V1 SETUP\n'.repeat(47_000)],
+    ['more than one set-up', TEXT.replace('V1', 'V2') + TEXT],
     ['newer Sotto', TEXT.replace('V1', 'V2')],
     ['lost or changed', TEXT.replace(/\n\S{64}\n/, '\n')],
     ['lost or changed', TEXT.replace(/\n\S{64}\n/, '$&[10:32] Kim: ')],
