@@ -31,7 +31,7 @@ export function createTasks({ storage, log }) {
         changeCount: 0,
         sentConfig: null,
         checkedBasis: null,
-        loggedCause: null,
+        lastCause: null,
         lookupEvidence: createLookupEvidence(storage, log),
         lookupClient: null,
     };

@@ -13,6 +13,7 @@ import { isProtected, isUnanswered, lookUpFresh, lookUpThroughSystem, renewLooku
  * @property {import('../resolver').Resolver} resolver
  * @property {import('../resolver').Endpoint} endpoint From `asOsReachesIt`.
  * @property {boolean} justChanged The OS or the network has changed since the last check, or that check was cut short.
+ * @property {boolean} wasSlow The last check found that lookups work and the probe is too slow, and nothing has changed.
  * @property {boolean} anotherWorked Another resolver was Connected on this network, which rules a portal out.
  * @property {import('./gather').DirectChecks} [started] Those that were started while the OS was being changed.
  * @property {import('./systemLookup').Evidence} evidence
@@ -52,9 +53,10 @@ function withDiagnosis(facts, diagnosis) {
     };
 }
 
-const contextOf = ({ inputs, resolver, clock, builtAt, anotherWorked }) => ({
+const contextOf = ({ inputs, resolver, clock, builtAt, anotherWorked, wasSlow }) => ({
     ...inputs,
     anotherWorked,
+    wasSlow,
     hasKnownProvider: hasKnownProvider(resolver),
     isPublic: isPublicResolver(resolver),
     beforeBuild: clock.now() < builtAt,
@@ -82,8 +84,10 @@ async function checkWithTraffic(subject, report) {
     const mayChange = facts.lookup === 'pending' || facts.probe?.pending || facts.remembered;
     if (mayChange) judge(withDiagnosis(facts, diagnosis), { provisional: true });
     const [lookupFact, probe] = await Promise.all([systemLookup, probing]);
-    // A remembered result says nothing about a resolver that has stopped answering since.
-    const latest = lookupFact.remembered && !probe.ok ? await renewLookup(subject, lookupFact) : lookupFact;
+    // A remembered result says nothing about a resolver that has stopped answering since. On a link that is known to be
+    // slow the probe fails at every check, which would soon use up the names that can renew it.
+    const needsRenewal = lookupFact.remembered && !probe.ok && !(subject.wasSlow && probe.code === 'timeout');
+    const latest = needsRenewal ? await renewLookup(subject, lookupFact) : lookupFact;
     judge(withDiagnosis({ ...facts, ...latest, probe }, diagnosis));
 }
 

@@ -103,14 +103,15 @@ export function judgeSignIn({ os }, result, facts) {
 /** Whether a probe over DoT failed to get through while the same resolver answers over DoH. */
 export const isPortBlocked = ({ probe, alternative }) => alternative?.protocol === 'doh' && probe.code !== 'tls';
 
-function causeOfFailedProbe({ os, network, hasKnownProvider, beforeBuild, anotherWorked }, facts) {
+function causeOfFailedProbe({ os, network, hasKnownProvider, beforeBuild, anotherWorked, wasSlow }, facts) {
     const { probe, lookup, remembered, certificate, alternative } = facts;
     const datesBlameClock = hasKnownProvider && certificate?.outsideDates && !certificate.otherHost;
     const lookupsWork = isProtected(lookup) && !remembered;
+    const seemsOnlySlow = isProtected(lookup) && (!remembered || wasSlow || certificate?.trusted);
 
     if (probe.code === 'local_network_denied') return probe.code;
     if (probe.code === 'tls' && (beforeBuild || datesBlameClock)) return 'wrong_clock';
-    if (lookupsWork && probe.code === 'timeout') return 'slow';
+    if (seemsOnlySlow && probe.code === 'timeout') return 'slow';
     if (probe.reached || lookupsWork) return probe.code;
     if (alternative) return isPortBlocked(facts) ? 'port_blocked' : probe.code;
 
@@ -146,7 +147,7 @@ function causeFromTraffic(context, facts) {
 /**
  * The result for inputs that `judgeWithoutTraffic` left open.
  *
- * @param {StatusInputs & { hasKnownProvider: boolean, isPublic: boolean, beforeBuild: boolean, anotherWorked: boolean }} context
+ * @param {StatusInputs & Record<'hasKnownProvider' | 'isPublic' | 'beforeBuild' | 'anotherWorked' | 'wasSlow', boolean>} context
  *     `hasKnownProvider` means that a large provider runs the resolver, so its certificate is unlikely to have expired.
  *     `beforeBuild` means that the phone's date is earlier than this app.
  * @param {Facts} facts

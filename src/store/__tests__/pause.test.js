@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events';
+
 import { createPhone } from '../../../test/standIns/phone';
 import { chooseCustom, ON, TRUST_HOME } from '../../../test/support/changes';
 import { play } from '../../../test/support/clock';
@@ -9,6 +11,9 @@ import { selectCheck } from '../selectors';
 
 const MINUTE = 60_000;
 const SIGNED_IN = { ssid: 'Hotel Guest', dnsServers: ['172.16.0.1'] };
+
+// Node suspects a leak at ten listeners on one signal. A check during a sign-in can have more calls than that under way.
+setMaxListeners(20);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -1,6 +1,7 @@
 import { ON } from '../../../test/support/changes';
 import { play } from '../../../test/support/clock';
 import { openApp } from '../../../test/support/openApp';
+import { reconcile } from '../actions/protection';
 import { keepChecking } from '../actions/recheck';
 import { selectCheck, selectStatus } from '../selectors';
 
@@ -70,4 +71,43 @@ describe.each(['iphone', 'android'])('on %s', kind => {
         stop();
         expect([...causes]).toEqual(['slow']);
     });
+
+    test.each([800, 1200, 2000])(
+        'a steady link with %i ms of delay never turns red, however long Home is open',
+        async delayMs => {
+            const { app, run, phone } = await openApp({ kind });
+            await run(ON, reconcile());
+            const tones = new Set();
+            phone.setNetwork({ delayMs });
+            await run(reconcile());
+            app.subscribe(() => tones.add(selectStatus(app.getState()).tone));
+            const stop = app.dispatch(keepChecking());
+            await play(20 * 60_000);
+            stop();
+            expect(tones).not.toContain('bad');
+
+            phone.setNetwork({ silenced: ['Cloudflare'] });
+            expect(await run(reconcile())).toMatchObject({ tone: 'bad', outage: true });
+        },
+    );
+});
+
+test('an iPhone whose lookups are cached shows no error for a resolver that is only slow', async () => {
+    const { app, run, phone } = await openApp();
+    await run(ON, reconcile());
+    const tones = new Set();
+    app.subscribe(() => tones.add(selectStatus(app.getState()).tone));
+    phone.setNetwork({ delayMs: 1200 });
+    expect(await run(reconcile())).toMatchObject({ cause: 'slow' });
+    expect(tones).not.toContain('bad');
+});
+
+test('an iPhone notices that a slow resolver has died, even where failures look like empty answers', async () => {
+    const { app, run, phone } = await openApp({ network: { delayMs: 2000 } });
+    expect(await run(ON, reconcile(), reconcile())).toMatchObject({ cause: 'slow' });
+    const stop = app.dispatch(keepChecking());
+    phone.setNetwork({ silenced: ['Cloudflare'], failsAsEmpty: true });
+    await play(6 * 60_000);
+    stop();
+    expect(selectStatus(app.getState())).toMatchObject({ tone: 'bad', outage: true });
 });

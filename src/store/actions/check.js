@@ -94,8 +94,8 @@ const report =
         if (signal.aborted || (result.state === 'error' && application.inBackground())) return;
         // An earlier status stays in view until the final one, so that it does not flicker.
         if (result.provisional && selectCheck(getState()).state !== 'checking') return;
-        if (result.cause !== tasks.loggedCause) log.info(`Status: ${result.cause}`);
-        tasks.loggedCause = result.cause;
+        if (result.cause !== tasks.lastCause) log.info(`Status: ${result.cause}`);
+        tasks.lastCause = result.cause;
         dispatch(checkFinished({ result, checkedAt: new Date(clock.now()).toISOString() }));
         if (!selectOs(getState())) return;
 
@@ -124,8 +124,9 @@ export const check =
                 ? early.started
                 : undefined;
             const justChanged = os.basis !== tasks.checkedBasis;
+            const wasSlow = !justChanged && tasks.lastCause === 'slow';
             tasks.checkedBasis = null;
-            await checkProtection({ ...subject, started, justChanged }, result => dispatch(report(result, signal)));
+            await checkProtection({ ...subject, started, justChanged, wasSlow }, result => dispatch(report(result, signal)));
             if (!signal.aborted) tasks.checkedBasis = os.basis;
         } catch (error) {
             log.error('The check failed', error);
