@@ -5,8 +5,11 @@ import { colors, radius, size, space, tones, type } from '~/global/theme';
 
 import Touchable from './Touchable';
 
-/** Picks one of a few `options`, each `{ value, label }`. Unlike Paper's SegmentedButtons, they wrap when they do not fit. */
-export default function Choices({ label, options, value, minWidth, onChange }) {
+/**
+ * Picks one of a few `options`, each `{ value, label }`. Unlike Paper's SegmentedButtons, they wrap when they do not fit.
+ * With a `flexBasis` they are equally wide, whatever their labels.
+ */
+export default function Choices({ label, options, value, flexBasis, onChange }) {
     return (
         <View role="radiogroup" aria-label={label} style={styles.group}>
             {options.map(option => {
@@ -17,12 +20,14 @@ export default function Choices({ label, options, value, minWidth, onChange }) {
                         role="radio"
                         aria-checked={checked}
                         borderless
-                        style={[styles.choice, { minWidth }, checked && styles.checked]}
+                        style={[styles.choice, { flexBasis }, checked && styles.checked]}
                         onPress={() => onChange(option.value)}
                     >
                         <View style={styles.content}>
                             {checked && <Check size={16} color={colors.accent} />}
-                            <Text style={[type.label, checked ? styles.checkedLabel : styles.label]}>{option.label}</Text>
+                            <Text style={[styles.label, checked ? styles.checkedLabel : styles.uncheckedLabel]}>
+                                {option.label}
+                            </Text>
                         </View>
                     </Touchable>
                 );
@@ -43,7 +48,8 @@ const styles = StyleSheet.create({
         minHeight: size.touch,
         paddingHorizontal: space.sm,
     },
+    label: { ...type.label, flexShrink: 1, textAlign: 'center' },
     // As wide as the tick and its gap, so that choosing moves nothing.
-    label: { paddingHorizontal: 10 },
+    uncheckedLabel: { paddingHorizontal: 10 },
     checkedLabel: { color: colors.accent },
 });

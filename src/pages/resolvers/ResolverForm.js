@@ -172,7 +172,7 @@ export default function ResolverForm({ route }) {
                     label="Filtering"
                     options={filteringOptions(endpoint)}
                     value={draft.filtering}
-                    minWidth="40%"
+                    flexBasis="40%"
                     onChange={filtering => edit({ filtering })}
                 />
             </Section>
