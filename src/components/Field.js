@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     note: {
         fontSize: type.note.fontSize,
         lineHeight: type.note.lineHeight,
+        letterSpacing: 0,
         paddingVertical: 0,
         paddingHorizontal: space.xs,
     },
