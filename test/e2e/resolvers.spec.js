@@ -100,7 +100,7 @@ test('Android says why it cannot select a DoH server, and offers its host once t
     await app.visit('Resolvers');
     await actOn(app, 'Home lab', 'Edit');
     await app.button('Try its host over DoT').click();
-    await expect(app.text('DoT has no path')).toBeVisible();
+    await expect(app.text('can use it only that way. DoT has no path')).toBeVisible();
     await app.button('Use DoT').click();
     await app.button('Save and use').click();
     await expect(app.status).toContainText(/Connected.*Home lab/);

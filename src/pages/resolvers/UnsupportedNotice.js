@@ -1,6 +1,7 @@
 import Banner from '~/components/Banner';
 
 const COMMON_URL = /^https:\/\/[^/]+\/(dns-query\/?)?$/;
+const DOT_ONLY = 'This phone can use it only that way.';
 const PATH_LOST = 'DoT has no path, so if this URL’s path selects your filter or names this device, that is lost.';
 
 /**
@@ -14,7 +15,7 @@ export default function UnsupportedNotice({ endpoint, reason, overDot, onUseDot 
             <Banner
                 tone={COMMON_URL.test(endpoint.url) ? 'good' : 'warning'}
                 title="This server also answers over DoT"
-                message={COMMON_URL.test(endpoint.url) ? 'This phone can use it that way.' : PATH_LOST}
+                message={COMMON_URL.test(endpoint.url) ? DOT_ONLY : `${DOT_ONLY} ${PATH_LOST}`}
                 actions={[{ label: 'Use DoT', kind: 'tonal', onPress: onUseDot }]}
             />
         );
