@@ -90,6 +90,19 @@ test('names are kept exactly, a look-alike is pointed out, and a double tap remo
     await expect(app.text('Ends with a space')).toBeVisible();
 });
 
+test('with location refused, “Add current network” leads to Settings, and works once it is allowed', async ({ app }) => {
+    const { trusted } = await openRules(app, { location: 'denied' });
+    await trusted.addCurrent();
+    await expect(trusted.error).toContainText('Network name unavailable');
+    await app.button('Open Settings').click();
+    await expect.poll(async () => (await app.memory()).opened).toBe('app');
+
+    await app.phone('setLocation', 'granted');
+    await expect(app.button('Open Settings')).toBeHidden();
+    await trusted.addCurrent();
+    await expect(trusted.removeButton(HERE)).toBeVisible();
+});
+
 test('Rules claims no protection behind a VPN, or with Sotto not selected', async ({ app }) => {
     await openRules(app);
     await expect(app.status).toContainText('Protection applies');

@@ -4,6 +4,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Banner from '~/components/Banner';
+import Button from '~/components/Button';
 import Section from '~/components/Section';
 import { addWifiName, WIFI_LIST } from '~/dns/input/rulesDraft';
 import { findLookAlike } from '~/dns/rules/lookAlike';
@@ -14,10 +15,13 @@ import { selectNetwork } from '~/store/selectors';
 
 import ListedItems from './ListedItems';
 import ListField from './ListField';
+import useAllowLocation from './useAllowLocation';
+
+const NEEDS_LOCATION = `${NAME_UNAVAILABLE}. Type the name, or allow location for Sotto.`;
 
 function noNameError({ type, ssid }) {
     if (type !== 'wifi') return 'This phone is not on Wi-Fi. Type the name instead.';
-    if (ssid === null) return `${NAME_UNAVAILABLE}. Type the name, or allow location for Sotto.`;
+    if (ssid === null) return NEEDS_LOCATION;
 }
 
 /** A space at either end counts in a match but cannot be seen, and keyboards add one unasked. */
@@ -32,6 +36,8 @@ export default function WifiList({ ref, title, note, list, error, onChange }) {
     const network = useSelector(selectNetwork);
     // The list as it was when "Add current network" found no name. That error lasts until the list changes or a name appears.
     const [listWithNoName, setListWithNoName] = useState(null);
+    const nameError = listWithNoName === list && noNameError(network);
+    const allowLocation = useAllowLocation();
     const lookAlike = findLookAlike([list.typed, ...list.items], network.ssid);
 
     async function addCurrent() {
@@ -48,11 +54,16 @@ export default function WifiList({ ref, title, note, list, error, onChange }) {
                     list={list}
                     label="Wi-Fi name"
                     hint="Capitals and spaces count."
-                    error={(listWithNoName === list && noNameError(network)) || error}
+                    error={nameError || error}
                     keyboardType="ascii-capable"
                     action={{ icon: Wifi, children: 'Add current network', onPress: () => addCurrent().catch(toastFailure) }}
                     onChange={onChange}
                 />
+                {nameError === NEEDS_LOCATION && (
+                    <Button kind="text" onPress={allowLocation.onPress}>
+                        {allowLocation.label}
+                    </Button>
+                )}
                 {lookAlike !== undefined && (
                     <Banner
                         title="Did you mean the Wi-Fi that you are on?"
