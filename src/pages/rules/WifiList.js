@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -9,6 +9,7 @@ import Section from '~/components/Section';
 import { addWifiName, WIFI_LIST } from '~/dns/input/rulesDraft';
 import { findLookAlike } from '~/dns/rules/lookAlike';
 import { NAME_UNAVAILABLE } from '~/dns/rules/wording';
+import { type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import { identifyNetwork } from '~/store/actions/rules';
 import { selectNetwork } from '~/store/selectors';
@@ -19,9 +20,9 @@ import useAllowLocation from './useAllowLocation';
 
 const NEEDS_LOCATION = `${NAME_UNAVAILABLE}. Type the name, or allow location for Sotto.`;
 
-function noNameError({ type, ssid }) {
-    if (type !== 'wifi') return 'This phone is not on Wi-Fi. Type the name instead.';
-    if (ssid === null) return NEEDS_LOCATION;
+function noNameError(network) {
+    if (network.type !== 'wifi') return 'This phone is not on Wi-Fi. Type the name instead.';
+    if (network.ssid === null) return NEEDS_LOCATION;
 }
 
 /** A space at either end counts in a match but cannot be seen, and keyboards add one unasked. */
@@ -48,7 +49,8 @@ export default function WifiList({ ref, title, note, list, error, onChange }) {
 
     return (
         <View ref={ref} collapsable={false} role="group" aria-label={title}>
-            <Section title={title} note={note}>
+            <Section title={title}>
+                {note && <Text style={type.note}>{note}</Text>}
                 <ListField
                     kind={WIFI_LIST}
                     list={list}
