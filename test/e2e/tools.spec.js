@@ -58,6 +58,23 @@ for (const phone of ['iphone', 'android']) {
     });
 }
 
+test('a failed Resolver Test offers Home’s way through', async ({ app }) => {
+    await startAtTools(app, { network: 'inspected' });
+    await run(app, 'Resolver Test');
+    await app.button('Turn on with Cloudflare').click();
+    await app.button('Use DoT').click();
+    await expect(app.status).toHaveText('Connected to Cloudflare');
+});
+
+test('on a network that tampers, Hijack Detector says that protection is on already', async ({ app }) => {
+    await app.start({ network: 'hijacked' });
+    await app.turnOn();
+    await app.visit('Tools');
+    await run(app, 'Hijack Detector');
+    await expect(shown(app, 'summary')).toContainText('tampers');
+    await expect(app.status).toHaveText('Connected to Cloudflare');
+});
+
 test('Acceptance 9: an MX lookup shows priority and TTL, and History reopens it after a relaunch', async ({ app }) => {
     const answers = [/mail1\.wikipedia\.org.*Priority 10 · TTL 3600 s/, /mail2\.wikipedia\.org.*Priority 20/];
     await startAtTools(app);

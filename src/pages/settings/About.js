@@ -35,7 +35,7 @@ const PROMISES = [
 const CHECKS = [
     {
         title: 'Your resolver',
-        subtitle: `While protection is on, Sotto asks it for ${PROBE_NAME}: after each change, and every 30 seconds on Home. After an error it asks every 5 seconds, over both DoH and DoT.`,
+        subtitle: `While protection is on, Sotto asks it for ${PROBE_NAME}: after each change, and every 30 seconds on Home and a few other screens. After an error it asks every 5 seconds, over both DoH and DoT.`,
     },
     {
         title: 'The phone’s own DNS',

@@ -8,16 +8,19 @@ import useRemedies from '~/pages/home/useRemedies';
 import { keepChecking } from '~/store/actions/recheck';
 import { selectStatus } from '~/store/selectors';
 
-function remedyNames({ cause, state, notice }, finding) {
+function remedyNames({ cause, state, notice }, offerTurnOn) {
     if (state === 'error') return notice?.remedies.filter(name => name !== 'checkNetwork') ?? [];
-    return cause === 'off' && finding === 'tampering' ? ['turnOn'] : [];
+    return cause === 'off' && offerTurnOn ? ['turnOn'] : [];
 }
 
-/** Home's buttons, for beneath the Hijack Detector's headline. When one has done its work, the status takes their place. */
-export default function Remedies({ finding }) {
+/**
+ * Home's buttons, for beneath a tool's headline. When one has done its work, the status takes their place. With
+ * `showStatus`, it is shown whenever there are no buttons.
+ */
+export default function Remedies({ offerTurnOn, showStatus }) {
     const dispatch = useDispatch();
     const status = useSelector(selectStatus);
-    const remedies = useRemedies(status, remedyNames(status, finding));
+    const remedies = useRemedies(status, remedyNames(status, offerTurnOn));
     const [used, setUsed] = useState(false);
     useFocusEffect(useCallback(() => dispatch(keepChecking()), [dispatch]));
 
@@ -26,7 +29,7 @@ export default function Remedies({ finding }) {
         remedy.onPress();
     }
 
-    if (remedies.length === 0) return used && <StatusLine />;
+    if (remedies.length === 0) return (used || showStatus) && <StatusLine />;
     return remedies.map((remedy, index) => (
         <Button key={remedy.label} kind={index === 0 ? 'filled' : 'tonal'} onPress={() => press(remedy)}>
             {remedy.label}
