@@ -125,6 +125,7 @@ test('each tool shows its result in view with the time that it took, and copies 
         await expect(shown(app, 'summary')).toContainText(headline);
         await expect(shown(app, 'summary')).toContainText(/took [\d,]+ ms/);
         await expect(shown(app, /-row$/).first()).toBeInViewport();
+        if (text) await expect(app.button('Run')).toBeInViewport({ ratio: 1 });
         await expect(app.text(found).first()).toBeVisible();
         // Between them, these three have every kind of row.
         if (/Hijack|Benchmark|Lookup/.test(name)) await expectFinished(app, name);

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import Button from '~/components/Button';
 import Screen from '~/components/Screen';
-import { space } from '~/global/theme';
+import { size, space } from '~/global/theme';
 import { TOOLS } from '~/tools/table';
 
 import Findings from './Findings';
@@ -32,9 +32,9 @@ export default function FormTool({ tool, firstRequest }) {
         start(next);
     }
 
-    // On a small phone the form leaves no room for the answer.
+    // On a small phone the form leaves no room for the answer. Run stays in view, to show that the form is above.
     function reveal({ nativeEvent: { layout } }) {
-        if (layout.y > height * 0.35) page.current.scrollTo({ y: layout.y - space.lg });
+        if (layout.y > height * 0.35) page.current.scrollTo({ y: layout.y - space.lg - size.touch - space.sm });
     }
 
     return (
