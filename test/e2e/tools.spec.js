@@ -146,6 +146,14 @@ test('invalid input is refused beside its field, and Enter runs the correction',
     await expect(shown(app, 'summary')).toContainText('1 name');
 });
 
+test('on a full disk a result is shown, and the error names History', async ({ app }) => {
+    await startAtTools(app);
+    await app.phone('setFault', 'disk-full');
+    await run(app, 'My IP');
+    await expect(app.text('not saved to History')).toBeVisible();
+    await expect(shown(app, 'summary')).toContainText('203.0.113.24');
+});
+
 test('leaving a tool cancels its run', async ({ app }) => {
     const openSockets = () => app.page.evaluate(() => window.phone.services.transport.openSockets());
     await startAtTools(app, { phone: 'android', network: 'dot-blocked' });

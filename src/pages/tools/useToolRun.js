@@ -1,8 +1,13 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { isBug } from '~/dns/failure';
 import { toastFailure } from '~/global/toast';
 import { runTool } from '~/store/actions/tools';
+
+function toastUnrecorded(error) {
+    toastFailure(isBug(error) ? error : { message: 'This result was not saved to History. The phone may be out of space.' });
+}
 
 /**
  * One tool's latest `run`: `{ running, partial? }`, then `{ report, concealed }` or `{ failure }`. Starting another, clearing
@@ -29,7 +34,7 @@ export default function useToolRun(firstRequest) {
                 const onProgress = partial => show({ running: true, partial });
                 const { recorded, ...finished } = await dispatch(runTool(request, { signal, onProgress }));
                 show(finished);
-                recorded.catch(toastFailure);
+                recorded.catch(toastUnrecorded);
             } catch (failure) {
                 show({ failure });
             }
