@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
     fill: { flex: 1 },
     more: { borderRadius: radius.field, backgroundColor: colors.surface },
-    besideField: { marginTop: space.sm },
+    besideField: { marginTop: space.md },
 });
