@@ -57,6 +57,11 @@ test('a set-up shared from an iPhone is imported on an Android, once confirmed',
     await expectFinished(android, 'Import set-up');
     expect(JSON.stringify((await android.memory()).storage)).not.toContain('Home lab');
 
+    await android.phone('setFault', 'disk-full');
+    await android.button('Import').click();
+    await expect(android.screen.getByRole('alert').filter({ hasText: 'could not be saved' })).toBeVisible();
+
+    await android.phone('setFault', null);
     await android.button('Import').click();
     await android.visit('Resolvers');
     await expect(rowOf(android, 'Home lab')).toBeVisible();

@@ -10,6 +10,7 @@ import Row from '~/components/Row';
 import Screen from '~/components/Screen';
 import Section from '~/components/Section';
 import SwitchRow from '~/components/SwitchRow';
+import { isBug } from '~/dns/failure';
 import { toastDone, toastFailure } from '~/global/toast';
 import { importSetup, selectImportPreview } from '~/store/actions/sharing';
 import { selectCapabilities, selectSettings } from '~/store/selectors';
@@ -30,7 +31,7 @@ export default function ImportPreview({ setup, onCancel }) {
     const settings = useSelector(selectSettings);
     const { protocols, syncsLive } = useSelector(selectCapabilities);
     const [withRules, setWithRules] = useState(true);
-    const [importing, setImporting] = useState(false);
+    const [{ importing, failure }, setProgress] = useState({});
 
     const ruleRows = describeImportedRules(settings, rules.changes);
     const changesResolvers = resolvers.items.some(({ change }) => change);
@@ -39,12 +40,12 @@ export default function ImportPreview({ setup, onCancel }) {
     const canImport = !error && (changesResolvers || (withRules && ruleRows.length > 0));
 
     async function confirm() {
-        setImporting(true);
+        setProgress({ importing: true });
         try {
             await dispatch(importSetup(setup, { withRules }));
         } catch (importError) {
-            setImporting(false);
-            toastFailure(importError);
+            if (isBug(importError)) toastFailure(importError);
+            setProgress(isBug(importError) ? {} : { failure: importError });
             return;
         }
         toastDone('Set-up imported');
@@ -98,7 +99,7 @@ export default function ImportPreview({ setup, onCancel }) {
             </Screen>
             <Dock>
                 <DockButtons
-                    error={error}
+                    error={error ?? failure?.message}
                     buttons={[
                         { label: 'Cancel', disabled: importing, onPress: onCancel },
                         { label: 'Import', loading: importing, disabled: importing || !canImport, onPress: confirm },
