@@ -35,7 +35,7 @@ test('a set-up shared from an iPhone is imported on an Android, once confirmed',
     await addResolver(app, 'Home lab', 'lab.example.net');
     await app.page.reload();
     await openFromSettings(app, 'Share set-up');
-    await expect(app.text('It holds your account ids')).toBeVisible();
+    await expect(app.text('It can hold account ids')).toBeVisible();
     await expectFinished(app, 'Share set-up');
     await app.button('Share').click();
     const { sharedText } = await app.memory();

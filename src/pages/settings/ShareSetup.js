@@ -34,7 +34,7 @@ export default function ShareSetup() {
                     Send your set-up as a message, then paste it under Import set-up on an iPhone or an Android.
                 </Text>
                 <Banner
-                    title="It holds your account ids"
+                    title="It can hold account ids"
                     message="Whoever has the message can read your resolvers’ addresses and Wi-Fi names, and can use your filters. Send it only to someone you trust."
                 />
                 <Section title="What is shared" note="History, the selected resolver and other settings stay on this phone.">
