@@ -220,6 +220,16 @@ test('Benchmark’s main button keeps the kind of filter, and any other change a
     await expect(shown(app, 'ranked-row').filter({ hasText: 'Active' })).toContainText('Cloudflare for Families');
 });
 
+test('Benchmark’s headline is in view after Run again', async ({ app }) => {
+    await app.page.setViewportSize({ width: 320, height: 568 });
+    await startAtTools(app);
+    // Unlike Chromium, a phone keeps its scroll offset when the content above it shrinks.
+    await app.page.addStyleTag({ content: '* { overflow-anchor: none }' });
+    await run(app, 'Benchmark');
+    await app.button('Run again').click();
+    await expect(shown(app, 'summary')).toBeInViewport({ ratio: 1 });
+});
+
 test('without Android’s grant, Benchmark’s Use opens the steps and marks nothing as active', async ({ app }) => {
     await app.start({ phone: 'android', permission: 'missing' });
     await app.toggle.click();
