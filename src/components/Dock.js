@@ -1,6 +1,8 @@
 import { StyleSheet, Text, View } from 'react-native';
 
+import { isBug } from '~/dns/failure';
 import { colors, space, type } from '~/global/theme';
+import { toastFailure } from '~/global/toast';
 
 import Button from './Button';
 import { useColumnStyle } from './Screen';
@@ -12,6 +14,13 @@ export default function Dock({ children }) {
             <View style={[useColumnStyle(), styles.column]}>{children}</View>
         </View>
     );
+}
+
+/** The `error` for DockButtons when a button's action rejects. A bug is shown in a toast instead, and gives null. */
+export function toDockError(error) {
+    if (!isBug(error)) return error.message;
+    toastFailure(error);
+    return null;
 }
 
 /** A dock's row of buttons, beneath any `error`. Each is a Button's props with a `label`, and the last is the filled one. */

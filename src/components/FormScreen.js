@@ -3,12 +3,10 @@ import { AccessibilityInfo } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { dequal } from 'dequal';
 
-import { isBug } from '~/dns/failure';
 import { space } from '~/global/theme';
-import { toastFailure } from '~/global/toast';
 
 import DiscardGuard from './DiscardGuard';
-import Dock, { DockButtons } from './Dock';
+import Dock, { DockButtons, toDockError } from './Dock';
 import Screen from './Screen';
 import useKeyboardVisible from './useKeyboardVisible';
 
@@ -45,8 +43,7 @@ export default function FormScreen({ ref, values, changed, onSave, mainSave, sum
         try {
             setProgress((await save.onSave()) ? { pressed: save, saved: true } : {});
         } catch (error) {
-            if (isBug(error)) toastFailure(error);
-            setProgress(isBug(error) ? {} : { failure: error, failedValues: values });
+            setProgress({ failure: toDockError(error), failedValues: values });
         }
     }
 
@@ -63,7 +60,7 @@ export default function FormScreen({ ref, values, changed, onSave, mainSave, sum
             {!typing && summary}
             <DockButtons
                 buttons={action ? [action, ...saveButtons] : saveButtons}
-                error={dequal(values, failedValues) && failure?.message}
+                error={dequal(values, failedValues) && failure}
             />
         </Dock>
     );

@@ -5,13 +5,12 @@ import { useDispatch, useSelector } from 'react-redux';
 import Badge from '~/components/Badge';
 import Banner from '~/components/Banner';
 import Card from '~/components/Card';
-import Dock, { DockButtons } from '~/components/Dock';
+import Dock, { DockButtons, toDockError } from '~/components/Dock';
 import Row from '~/components/Row';
 import Screen from '~/components/Screen';
 import Section from '~/components/Section';
 import SwitchRow from '~/components/SwitchRow';
-import { isBug } from '~/dns/failure';
-import { toastDone, toastFailure } from '~/global/toast';
+import { toastDone } from '~/global/toast';
 import { importSetup, selectImportPreview } from '~/store/actions/sharing';
 import { selectCapabilities, selectSettings } from '~/store/selectors';
 
@@ -44,8 +43,7 @@ export default function ImportPreview({ setup, onCancel }) {
         try {
             await dispatch(importSetup(setup, { withRules }));
         } catch (importError) {
-            if (isBug(importError)) toastFailure(importError);
-            setProgress(isBug(importError) ? {} : { failure: importError });
+            setProgress({ failure: toDockError(importError) });
             return;
         }
         toastDone('Set-up imported');
@@ -99,7 +97,7 @@ export default function ImportPreview({ setup, onCancel }) {
             </Screen>
             <Dock>
                 <DockButtons
-                    error={error ?? failure?.message}
+                    error={error ?? failure}
                     buttons={[
                         { label: 'Cancel', disabled: importing, onPress: onCancel },
                         { label: 'Import', loading: importing, disabled: importing || !canImport, onPress: confirm },
