@@ -64,6 +64,10 @@ test('a failed Resolver Test offers Home’s way through', async ({ app }) => {
     await app.button('Turn on with Cloudflare').click();
     await app.button('Use DoT').click();
     await expect(app.status).toHaveText('Connected to Cloudflare');
+    await expect(shown(app, 'summary')).toBeHidden();
+
+    await app.button('Run').click();
+    await expect(shown(app, 'summary')).toContainText('This phone is using Cloudflare');
 });
 
 test('on a network that tampers, Hijack Detector says that protection is on already', async ({ app }) => {

@@ -4,18 +4,14 @@ import Remedies from './Remedies';
 import RunPanel from './RunPanel';
 import useToolRun from './useToolRun';
 
-function remediesFor(tool, { outcome, finding }) {
-    if (tool === 'resolverTest') return outcome !== 'ok' && <Remedies offerTurnOn />;
-    const tampering = finding === 'tampering';
-    return tool === 'hijackDetector' && <Remedies offerTurnOn={tampering} showStatus={tampering} />;
-}
-
 export default function OneTapTool({ tool, firstRequest }) {
     const { run, start } = useToolRun(firstRequest);
+    const tampering = run.report?.result.finding === 'tampering';
+    const remedies = tool === 'hijackDetector' && <Remedies offerTurnOn={tampering} showStatus={tampering} />;
     return (
         <Screen>
             <RunPanel tool={tool} run={run} onRun={start}>
-                {run.report && remediesFor(tool, run.report.result)}
+                {remedies}
             </RunPanel>
         </Screen>
     );

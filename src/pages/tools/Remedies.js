@@ -17,7 +17,7 @@ function remedyNames({ cause, state, notice }, offerTurnOn) {
  * Home's buttons, for beneath a tool's headline. When one has done its work, the status takes their place. With
  * `showStatus`, it is shown whenever there are no buttons.
  */
-export default function Remedies({ offerTurnOn, showStatus }) {
+export default function Remedies({ offerTurnOn, showStatus, onUse }) {
     const dispatch = useDispatch();
     const status = useSelector(selectStatus);
     const remedies = useRemedies(status, remedyNames(status, offerTurnOn));
@@ -26,6 +26,7 @@ export default function Remedies({ offerTurnOn, showStatus }) {
 
     function press(remedy) {
         setUsed(true);
+        onUse?.();
         remedy.onPress();
     }
 

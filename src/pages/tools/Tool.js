@@ -7,6 +7,7 @@ import { TOOLS } from '~/tools/table';
 import Benchmark from './Benchmark';
 import FormTool from './FormTool';
 import OneTapTool from './OneTapTool';
+import ResolverTest from './ResolverTest';
 
 /** With `repeatId`, it repeats that run from History. A link cannot know such an id, and so cannot start a run. */
 export default function Tool({ route }) {
@@ -18,6 +19,7 @@ export default function Tool({ route }) {
     });
 
     if (tool === 'benchmark') return <Benchmark firstRequest={firstRequest} />;
+    if (tool === 'resolverTest') return <ResolverTest firstRequest={firstRequest} />;
     const Layout = TOOLS[tool].field ? FormTool : OneTapTool;
     return <Layout key={tool} tool={tool} firstRequest={firstRequest} />;
 }
