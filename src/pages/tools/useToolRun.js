@@ -1,13 +1,13 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { isBug } from '~/dns/failure';
+import { MESSAGES } from '~/dns/failure';
 import { toastFailure } from '~/global/toast';
 import { runTool } from '~/store/actions/tools';
 
-function toastUnrecorded(error) {
-    toastFailure(isBug(error) ? error : { message: 'This result was not saved to History. The phone may be out of space.' });
-}
+const NOT_RECORDED = { message: 'This result was not saved to History. Free some space on the phone.' };
+
+const toastUnrecorded = error => toastFailure(error.message === MESSAGES.storage ? NOT_RECORDED : error);
 
 /**
  * One tool's latest `run`: `{ running, partial? }`, then `{ report, concealed }` or `{ failure }`. Starting another, clearing
