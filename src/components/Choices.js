@@ -38,7 +38,7 @@ export default function Choices({ label, options, value, flexBasis, onChange }) 
 
 const styles = StyleSheet.create({
     group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-    choice: { flexGrow: 1, borderRadius: radius.field, backgroundColor: colors.surface },
+    choice: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.field, backgroundColor: colors.surface },
     checked: { backgroundColor: tones.good.wash },
     content: {
         flexDirection: 'row',
