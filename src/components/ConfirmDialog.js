@@ -1,4 +1,4 @@
-import { StyleSheet, Text } from 'react-native';
+import { ScrollView, StyleSheet, Text } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { colors, type } from '~/global/theme';
@@ -20,8 +20,10 @@ export default function ConfirmDialog({
         <Portal>
             <Dialog visible={visible} onDismiss={onCancel} style={styles.dialog}>
                 <Dialog.Title style={type.title}>{title}</Dialog.Title>
-                <Dialog.Content>
-                    <Text style={styles.message}>{message}</Text>
+                <Dialog.Content style={styles.content}>
+                    <ScrollView alwaysBounceVertical={false}>
+                        <Text style={styles.message}>{message}</Text>
+                    </ScrollView>
                 </Dialog.Content>
                 <Dialog.Actions style={styles.actions}>
                     <Button kind="text" disabled={!visible} onPress={onCancel}>
@@ -37,7 +39,8 @@ export default function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-    dialog: { alignSelf: 'center', width: '88%', maxWidth: 420 },
+    dialog: { alignSelf: 'center', width: '88%', maxWidth: 420, maxHeight: '90%' },
+    content: { flexShrink: 1 },
     message: { ...type.body, color: colors.muted },
     actions: { flexWrap: 'wrap' },
 });

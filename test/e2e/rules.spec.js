@@ -160,6 +160,13 @@ test('Android discloses before each location prompt, offers the battery exemptio
     await expect(app.text('Rules are not being followed')).toBeVisible();
 });
 
+test('a dialog that is taller than the screen keeps its buttons in view', async ({ app }) => {
+    const { trusted } = await openRules(app, { phone: 'android', location: 'undetermined' });
+    await trusted.addCurrent();
+    await app.text(/^Sotto uses location/).evaluate(({ style }) => (style.font = '48px sans-serif'));
+    await expect(app.button('Not now')).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('“A site won’t open?”', () => {
     async function checkBlockedLink(app, query) {
         await app.start(query);
