@@ -6,6 +6,8 @@ import Toast from 'react-native-toast-message';
 
 import { colors, radius, size, space, type } from '~/global/theme';
 
+const ABOVE_DOCK_BUTTONS = space.lg + size.touch + space.xl;
+
 function Message({ icon: Icon, color, text }) {
     if (!text) return null;
     return (
@@ -26,7 +28,7 @@ const config = {
 /** Draws what ~/global/toast is given. */
 export default function ToastHost() {
     const insets = useSafeAreaInsets();
-    return <Toast config={config} position="bottom" bottomOffset={insets.bottom + space.xl} />;
+    return <Toast config={config} position="bottom" bottomOffset={insets.bottom + ABOVE_DOCK_BUTTONS} />;
 }
 
 const styles = StyleSheet.create({
