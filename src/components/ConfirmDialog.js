@@ -4,6 +4,7 @@ import { Dialog, Portal } from 'react-native-paper';
 import { colors, type } from '~/global/theme';
 
 import Button from './Button';
+import useDialogStyle from './useDialogStyle';
 
 /** Asks before an act, which is destructive unless `confirmKind` says otherwise. While it fades out, its buttons do nothing. */
 export default function ConfirmDialog({
@@ -18,7 +19,7 @@ export default function ConfirmDialog({
 }) {
     return (
         <Portal>
-            <Dialog visible={visible} onDismiss={onCancel} style={styles.dialog}>
+            <Dialog visible={visible} onDismiss={onCancel} style={useDialogStyle()}>
                 <Dialog.Title style={type.title}>{title}</Dialog.Title>
                 <Dialog.Content style={styles.content}>
                     <ScrollView alwaysBounceVertical={false}>
@@ -39,7 +40,6 @@ export default function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-    dialog: { alignSelf: 'center', width: '88%', maxWidth: 420, maxHeight: '90%' },
     content: { flexShrink: 1 },
     message: { ...type.body, color: colors.muted },
     actions: { flexWrap: 'wrap' },

@@ -4,6 +4,7 @@ import { Dialog, Portal } from 'react-native-paper';
 
 import Button from '~/components/Button';
 import Row from '~/components/Row';
+import useDialogStyle from '~/components/useDialogStyle';
 import { colors, size, space, type } from '~/global/theme';
 
 /** Picks one of many `options`, each `{ id, title, subtitle?, badge? }`. */
@@ -20,7 +21,7 @@ export default function PickerDialog({ title, options, value, onPick, onClose })
 
     return (
         <Portal>
-            <Dialog visible onDismiss={onClose} style={styles.dialog}>
+            <Dialog visible onDismiss={onClose} style={useDialogStyle()}>
                 <Dialog.Title style={type.title}>{title}</Dialog.Title>
                 <Dialog.ScrollArea style={styles.list}>
                     <FlatList role="radiogroup" aria-label={title} data={options} renderItem={renderOption} />
@@ -36,7 +37,6 @@ export default function PickerDialog({ title, options, value, onPick, onClose })
 }
 
 const styles = StyleSheet.create({
-    dialog: { alignSelf: 'center', width: '88%', maxWidth: 420, maxHeight: '85%' },
     list: { marginBottom: space.sm, paddingHorizontal: space.sm },
     actions: { paddingBottom: space.sm },
 });
