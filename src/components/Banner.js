@@ -6,7 +6,7 @@ import Button from './Button';
 
 /**
  * A tinted message with its ways out. `actions` are `{ label, onPress, kind? }`; the first is the filled button unless it
- * says otherwise.
+ * says otherwise. Paper's Banner is a full-width strip with no title, whose buttons cannot wrap.
  */
 export default function Banner({ tone = 'warning', title, message, actions = [], children }) {
     return (

@@ -4,7 +4,7 @@ import { Divider } from 'react-native-paper';
 
 import { colors, radius } from '~/global/theme';
 
-/** A rounded surface with a line between each of its children. */
+/** A rounded surface with a line between each of its children. Paper's Card is for one subject, and has no lines. */
 export default function Card({ children, style, ...props }) {
     return (
         <View style={[styles.card, style]} {...props}>

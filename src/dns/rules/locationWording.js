@@ -14,7 +14,7 @@ const NEEDS = {
 };
 
 function effectOnRules({ ruleMode }, { followsRules }, need) {
-    if (!followsRules) return 'Until then, your rules include every Wi-Fi and trust none.';
+    if (!followsRules) return 'Until it can read names, your rules include every Wi-Fi and trust none.';
     if (ruleMode === 'ssids' && need === 'denied') {
         return 'While location is refused, your rules include every Wi-Fi that you do not trust.';
     }

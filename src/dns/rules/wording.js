@@ -9,7 +9,7 @@ const LINK_PLACES = { wifi: 'this Wi-Fi', cellular: 'cellular', other: 'this net
 
 /** Each mode's `title` in the picker, its `label` after "Rule:", and its `reason` for the outcome on a network. */
 export const MODE_WORDS = {
-    always: { title: 'Always on', label: 'always on', reason: 'as on every network that you do not trust' },
+    always: { title: 'Always on', label: 'always on', reason: 'like every network that you do not trust' },
     wifi: { title: 'Wi-Fi only', label: 'Wi-Fi only', reason: 'because the rule is Wi-Fi only' },
     cellular: { title: 'Cellular only', label: 'cellular only', reason: 'because the rule is cellular only' },
     ssids: {

@@ -120,3 +120,12 @@ test.each([
     await expect(run(tool, text)).rejects.toThrow(who);
     expect(history()).toEqual([]);
 });
+
+test.each([
+    ['myIp', undefined, 'Hijack Detector'],
+    ['whois', 'example.com', 'Hijack Detector'],
+    ['httpHeaders', 'https://example.org', 'Domain Certificate'],
+])('when %s meets an untrusted certificate, it names the tool that can say why', async (tool, text, nextTool) => {
+    const { run } = await openToolbox({ kind: 'android', network: { inspectedPorts: [443] } });
+    await expect(run(tool, text)).rejects.toThrow(`${nextTool} may show why.`);
+});

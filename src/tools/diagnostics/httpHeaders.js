@@ -32,7 +32,7 @@ export async function httpHeaders(context, { url, host }) {
     const request = context.lookupClient.fetchHeaders(url, context.timeLeft());
     const { value: response, failure } = await attempt(withHostLookup(context, host, request));
     if (failure instanceof BlockedHost) return describeBlockedHost(host, failure);
-    if (failure) return couldNotAsk('that server')(failure);
+    if (failure) return couldNotAsk('that server', 'Domain Certificate')(failure);
 
     const { status, headers } = response;
     const { outcome, meaning } = CLASSES[Math.floor(status / 100)] ?? UNUSUAL;

@@ -30,7 +30,7 @@ export async function myIp(context) {
     const found = findings.find(({ value }) => value);
     if (!found) {
         const failure = findings.find(each => each.failure)?.failure ?? unusable('Its reply could not be read.');
-        return couldNotAsk('GeoJS')(failure);
+        return couldNotAsk('GeoJS', 'Hijack Detector')(failure);
     }
     const incomplete = findings.some(finding => finding.failure && !looksLikeNoIpv6(finding));
     return {

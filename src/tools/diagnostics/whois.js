@@ -20,7 +20,7 @@ import { classifyWhoisReply } from '../support/whoisReply';
 /** If a request fails or stalls, the phone's own DNS is checked before the server is blamed. */
 async function awaitReply(context, who, host, request) {
     if (await succeedsQuickly(request)) return request;
-    return withHostLookup(context, host, request).catch(couldNotAsk(who));
+    return withHostLookup(context, host, request).catch(couldNotAsk(who, 'Hijack Detector'));
 }
 
 function throttled(seconds) {

@@ -1,6 +1,8 @@
 import { Failure } from '~/dns/failure';
 import { CAUSES } from '~/dns/status/wording';
 
+import { joinSentences } from '../report/wording';
+
 /** Makes a `catch` handler for failures of the network. Cancellation and bugs pass through it. */
 export const onFailure = handle => error => {
     if (!(error instanceof Failure) || error.code === 'cancelled') throw error;
@@ -21,10 +23,11 @@ export function attempt(request) {
     return outcome;
 }
 
-/** A `catch` handler that says who it was that could not be asked. */
-export const couldNotAsk = who =>
+/** A `catch` handler that says who it was that could not be asked. `certificateTool` can explain a failure of TLS. */
+export const couldNotAsk = (who, certificateTool) =>
     onFailure(cause => {
-        throw new Failure(cause.code, `Sotto could not ask ${who}. ${cause.message}`, { cause });
+        const nextStep = cause.code === 'tls' && certificateTool && `${certificateTool} may show why.`;
+        throw new Failure(cause.code, joinSentences(`Sotto could not ask ${who}.`, cause.message, nextStep), { cause });
     });
 
 /** A `catch` handler for a DNS server that is the subject of a run. That it does not answer is a finding, so this gives a Result. */

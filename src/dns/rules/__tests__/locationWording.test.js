@@ -4,7 +4,7 @@ import { describeLocationNeed } from '../locationWording';
 const UNAVAILABLE = 'Network name unavailable';
 const PERMISSION = 'Reading a Wi-Fi name needs the location permission. Sotto never reads where you are.';
 const FOLLOWS = 'iOS follows your lists by itself all the same.';
-const TRUSTS_NONE = 'Until then, your rules include every Wi-Fi and trust none.';
+const TRUSTS_NONE = 'Until it can read names, your rules include every Wi-Fi and trust none.';
 
 const describeNeed = (kind, ruleMode, network, os) =>
     describeLocationNeed({ ruleMode, includeSsids: ['Cafe'], excludeSsids: ['Home'] }, inputsOf({ kind, network, os }));

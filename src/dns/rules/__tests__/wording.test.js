@@ -108,12 +108,7 @@ test.each([
 });
 
 test.each([
-    [
-        'always',
-        link('cellular', null, 'denied'),
-        'Always on',
-        'include cellular, as on every network that you do not trust.',
-    ],
+    ['always', link('cellular', null, 'denied'), 'Always on', 'include cellular, like every network that you do not trust.'],
     ['wifi', link('other'), 'Wi-Fi only', 'leave this network out, because the rule is Wi-Fi only.'],
     ['cellular', link('cellular'), 'Cellular only', 'include cellular, because the rule is cellular only.'],
     ['ssids', link('cellular'), 'Specific Wi-Fi networks', 'leave cellular out, because the rule is specific Wi-Fi only.'],
