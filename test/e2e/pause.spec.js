@@ -65,6 +65,24 @@ test('an iPhone that finds its protocol blocked after a sign-in gets back to Con
     await expectLookups(app, 'encrypted');
 });
 
+test('Resolvers and Resolver Test offer that same tap, and no Resume that would fail', async ({ app }) => {
+    await pauseAtPortal(app, 'iphone');
+    await app.phone('setNetwork', { ssid: 'Hotel Guest', blockedPorts: [443] });
+    await app.expectStatus('still out of reach');
+    await app.visit('Resolvers');
+    await expect(app.button('Resume')).toBeHidden();
+    await expect(app.button('Use DoT')).toBeVisible();
+
+    await app.back();
+    await app.visit('Tools');
+    await app.button(/Resolver Test/).click();
+    await app.button('Run').click();
+    await app.skipUntil(app.button('Use DoT'));
+    await app.button('Use DoT').click();
+    await app.expectStatus('Connected');
+    await expectLookups(app, 'encrypted');
+});
+
 test('an iPhone reminds after 15 minutes, and Resume works with the app closed', async ({ app }) => {
     const notifications = app.region('Notifications');
     await pauseFor15Minutes(app, 'iphone');

@@ -4,12 +4,10 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import Button from '~/components/Button';
 import { colors, radius, size, space, tones, type } from '~/global/theme';
-import { toastFailure } from '~/global/toast';
-import { resumeProtection } from '~/store/actions/pause';
 import { selectActiveResolver, selectStatus } from '~/store/selectors';
 
 import useRemedies from './useRemedies';
@@ -34,15 +32,12 @@ function wordsFor({ cause, headline, summary, notice }, name) {
 
 /** Home's status in one line, with its first way out. `omitRemedy` names one for which the screen has its own button. */
 export default function StatusLine({ omitRemedy }) {
-    const dispatch = useDispatch();
     const status = useSelector(selectStatus);
     const { name } = useSelector(selectActiveResolver);
-    const offered = (NEXT_STEPS[status.cause] ?? status.notice?.remedies)?.filter(each => each !== omitRemedy);
-    const [firstRemedy] = useRemedies(status, offered);
     const paused = status.cause.startsWith('paused');
-    const remedy = paused
-        ? { label: 'Resume', onPress: () => dispatch(resumeProtection()).catch(toastFailure) }
-        : firstRemedy;
+    const remedyNames = NEXT_STEPS[status.cause] ?? status.notice?.remedies ?? (paused ? ['resume'] : []);
+    const offered = remedyNames.filter(each => each !== omitRemedy);
+    const [remedy] = useRemedies(status, offered);
     const Icon = paused ? CirclePause : ICONS[status.state];
     const { lead, rest } = wordsFor(status, name);
     const { ink, wash } = tones[status.tone];

@@ -5,7 +5,7 @@ import { hasFilter, PROTOCOL_NAMES } from '~/dns/resolver';
 import { toastFailure } from '~/global/toast';
 import useAllowLocation from '~/pages/rules/useAllowLocation';
 import { keepResolverInUse } from '~/store/actions/keepInUse';
-import { pauseAndSignIn } from '~/store/actions/pause';
+import { pauseAndSignIn, resumeProtection } from '~/store/actions/pause';
 import { openSettings } from '~/store/actions/permissions';
 import {
     applySavedSettings,
@@ -68,6 +68,7 @@ export default function useRemedies({ notice, facts: { alternative } }, names = 
         previousResolver: previous && run(goBackLabel(previous, active), thenShowSteps(chooseResolver(previous.id))),
         pause: setupDone ? open('Pause', 'Pause') : openDnsSettings,
         signIn: run('Pause and sign in', pauseAndSignIn()),
+        resume: run('Resume', resumeProtection()),
         allowLocation,
         openDnsSettings,
         openDateSettings: run('Check the date', openSettings('date')),

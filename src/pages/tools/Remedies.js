@@ -8,8 +8,8 @@ import useRemedies from '~/pages/home/useRemedies';
 import { keepChecking } from '~/store/actions/recheck';
 import { selectStatus } from '~/store/selectors';
 
-function remedyNames({ cause, state, notice }, offerTurnOn) {
-    if (state === 'error') return notice?.remedies.filter(name => name !== 'checkNetwork') ?? [];
+function remedyNames({ cause, tone, notice }, offerTurnOn) {
+    if (notice && tone !== 'neutral') return notice.remedies.filter(name => name !== 'checkNetwork');
     return cause === 'off' && offerTurnOn ? ['turnOn'] : [];
 }
 
@@ -30,7 +30,7 @@ export default function Remedies({ offerTurnOn, showStatus, onUse }) {
         remedy.onPress();
     }
 
-    if (remedies.length === 0) return (used || showStatus) && <StatusLine />;
+    if (remedies.length === 0) return (used || showStatus) && <StatusLine omitRemedy="checkNetwork" />;
     return remedies.map((remedy, index) => (
         <Button key={remedy.label} kind={index === 0 ? 'filled' : 'tonal'} onPress={() => press(remedy)}>
             {remedy.label}
