@@ -85,6 +85,16 @@ test('notices about damaged data leave the switch and the main button in view', 
     await app.phone('setNetwork', 'portal');
     await app.expectStatus('may need a sign-in');
     await expect(app.button('Pause and sign in')).toBeInViewport({ ratio: 1 });
+    await expect(app.text('3 notices below')).toBeInViewport({ ratio: 1 });
+});
+
+test('the switch gives up room to a notice about damaged data', async ({ app, page }) => {
+    await app.start();
+    await app.turnOn();
+    await page.evaluate(() => window.phone.services.storage.setItem('sotto/history', '{damaged'));
+    await page.reload();
+    await app.expectStatus('Connected');
+    await expect(app.button('OK')).toBeInViewport({ ratio: 1 });
 });
 
 test('with reduced motion, the switch keeps still while checking', async ({ app, page }) => {

@@ -8,6 +8,7 @@ import Play from 'lucide-react-native/icons/play';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
+import Badge from '~/components/Badge';
 import Button from '~/components/Button';
 import { colors, size, space, tones, type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
@@ -121,16 +122,18 @@ function StatusWords({ status: { cause, headline, notice, summary, tone }, compa
     );
 }
 
-/** The switch and the status beneath it. They give up room to a notice, so that its main button is in view on any phone. */
-export default function Hero({ status }) {
+/**
+ * The switch and the status beneath it. They give up room to a notice, so that its main button is in view on any phone. A
+ * small phone has no room for a second notice, so there they are counted.
+ */
+export default function Hero({ status, noticeCount }) {
     const { dispatch, getState } = useStore();
     const { navigate } = useNavigation();
     const { enabled } = useSelector(selectDesired);
     const paused = useSelector(state => selectOs(state).desired.pause !== null);
     const height = useFrameSize(frame => frame.height);
-    const hasNotice = Boolean(status.notice);
     const layout = LAYOUTS.find(({ minHeight }) => height >= minHeight);
-    const { diameter, compact } = hasNotice ? layout.withNotice : layout.alone;
+    const { diameter, compact } = noticeCount > 0 ? layout.withNotice : layout.alone;
     const onTap = useStatusFeedback(status);
 
     async function toggle() {
@@ -148,10 +151,15 @@ export default function Hero({ status }) {
         <View style={styles.hero}>
             <ProtectionSwitch enabled={enabled} status={status} diameter={diameter} onPress={toggle} />
             <StatusWords status={status} compact={compact} />
-            <View style={[styles.buttons, !hasNotice && styles.twoButtons]}>
+            <View style={[styles.buttons, !status.notice && styles.twoButtons]}>
                 {enabled && paused && <PausedButtons status={status} onResume={resume} />}
                 {enabled && !paused && status.state !== 'checking' && <ProtectingButtons status={status} />}
             </View>
+            {compact && noticeCount > 1 && (
+                <View style={styles.noticeCount}>
+                    <Badge tone="warning">{noticeCount} notices below</Badge>
+                </View>
+            )}
         </View>
     );
 }
@@ -164,6 +172,7 @@ const styles = StyleSheet.create({
     centered: { textAlign: 'center' },
     summary: { alignSelf: 'stretch', color: colors.muted, textAlign: 'center' },
     buttons: { alignItems: 'center' },
+    noticeCount: { marginTop: space.sm, marginBottom: -space.sm },
     hint: { textAlign: 'center', marginTop: space.sm },
     pausedButtons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm, marginTop: space.lg },
     // These two keep their room when empty, so that the switch stays under the thumb from off to connected.

@@ -17,7 +17,7 @@ import { PROTOCOL_NAMES } from '~/dns/resolver';
 import { needsWatcher } from '~/dns/rules/needs';
 import { networkLabel, ruleLabel } from '~/dns/rules/wording';
 import WatcherPrompt from '~/pages/rules/WatcherPrompt';
-import KeptResolverNotice from '~/pages/settings/KeptResolverNotice';
+import KeptResolverNotice, { selectSyncNoticeCount } from '~/pages/settings/KeptResolverNotice';
 import SetupDoneNotice from '~/pages/setup/SetupDoneNotice';
 import SiteCheckRow from '~/pages/siteCheck/SiteCheckRow';
 import { keepChecking } from '~/store/actions/recheck';
@@ -32,8 +32,8 @@ import {
 } from '~/store/selectors';
 
 import Hero from './Hero';
-import PhoneNotices from './PhoneNotices';
-import StorageNotices from './StorageNotices';
+import PhoneNotices, { selectPhoneNoticeCount } from './PhoneNotices';
+import StorageNotices, { selectStorageNoticeCount } from './StorageNotices';
 import useRemedies from './useRemedies';
 
 const NETWORK_ICONS = { wifi: Wifi, cellular: Signal, other: EthernetPort, none: WifiOff };
@@ -48,6 +48,12 @@ function selectRulesLine(state) {
     return ruleLabel(settings, selectNetwork(state));
 }
 
+const selectNoticeCount = state =>
+    (selectStatus(state).notice ? 1 : 0) +
+    selectStorageNoticeCount(state) +
+    selectPhoneNoticeCount(state) +
+    selectSyncNoticeCount(state);
+
 export default function Home({ navigation: { navigate } }) {
     const dispatch = useDispatch();
     const status = useSelector(selectStatus);
@@ -56,6 +62,7 @@ export default function Home({ navigation: { navigate } }) {
     const network = useSelector(selectNetwork);
     const settings = useSelector(selectSettings);
     const rulesLine = useSelector(selectRulesLine);
+    const noticeCount = useSelector(selectNoticeCount);
     const remedies = useRemedies(status);
     const { notice } = status;
 
@@ -63,7 +70,7 @@ export default function Home({ navigation: { navigate } }) {
 
     return (
         <Screen>
-            <Hero status={status} />
+            <Hero status={status} noticeCount={noticeCount} />
             <SetupDoneNotice />
             {notice && (
                 <Banner tone={notice.tone ?? status.tone} title={notice.title} message={notice.message} actions={remedies} />

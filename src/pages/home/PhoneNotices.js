@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Banner from '~/components/Banner';
@@ -16,13 +17,17 @@ const NOTICES = {
     },
 };
 
+const selectPhoneNotices = createSelector([state => selectOs(state).desired.notices], waiting =>
+    Object.keys(NOTICES).filter(name => waiting.includes(name)),
+);
+
+export const selectPhoneNoticeCount = state => selectPhoneNotices(state).length;
+
 /** Tells the user what happened to the switch while they were not looking. */
 export default function PhoneNotices() {
     const dispatch = useDispatch();
-    const notices = useSelector(state => selectOs(state).desired.notices);
+    const names = useSelector(selectPhoneNotices);
     const dismiss = { label: 'OK', kind: 'tonal', onPress: () => dispatch(dismissNotices()).catch(toastFailure) };
 
-    return Object.entries(NOTICES)
-        .filter(([name]) => notices.includes(name))
-        .map(([name, words]) => <Banner key={name} {...words} actions={[dismiss]} />);
+    return names.map(name => <Banner key={name} {...NOTICES[name]} actions={[dismiss]} />);
 }

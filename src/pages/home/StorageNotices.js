@@ -8,6 +8,10 @@ import { acceptDocument, retryLoad } from '~/store/actions/recovery';
 
 import { describeDamage, DOCUMENT_WORDING } from './storageWording';
 
+const needsNotice = ({ status, damage }) => status === 'unreadable' || status === 'newer' || damage.length > 0;
+
+export const selectStorageNoticeCount = state => Object.values(state.app.documents).filter(needsNotice).length;
+
 function Unreadable({ name, onAccept }) {
     const dispatch = useDispatch();
     const [asking, setAsking] = useState(false);
@@ -58,12 +62,13 @@ function Notice({ name, status, damage }) {
             <Banner title={unreadableTitle} message={`${untouched} The data is from a newer Sotto, so update the app.`} />
         );
     }
-    if (damage.length === 0) return null;
     return <Banner {...describeDamage(damage)} actions={[{ label: 'OK', kind: 'tonal', onPress: accept }]} />;
 }
 
 /** Tells the user of each stored document that could not be read, or was mended. */
 export default function StorageNotices() {
     const documents = useSelector(state => state.app.documents);
-    return Object.entries(documents).map(([name, document]) => <Notice key={name} name={name} {...document} />);
+    return Object.entries(documents)
+        .filter(([, document]) => needsNotice(document))
+        .map(([name, document]) => <Notice key={name} name={name} {...document} />);
 }

@@ -21,6 +21,12 @@ const NOTICES = {
     },
 };
 
+const selectActiveNotice = state => NOTICES[selectActiveResolver(state).elsewhere];
+const selectRenamed = state => selectCustomResolvers(state).find(({ formerName }) => formerName);
+
+/** Only one is shown at a time. */
+export const selectSyncNoticeCount = state => (selectActiveNotice(state) || selectRenamed(state) ? 1 : 0);
+
 function Notice({ seenAction, ...words }) {
     const dispatch = useDispatch();
     const dismiss = () => dispatch(save(seenAction)).catch(toastFailure);
@@ -30,8 +36,8 @@ function Notice({ seenAction, ...words }) {
 /** Says what sync did to the active resolver, or to a name that an automation may use, so that no filter changes unseen. */
 export default function KeptResolverNotice() {
     const active = useSelector(selectActiveResolver);
-    const renamed = useSelector(state => selectCustomResolvers(state).find(({ formerName }) => formerName));
-    const notice = NOTICES[active.elsewhere];
+    const renamed = useSelector(selectRenamed);
+    const notice = useSelector(selectActiveNotice);
 
     if (notice) {
         return (
