@@ -3,6 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import EthernetPort from 'lucide-react-native/icons/ethernet-port';
 import Server from 'lucide-react-native/icons/server';
 import Signal from 'lucide-react-native/icons/signal';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -16,6 +17,7 @@ import Screen from '~/components/Screen';
 import { PROTOCOL_NAMES } from '~/dns/resolver';
 import { needsWatcher } from '~/dns/rules/needs';
 import { networkLabel, ruleLabel } from '~/dns/rules/wording';
+import { colors } from '~/global/theme';
 import WatcherPrompt from '~/pages/rules/WatcherPrompt';
 import KeptResolverNotice, { selectSyncNoticeCount } from '~/pages/settings/KeptResolverNotice';
 import SetupDoneNotice from '~/pages/setup/SetupDoneNotice';
@@ -38,14 +40,14 @@ import useRemedies from './useRemedies';
 
 const NETWORK_ICONS = { wifi: Wifi, cellular: Signal, other: EthernetPort, none: WifiOff };
 
-/** The rule for this network, or the reason why no rule can be vouched for. */
-function selectRulesLine(state) {
+/** Why the user's rules may not be in effect, or null. */
+function selectRulesWarning(state) {
     const os = selectOs(state);
     const settings = selectSettings(state);
     if (!selectSettingsReadable(state)) return 'Rules could not be read';
     if (!os.setupDone && needsWatcher(settings, os)) return 'Rules need the one-time permission';
     if (os.watcher === 'stopped') return 'Rules are not being followed';
-    return ruleLabel(settings, selectNetwork(state));
+    return null;
 }
 
 const selectNoticeCount = state =>
@@ -61,7 +63,7 @@ export default function Home({ navigation: { navigate } }) {
     const { protocol } = useSelector(selectActiveEndpoint);
     const network = useSelector(selectNetwork);
     const settings = useSelector(selectSettings);
-    const rulesLine = useSelector(selectRulesLine);
+    const rulesWarning = useSelector(selectRulesWarning);
     const noticeCount = useSelector(selectNoticeCount);
     const remedies = useRemedies(status);
     const { notice } = status;
@@ -89,9 +91,10 @@ export default function Home({ navigation: { navigate } }) {
                     onPress={() => navigate('Resolvers')}
                 />
                 <Row
-                    icon={NETWORK_ICONS[network.type]}
+                    icon={rulesWarning ? TriangleAlert : NETWORK_ICONS[network.type]}
+                    iconColor={rulesWarning ? colors.warning : colors.accent}
                     title={networkLabel(network, settings)}
-                    subtitle={rulesLine}
+                    subtitle={rulesWarning ?? ruleLabel(settings, network)}
                     accessibilityHint="Opens Rules"
                     testID="network-row"
                     onPress={() => navigate('Rules')}
