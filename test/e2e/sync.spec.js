@@ -17,8 +17,8 @@ async function startSyncing(app, query) {
 
 const startSecond = async context => startSyncing(drive(await context.newPage()), { device: 'b' });
 
-const tellCloud = (app, control, value) =>
-    app.page.evaluate(([name, argument]) => window.phone.services.syncStore[name](argument), [control, value]);
+const tellCloud = (app, control, ...args) =>
+    app.page.evaluate(([name, values]) => window.phone.services.syncStore[name](...values), [control, args]);
 
 test('Acceptance 12: a resolver created on one iPhone appears on the other', async ({ app, context }) => {
     await startSyncing(app);
@@ -65,7 +65,11 @@ test('Settings says why sync stopped, and offers a way on', async ({ app }) => {
     await app.visit('Settings');
     await expect(app.text('Cloud storage is full')).toBeVisible();
     await tellCloud(app, 'setFault', null);
+    await tellCloud(app, 'delayNext', 'read', 1000);
+    await app.stopClock();
     await app.button('Try again').click();
+    await expect(app.button('Try again')).toBeDisabled();
+    await app.page.clock.resume();
     await expect(app.text('Cloud storage is full')).toBeHidden();
 
     const stored = async () => Object.values((await tellCloud(app, 'read')).entries).join();

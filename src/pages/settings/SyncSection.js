@@ -58,6 +58,7 @@ export default function SyncSection() {
     const { syncEnabled } = useSelector(selectSettings);
     const leftOut = useSelector(selectCustomResolvers).filter(({ synced }) => !synced);
     const error = ERRORS[useSelector(state => state.sync.error)];
+    const [retrying, setRetrying] = useState(false);
     // The question's words are kept, so that they do not change while the dialog fades out.
     const [question, setQuestion] = useState({ visible: false });
     const closeQuestion = () => setQuestion({ ...question, visible: false });
@@ -79,7 +80,11 @@ export default function SyncSection() {
         dispatch(syncAllResolvers()).catch(toastFailure);
     }
 
-    const resume = () => dispatch(synchronize({ asked: error.asked }));
+    async function retry() {
+        setRetrying(true);
+        await dispatch(synchronize({ asked: error.asked }));
+        setRetrying(false);
+    }
 
     return (
         <Section title={heading} note={note}>
@@ -98,7 +103,7 @@ export default function SyncSection() {
                 <Banner
                     title={error.title}
                     message={error.message}
-                    actions={[{ label: error.label ?? 'Try again', kind: 'tonal', onPress: resume }]}
+                    actions={[{ label: error.label ?? 'Try again', kind: 'tonal', loading: retrying, onPress: retry }]}
                 />
             )}
             <ConfirmDialog
