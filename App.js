@@ -52,7 +52,7 @@ function Navigator({ linking, onTurnOff }) {
     if (phase === 'loading') return null;
     if (phase === 'failed') return <Breakdown onRetry={() => dispatch(launch())} onTurnOff={onTurnOff} />;
     return (
-        <NavigationContainer theme={navigationTheme} linking={linking}>
+        <NavigationContainer theme={navigationTheme} linking={onboarded ? linking : undefined}>
             <Stack.Navigator initialRouteName={onboarded ? 'Home' : 'Onboarding'} screenOptions={screenOptions}>
                 {routes.map(route => (
                     <Stack.Screen key={route.name} {...route} />

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 
 import IconButton from '~/components/IconButton';
@@ -19,3 +20,11 @@ export const routes = [
     { name: 'HowWeKnow', component: HowWeKnow, options: { title: 'How we know' } },
     { name: 'SiteCheck', component: SiteCheck, options: { title: 'A site won’t open?' } },
 ];
+
+// Any web page can fire a link, so a link opens a screen and does no more.
+export const linking = {
+    prefixes: ['sotto://'],
+    config: { screens: { Home: 'home' } },
+    // The default action would put a second Home on top of the open screen.
+    getActionFromState: () => StackActions.popTo('Home'),
+};
