@@ -38,7 +38,8 @@ function decide(settings, network) {
 }
 
 /** A Wi-Fi whose name cannot be read is just "Wi-Fi", until a rule needs the name. */
-export function networkLabel({ type, ssid }, settings) {
+export function networkLabel({ type, ssid, unreadable }, settings) {
+    if (unreadable) return 'Unknown network';
     return ssid ?? (type === 'wifi' && needsNames(settings) ? NAME_UNAVAILABLE : LINK_LABELS[type]);
 }
 

@@ -56,8 +56,8 @@ const unreachable = (title, message) => context => notice(title, `${message} ${w
 function portBlocked(context) {
     if (context.facts.alternative?.usable)
         return notice('Another route works', wayAround(context), 'otherProtocol', 'pause');
-    const message = context.os.setupDone ? `This phone has no other private route to ${context.name}.` : wayAround(context);
-    return notice('Pause to get online', message, 'pause');
+    const title = context.os.setupDone ? 'Pause to get online' : 'Set Private DNS to Automatic to get online';
+    return notice(title, `This phone has no other private route to ${context.name}.`, 'pause');
 }
 
 function certificateError({ os, facts }) {

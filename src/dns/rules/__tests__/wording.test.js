@@ -13,6 +13,7 @@ test.each([
     [link('wifi'), 'Network name unavailable'],
     [link('cellular'), 'Cellular'],
     [link('other'), 'Other network'],
+    [{ ...link('other'), unreadable: true }, 'Unknown network'],
     [link('none'), 'No network'],
 ])('%j is called %j', (network, label) => {
     expect(networkLabel(network, inMode('always'))).toBe(label);
