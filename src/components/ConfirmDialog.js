@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet, Text } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 
 import { colors, type } from '~/global/theme';
 
 import Button from './Button';
-import useDialogStyle from './useDialogStyle';
+import TitledDialog from './TitledDialog';
 
 /** Asks before an act, which is destructive unless `confirmKind` says otherwise. While it fades out, its buttons do nothing. */
 export default function ConfirmDialog({
@@ -18,24 +18,21 @@ export default function ConfirmDialog({
     onCancel,
 }) {
     return (
-        <Portal>
-            <Dialog visible={visible} onDismiss={onCancel} style={useDialogStyle()}>
-                <Dialog.Title style={type.title}>{title}</Dialog.Title>
-                <Dialog.Content style={styles.content}>
-                    <ScrollView alwaysBounceVertical={false}>
-                        <Text style={styles.message}>{message}</Text>
-                    </ScrollView>
-                </Dialog.Content>
-                <Dialog.Actions style={styles.actions}>
-                    <Button kind="text" disabled={!visible} onPress={onCancel}>
-                        {cancelLabel}
-                    </Button>
-                    <Button kind={confirmKind} disabled={!visible} onPress={onConfirm}>
-                        {confirmLabel}
-                    </Button>
-                </Dialog.Actions>
-            </Dialog>
-        </Portal>
+        <TitledDialog visible={visible} onDismiss={onCancel} title={title}>
+            <Dialog.Content style={styles.content}>
+                <ScrollView alwaysBounceVertical={false}>
+                    <Text style={styles.message}>{message}</Text>
+                </ScrollView>
+            </Dialog.Content>
+            <Dialog.Actions style={styles.actions}>
+                <Button kind="text" disabled={!visible} onPress={onCancel}>
+                    {cancelLabel}
+                </Button>
+                <Button kind={confirmKind} disabled={!visible} onPress={onConfirm}>
+                    {confirmLabel}
+                </Button>
+            </Dialog.Actions>
+        </TitledDialog>
     );
 }
 

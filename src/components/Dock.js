@@ -6,6 +6,7 @@ import { toastFailure } from '~/global/toast';
 
 import Button from './Button';
 import { useColumnStyle } from './Screen';
+import useAnnouncement from './useAnnouncement';
 
 /** The foot of a screen, which stays in view while the rest scrolls. It grows upwards, so nothing moves under a finger. */
 export default function Dock({ children }) {
@@ -25,6 +26,7 @@ export function toDockError(error) {
 
 /** A dock's row of buttons, beneath any `error`. Each is a Button's props with a `label`, and the last is the filled one. */
 export function DockButtons({ buttons, error }) {
+    useAnnouncement(error);
     return (
         <>
             {error ? (

@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { isBug } from '~/dns/failure';
@@ -13,4 +13,8 @@ function show(type, text, visibilityTime) {
 export const toastDone = text => show('success', text, 2500);
 
 /** Shows a Failure, or any plain `{ message }`. The message of a bug is for the log, and not for the user. */
-export const toastFailure = error => show('error', isBug(error) ? BUG_MESSAGE : error.message, 6000);
+export function toastFailure(error) {
+    // On Android a toast stays behind the keyboard.
+    Keyboard.dismiss();
+    show('error', isBug(error) ? BUG_MESSAGE : error.message, 6000);
+}

@@ -165,6 +165,8 @@ export default function ResolverForm({ route }) {
                     returnKeyType="done"
                     submitBehavior="blurAndSubmit"
                     multiline
+                    // iOS does not move a field that scrolls by itself clear of the keyboard.
+                    scrollEnabled={false}
                 />
             </View>
             <Section title="Filtering" note="A label for the list. What is blocked is up to the resolver.">

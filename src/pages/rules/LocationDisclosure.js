@@ -1,5 +1,4 @@
 import { useImperativeHandle, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import ConfirmDialog from '~/components/ConfirmDialog';
 import { disclosureDialog } from '~/global/locationDisclosure';
@@ -26,7 +25,6 @@ export default function LocationDisclosure() {
     useImperativeHandle(disclosureDialog, () => ({
         show(nextStep) {
             resolve?.(false);
-            Keyboard.dismiss();
             return new Promise(nextResolve => setRequest({ step: nextStep, resolve: nextResolve }));
         },
     }));

@@ -7,6 +7,7 @@ import Button from '~/components/Button';
 import Dock from '~/components/Dock';
 import Field from '~/components/Field';
 import Screen from '~/components/Screen';
+import useAnnouncement from '~/components/useAnnouncement';
 import { readSetupText } from '~/dns/sharing/setupText';
 import { space, type } from '~/global/theme';
 import { readClipboard } from '~/store/actions/clipboard';
@@ -21,6 +22,7 @@ const NOTHING_PASTED = { text: '', error: 'Nothing could be pasted. Copy the mes
 export default function ImportSetup() {
     const dispatch = useDispatch();
     const [{ text, setup, error }, setEntry] = useState({ text: '' });
+    useAnnouncement(error);
 
     function enter(entered) {
         const shown = entered.length > MAX_SHOWN_LENGTH ? '' : entered;

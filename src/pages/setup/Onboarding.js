@@ -82,7 +82,7 @@ export default function Onboarding({ navigation }) {
             <Screen>
                 <View style={[styles.welcome, { marginTop: extraHeight / 2 }]}>
                     <View style={styles.masthead}>
-                        <Image source={mark} alt="" style={styles.mark} />
+                        <Image source={mark} style={styles.mark} />
                         <Text role="heading" style={styles.title}>
                             Welcome to Sotto
                         </Text>

@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import Button from '~/components/Button';
 import Field from '~/components/Field';
 import Screen from '~/components/Screen';
+import useAnnouncement from '~/components/useAnnouncement';
 import { toastFailure } from '~/global/toast';
 import { readClipboard } from '~/store/actions/clipboard';
 import { checkSite } from '~/store/actions/siteCheck';
@@ -26,6 +27,7 @@ export default function SiteCheck() {
     const [{ text, error, site, outcome }, setForm] = useState({ text: '' });
     const latestCheck = useRef(null);
 
+    useAnnouncement(error);
     useEffect(() => () => latestCheck.current?.abort(), []);
 
     function edit(typed) {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Banner from '~/components/Banner';
+import useAnnouncement from '~/components/useAnnouncement';
 import { type } from '~/global/theme';
 import { toastFailure } from '~/global/toast';
 import useRemedies from '~/pages/home/useRemedies';
@@ -27,6 +28,7 @@ export default function SiteResult({ site, outcome, onRecheck }) {
     const { remedies, ...words } = SITE_RESULTS[outcome](site, useSelector(selectActiveResolver));
     const canAllow = capabilities.takesExceptions && remedies.includes('allow');
     const allowError = useSelector(state => canAllow && selectExceptionError(state, site));
+    useAnnouncement(words.title);
 
     const allow = () => dispatch(addException(site)).then(onRecheck, toastFailure);
     const ways = {

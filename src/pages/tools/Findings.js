@@ -1,7 +1,5 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
 import Banner from '~/components/Banner';
+import useAnnouncement from '~/components/useAnnouncement';
 import { isBug } from '~/dns/failure';
 
 import Report from './Report';
@@ -18,10 +16,7 @@ function describeFailure(failure) {
 /** What a run has to show so far. A screen reader is told when it ends. Children go beneath a result's summary. */
 export default function Findings({ partial, report, concealed, failure, children }) {
     const words = failure && describeFailure(failure);
-    const ending = words ? `${words.title}. ${words.message}` : report?.result.headline;
-    useEffect(() => {
-        if (ending) AccessibilityInfo.announceForAccessibility(ending);
-    }, [ending]);
+    useAnnouncement(words ? `${words.title}. ${words.message}` : report?.result.headline);
 
     if (failure) return <Banner tone="bad" {...words} />;
     if (!report) return partial ? <Sections sections={partial.sections} /> : null;

@@ -1,11 +1,11 @@
 import { FlatList, StyleSheet } from 'react-native';
 import Check from 'lucide-react-native/icons/check';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 
 import Button from '~/components/Button';
 import Row from '~/components/Row';
-import useDialogStyle from '~/components/useDialogStyle';
-import { colors, size, space, type } from '~/global/theme';
+import TitledDialog from '~/components/TitledDialog';
+import { colors, size, space } from '~/global/theme';
 
 /** Picks one of many `options`, each `{ id, title, subtitle?, badge? }`. */
 export default function PickerDialog({ title, options, value, onPick, onClose }) {
@@ -20,19 +20,16 @@ export default function PickerDialog({ title, options, value, onPick, onClose })
     }
 
     return (
-        <Portal>
-            <Dialog visible onDismiss={onClose} style={useDialogStyle()}>
-                <Dialog.Title style={type.title}>{title}</Dialog.Title>
-                <Dialog.ScrollArea style={styles.list}>
-                    <FlatList role="radiogroup" aria-label={title} data={options} renderItem={renderOption} />
-                </Dialog.ScrollArea>
-                <Dialog.Actions style={styles.actions}>
-                    <Button kind="text" onPress={onClose}>
-                        Cancel
-                    </Button>
-                </Dialog.Actions>
-            </Dialog>
-        </Portal>
+        <TitledDialog visible onDismiss={onClose} title={title}>
+            <Dialog.ScrollArea style={styles.list}>
+                <FlatList role="radiogroup" aria-label={title} data={options} renderItem={renderOption} />
+            </Dialog.ScrollArea>
+            <Dialog.Actions style={styles.actions}>
+                <Button kind="text" onPress={onClose}>
+                    Cancel
+                </Button>
+            </Dialog.Actions>
+        </TitledDialog>
     );
 }
 

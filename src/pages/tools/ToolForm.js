@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import Button from '~/components/Button';
 import Field from '~/components/Field';
+import useAnnouncement from '~/components/useAnnouncement';
 import { space } from '~/global/theme';
 import { selectActiveResolver } from '~/store/selectors';
 import { readRecordType, tryReading } from '~/tools/input';
@@ -19,6 +20,7 @@ export default function ToolForm({ request, invalid, running, onEdit, onRun }) {
     const selected = useSelector(selectActiveResolver);
     const typeRead = tryReading(readRecordType, type);
     const { value: input, error } = tryReading(field.read, text, { type: typeRead.value });
+    useAnnouncement(invalid && (error || typeRead.error));
 
     return (
         <View style={styles.form}>
@@ -30,7 +32,6 @@ export default function ToolForm({ request, invalid, running, onEdit, onRun }) {
                 value={text}
                 inputMode="url"
                 returnKeyType="go"
-                selectTextOnFocus
                 onChangeText={next => onEdit({ text: next })}
                 onSubmitEditing={onRun}
             />
