@@ -1,9 +1,9 @@
 import { countDown } from '../client/countDown';
 import { resultWithin } from '../deadline';
 import { PROBE_TIMEOUT_MS, probeByAddress } from '../probe';
-import { hasKnownProvider, isPublicResolver } from '../resolver';
+import { hasKnownProvider } from '../resolver';
 import { diagnose } from './diagnose';
-import { gatherFacts } from './gather';
+import { gatherFacts, mayBeInspected, TOO_SLOW } from './gather';
 import { judgeSignIn, judgeTraffic, judgeWithoutTraffic, otherResolverMayBeDown } from './judge';
 import { isProtected, isUnanswered, lookUpFresh, lookUpThroughSystem, renewLookup } from './systemLookup';
 
@@ -13,7 +13,8 @@ import { isProtected, isUnanswered, lookUpFresh, lookUpThroughSystem, renewLooku
  * @property {import('../resolver').Resolver} resolver
  * @property {import('../resolver').Endpoint} endpoint From `asOsReachesIt`.
  * @property {boolean} justChanged The OS or the network has changed since the last check, or that check was cut short.
- * @property {boolean} wasSlow The last check found that lookups work and the probe is too slow, and nothing has changed.
+ * @property {import('./wording').Cause | null} lastCause What the last check found, unless something has changed since.
+ * @property {boolean} unprompted The last status is still in view, as it is when Home checks again by itself.
  * @property {boolean} anotherWorked Another resolver was Connected on this network, which rules a portal out.
  * @property {import('./gather').DirectChecks} [started] Those that were started while the OS was being changed.
  * @property {import('./systemLookup').Evidence} evidence
@@ -26,6 +27,8 @@ import { isProtected, isUnanswered, lookUpFresh, lookUpThroughSystem, renewLooku
 
 /** A check that is going well has nearly always ended by then, and so sends nothing more. */
 const HEAD_START_MS = 1000;
+/** A slow answer ends a pause for a sign-in too, since protection works on a slow link. */
+const SIGN_IN_TIMEOUT_MS = 10_000;
 
 const needsDiagnosis = ({ lookup, probe, certificate }) =>
     lookup !== 'plain' && (isUnanswered(lookup) || !probe.ok || Boolean(certificate?.userRoot));
@@ -53,12 +56,12 @@ function withDiagnosis(facts, diagnosis) {
     };
 }
 
-const contextOf = ({ inputs, resolver, clock, builtAt, anotherWorked, wasSlow }) => ({
+const contextOf = ({ inputs, resolver, clock, builtAt, anotherWorked, lastCause }) => ({
     ...inputs,
     anotherWorked,
-    wasSlow,
+    wasSlow: lastCause === 'slow',
     hasKnownProvider: hasKnownProvider(resolver),
-    isPublic: isPublicResolver(resolver),
+    mayBeInspected: mayBeInspected({ inputs, resolver }),
     beforeBuild: clock.now() < builtAt,
 });
 
@@ -84,11 +87,13 @@ async function checkWithTraffic(subject, report) {
     const mayChange = facts.lookup === 'pending' || facts.probe?.pending || facts.remembered;
     if (mayChange) judge(withDiagnosis(facts, diagnosis), { provisional: true });
     const [lookupFact, probe] = await Promise.all([systemLookup, probing]);
-    // A remembered result says nothing about a resolver that has stopped answering since. On a link that is known to be
-    // slow the probe fails at every check, which would soon use up the names that can renew it.
-    const needsRenewal = lookupFact.remembered && !probe.ok && !(subject.wasSlow && probe.code === 'timeout');
-    const latest = needsRenewal ? await renewLookup(subject, lookupFact) : lookupFact;
-    judge(withDiagnosis({ ...facts, ...latest, probe }, diagnosis));
+    if (signal.aborted) return;
+    // A remembered result says nothing about a resolver that has stopped answering since. It is renewed only when the status
+    // changes, because a probe that fails at every check would soon use up the names.
+    const factsWith = lookup => withDiagnosis({ ...facts, ...lookup, probe }, diagnosis);
+    const hasChanged = judgeTraffic(contextOf(subject), factsWith(lookupFact)).cause !== subject.lastCause;
+    const needsRenewal = lookupFact.remembered && !probe.ok && hasChanged;
+    judge(factsWith(needsRenewal ? await renewLookup(subject, lookupFact) : lookupFact));
 }
 
 async function checkStatus(subject, report) {
@@ -105,10 +110,12 @@ async function checkStatus(subject, report) {
 async function tryResolver(subject) {
     const { transport, endpoint, signal } = subject;
     const timeLeft = countDown({ timeoutMs: PROBE_TIMEOUT_MS, signal });
-    const gathering = probeByAddress(transport, endpoint, timeLeft()).then(probe => ({ probe }));
-    const startDiagnosis = () => diagnose(subject, { lookupWorks: false, timeLeft });
-    const { facts, diagnosis } = await diagnoseIfNeeded(gathering, startDiagnosis);
-    return { ...facts, ...diagnosis };
+    const probing = probeByAddress(transport, endpoint, { timeoutMs: SIGN_IN_TIMEOUT_MS, signal });
+    const inTime = resultWithin(PROBE_TIMEOUT_MS, probing).then(probe => ({ probe: probe ?? TOO_SLOW }));
+    const { facts, diagnosis } = await diagnoseIfNeeded(inTime, () => diagnose(subject, { lookupWorks: false, timeLeft }));
+    const found = { ...facts, ...diagnosis };
+    // If neither protocol has answered yet, the link may only be slow.
+    return found.probe.ok || found.alternative ? found : { ...found, probe: await probing };
 }
 
 async function checkDuringSignIn(subject, report) {

@@ -6,7 +6,7 @@ import { mayGoElsewhere } from './judge';
 
 /** @typedef {{ probe: Promise<object> | null, certificate: Promise<object | null> | null }} DirectChecks */
 
-const TOO_SLOW = { ok: false, code: 'timeout' };
+export const TOO_SLOW = { ok: false, code: 'timeout' };
 
 /** Leaves out bootstrap IPs that the OS does not use. A preset's are known to be right, and save a lookup. */
 export function asOsReachesIt(endpoint, { isPreset }, { usesBootstrapIps }) {
@@ -27,7 +27,8 @@ export function startDirectChecks(subject) {
     };
 }
 
-const mayBeInspected = ({ inputs, resolver }) => inputs.os.capabilities.trustsInstalledRoots && isPublicResolver(resolver);
+export const mayBeInspected = ({ inputs, resolver }) =>
+    inputs.os.capabilities.trustsInstalledRoots && isPublicResolver(resolver);
 
 /** Resolves with null if there is no way to find the resolver's host. */
 async function probeByName({ inputs, transport, endpoint, signal }, systemLookup, timeLeft) {

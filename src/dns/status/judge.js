@@ -107,7 +107,7 @@ function causeOfFailedProbe({ os, network, hasKnownProvider, beforeBuild, anothe
     const { probe, lookup, remembered, certificate, alternative } = facts;
     const datesBlameClock = hasKnownProvider && certificate?.outsideDates && !certificate.otherHost;
     const lookupsWork = isProtected(lookup) && !remembered;
-    const seemsOnlySlow = isProtected(lookup) && (!remembered || wasSlow || certificate?.trusted);
+    const seemsOnlySlow = isProtected(lookup) && (!remembered || (certificate?.trusted ?? wasSlow));
 
     if (probe.code === 'local_network_denied') return probe.code;
     if (probe.code === 'tls' && (beforeBuild || datesBlameClock)) return 'wrong_clock';
@@ -137,17 +137,19 @@ function causeFromTraffic(context, facts) {
     }
 
     if (nameFound === false) return 'name_not_found';
-    if (certificate?.trusted && certificate.userRoot && context.isPublic && !lookupFails) return 'inspected';
+    if (certificate?.trusted && certificate.userRoot && context.mayBeInspected && !lookupFails) return 'inspected';
     if (!probe.ok) return causeOfFailedProbe(context, facts);
     if (lookupFails) return 'unusable';
     if (lookup === 'cached') return 'unconfirmed_cache';
+    // A probe over a kept connection can pass where the handshake, which would show inspection, runs out of time.
+    if (certificate === null && context.mayBeInspected) return 'slow';
     return unreadName && !followsRules ? 'needs_location' : 'connected';
 }
 
 /**
  * The result for inputs that `judgeWithoutTraffic` left open.
  *
- * @param {StatusInputs & Record<'hasKnownProvider' | 'isPublic' | 'beforeBuild' | 'anotherWorked' | 'wasSlow', boolean>} context
+ * @param {StatusInputs & Record<'hasKnownProvider' | 'mayBeInspected' | 'beforeBuild' | 'anotherWorked' | 'wasSlow', boolean>} context
  *     `hasKnownProvider` means that a large provider runs the resolver, so its certificate is unlikely to have expired.
  *     `beforeBuild` means that the phone's date is earlier than this app.
  * @param {Facts} facts

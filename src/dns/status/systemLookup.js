@@ -54,7 +54,8 @@ export async function lookUpFresh(subject, names = CHECK_NAMES) {
 async function lookUpSparingly(subject) {
     const lookup = await lookUpFresh(subject, SHORT_LIVED_NAMES);
     if (lookup !== 'cached') return lookup;
-    const isRoutine = !subject.justChanged && isProtected(await subject.evidence.read());
+    const last = await subject.evidence.read();
+    const isRoutine = !subject.justChanged && (isProtected(last) || (last === 'plain' && subject.unprompted));
     return isRoutine ? lookup : lookUpFresh(subject, RESERVE_NAMES);
 }
 

@@ -101,6 +101,14 @@ describe.each(['iphone', 'android'])('on %s', kind => {
         expect((await run()).notice).toMatchObject({ title: 'Signing in was not enough', remedies: ['checkNetwork'] });
     });
 
+    test.each([1000, 2000])('a sign-in pause ends on a link with %i ms of delay too', async delayMs => {
+        const { run, phone } = await openApp({ kind, network: 'portal' });
+        await run(setPresetProtocol('dot'), ON, pauseAndSignIn());
+        phone.setNetwork({ ...SIGNED_IN, delayMs });
+        await run(reconcile());
+        expect(phone.lookupPath()).toBe('encrypted');
+    });
+
     test('a sign-in pause ends at the next launch too, on a full disk', async () => {
         const { run, phone, close, relaunch } = await openApp({ kind, network: 'portal' });
         await run(ON, pauseAndSignIn());

@@ -1,8 +1,9 @@
-import { ON } from '../../../test/support/changes';
+import { chooseCustom, ON } from '../../../test/support/changes';
 import { play } from '../../../test/support/clock';
 import { openApp } from '../../../test/support/openApp';
 import { reconcile } from '../actions/protection';
 import { keepChecking } from '../actions/recheck';
+import { runTool } from '../actions/tools';
 import { selectCheck, selectStatus } from '../selectors';
 
 beforeEach(() => jest.useFakeTimers());
@@ -110,4 +111,34 @@ test('an iPhone notices that a slow resolver has died, even where failures look 
     await play(6 * 60_000);
     stop();
     expect(selectStatus(app.getState())).toMatchObject({ tone: 'bad', outage: true });
+});
+
+test.each([
+    ['a VPN', { network: 'vpn' }, ON],
+    [
+        'a refused Local Network prompt',
+        { localNetwork: false },
+        chooseCustom({ serverName: 'nas.example.net', bootstrapIps: ['192.168.1.5'] }),
+    ],
+])('Home left open with %s keeps most of an iPhone’s long-lived names in reserve', async (_, options, setUp) => {
+    const { app, run, phone } = await openApp(options);
+    const lookup = jest.spyOn(phone.services.transport, 'lookup');
+    await run(setUp, ON);
+    const stop = app.dispatch(keepChecking());
+    await play(20 * 60_000);
+    stop();
+    const used = new Set(lookup.mock.calls.map(([{ name }]) => name).filter(name => name.endsWith('.root-servers.net')));
+    expect(used.size).toBeLessThanOrEqual(4);
+});
+
+test('an iPhone on a slow link notices when a portal shuts it out', async () => {
+    const { run, phone } = await openApp({ network: { delayMs: 1000 } });
+    expect(await run(ON, reconcile())).toMatchObject({ cause: 'slow' });
+    phone.setNetwork({ delayMs: 1000, portal: 302 });
+    expect(await run(reconcile())).toMatchObject({ cause: 'portal_likely' });
+});
+
+test('a link too slow to show the certificate in time is not Connected, since it may be inspected', async () => {
+    const { run } = await openApp({ network: { delayMs: 1600, inspectedPorts: [443], rootInstalled: true } });
+    expect(await run(ON, runTool({ tool: 'dnsLookup', text: 'example.org' }), reconcile())).toMatchObject({ cause: 'slow' });
 });

@@ -124,9 +124,12 @@ export const check =
                 ? early.started
                 : undefined;
             const justChanged = os.basis !== tasks.checkedBasis;
-            const wasSlow = !justChanged && tasks.lastCause === 'slow';
+            const lastCause = justChanged ? null : tasks.lastCause;
+            const unprompted = selectCheck(getState()).state !== 'checking';
             tasks.checkedBasis = null;
-            await checkProtection({ ...subject, started, justChanged, wasSlow }, result => dispatch(report(result, signal)));
+            await checkProtection({ ...subject, started, justChanged, lastCause, unprompted }, result =>
+                dispatch(report(result, signal)),
+            );
             if (!signal.aborted) tasks.checkedBasis = os.basis;
         } catch (error) {
             log.error('The check failed', error);

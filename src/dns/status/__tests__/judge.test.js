@@ -119,13 +119,13 @@ describe('without traffic', () => {
 describe('with traffic', () => {
     const judge = ({ context, ...options }, facts) =>
         judgeTraffic(
-            { ...inputsOf(options), hasKnownProvider: true, isPublic: true, beforeBuild: false, ...context },
+            { ...inputsOf(options), hasKnownProvider: true, mayBeInspected: true, beforeBuild: false, ...context },
             { probe: { ok: true }, lookup: 'encrypted', ...facts },
         );
     const failing = (code, facts) => ({ probe: { ok: false, code }, lookup: 'failed', ...facts });
     const untrusted = certificate => failing('tls', { certificate: { trusted: false, ...certificate } });
     const INSTALLED_ROOT = { certificate: { trusted: true, userRoot: true } };
-    const OWN_RESOLVER = { context: { hasKnownProvider: false, isPublic: false } };
+    const OWN_RESOLVER = { context: { hasKnownProvider: false, mayBeInspected: false } };
     const NEEDS_NAME = { ...ANDROID, desired: { rules: NOT_AT_HOME } };
 
     test.each([
