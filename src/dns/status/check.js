@@ -1,10 +1,11 @@
 import { countDown } from '../client/countDown';
 import { resultWithin } from '../deadline';
-import { PROBE_TIMEOUT_MS, probeByAddress } from '../probe';
+import { PROBE_TIMEOUT_MS } from '../probe';
 import { hasKnownProvider } from '../resolver';
-import { diagnose } from './diagnose';
-import { gatherFacts, mayBeInspected, TOO_SLOW } from './gather';
+import { diagnose, diagnoseIfNeeded } from './diagnose';
+import { gatherFacts, mayBeInspected } from './gather';
 import { judgeSignIn, judgeTraffic, judgeWithoutTraffic, otherResolverMayBeDown } from './judge';
+import { tryResolver } from './signIn';
 import { isProtected, isUnanswered, lookUpFresh, lookUpThroughSystem, renewLookup } from './systemLookup';
 
 /**
@@ -24,26 +25,6 @@ import { isProtected, isUnanswered, lookUpFresh, lookUpThroughSystem, renewLooku
  * @property {number} builtAt When this app was built.
  * @property {AbortSignal} signal
  */
-
-/** A check that is going well has nearly always ended by then, and so sends nothing more. */
-const HEAD_START_MS = 1000;
-/** A slow answer ends a pause for a sign-in too, since protection works on a slow link. */
-const SIGN_IN_TIMEOUT_MS = 10_000;
-
-const needsDiagnosis = ({ lookup, probe, certificate }) =>
-    lookup !== 'plain' && (isUnanswered(lookup) || !probe.ok || Boolean(certificate?.userRoot));
-
-/**
- * Resolves with the facts, and with a diagnosis if they call for one. So that both fit in the probe's time, the diagnosis
- * starts as soon as the facts are late.
- */
-async function diagnoseIfNeeded(gathering, startDiagnosis) {
-    const isLate = !(await resultWithin(HEAD_START_MS, gathering));
-    const startedEarly = isLate ? startDiagnosis() : null;
-    const facts = await gathering;
-    if (!needsDiagnosis(facts)) return { facts };
-    return { facts, diagnosis: await (startedEarly ?? startDiagnosis()) };
-}
 
 /** While the phone's lookups fail, the first probe may have failed for that reason alone. The later one is by address. */
 function withDiagnosis(facts, diagnosis) {
@@ -104,18 +85,6 @@ async function checkStatus(subject, report) {
     report({ ...result, provisional: true });
     const lookup = await lookUpFresh(subject);
     report(lookup === 'failed' ? { ...result, facts: { ...result.facts, lookup } } : result);
-}
-
-/** Resolves with the facts on whether the resolver can be reached, which the status of a paused phone does not show. */
-async function tryResolver(subject) {
-    const { transport, endpoint, signal } = subject;
-    const timeLeft = countDown({ timeoutMs: PROBE_TIMEOUT_MS, signal });
-    const probing = probeByAddress(transport, endpoint, { timeoutMs: SIGN_IN_TIMEOUT_MS, signal });
-    const inTime = resultWithin(PROBE_TIMEOUT_MS, probing).then(probe => ({ probe: probe ?? TOO_SLOW }));
-    const { facts, diagnosis } = await diagnoseIfNeeded(inTime, () => diagnose(subject, { lookupWorks: false, timeLeft }));
-    const found = { ...facts, ...diagnosis };
-    // If neither protocol has answered yet, the link may only be slow.
-    return found.probe.ok || found.alternative ? found : { ...found, probe: await probing };
 }
 
 async function checkDuringSignIn(subject, report) {

@@ -1,8 +1,10 @@
 import { inspectPeer, queryPlain } from '../client';
+import { resultWithin } from '../deadline';
 import { isBug } from '../failure';
 import { parseIp } from '../input/ip';
 import { probeByAddress } from '../probe';
 import { endpointOf, peerOf } from '../resolver';
+import { isUnanswered } from './systemLookup';
 
 /**
  * @typedef {object} CertificateFact
@@ -18,6 +20,9 @@ import { endpointOf, peerOf } from '../resolver';
  * @property {{ protocol: 'doh' | 'dot', usable: boolean } | null} [alternative] The same resolver answers over this other
  *     protocol. It is usable if the OS can apply it and nobody inspects it.
  */
+
+/** A check that is going well has nearly always ended by then, and so sends nothing more. */
+const HEAD_START_MS = 1000;
 
 const NO_ADDRESS = '0.0.0.0';
 
@@ -107,4 +112,19 @@ export async function diagnose(subject, { lookupWorks, timeLeft }) {
         findAlternative(subject, located.bootstrapIps, readingCertificate, timeLeft),
     ]);
     return { probe, certificate, alternative };
+}
+
+const needsDiagnosis = ({ lookup, probe, certificate }) =>
+    lookup !== 'plain' && (isUnanswered(lookup) || !probe.ok || Boolean(certificate?.userRoot));
+
+/**
+ * Resolves with the facts, and with a diagnosis if they call for one. So that both fit in the probe's time, the diagnosis
+ * starts as soon as the facts are late.
+ */
+export async function diagnoseIfNeeded(gathering, startDiagnosis) {
+    const isLate = !(await resultWithin(HEAD_START_MS, gathering));
+    const startedEarly = isLate ? startDiagnosis() : null;
+    const facts = await gathering;
+    if (!needsDiagnosis(facts)) return { facts };
+    return { facts, diagnosis: await (startedEarly ?? startDiagnosis()) };
 }
