@@ -9,6 +9,7 @@ import { startSplitter } from './splitter';
 /** The DNS server that the lab's network hands out. */
 export const NETWORK_DNS = '192.168.1.1';
 
+// The key exchange is kdig's, so that their times compare. stubby's own choice, P-384, takes several milliseconds more.
 const configFor = ({ folder, port, caFile, upstreamPort, serverName }) => `
 resolution_type: GETDNS_RESOLUTION_STUB
 appdata_dir: "${folder}"
@@ -16,6 +17,7 @@ listen_addresses: [${LOOPBACK}@${port}]
 dns_transport_list: [${serverName ? 'GETDNS_TRANSPORT_TLS' : 'GETDNS_TRANSPORT_UDP'}]
 tls_authentication: ${serverName ? 'GETDNS_AUTHENTICATION_REQUIRED' : 'GETDNS_AUTHENTICATION_NONE'}
 tls_ca_file: "${caFile}"
+tls_curves_list: "P-256"
 idle_timeout: 10000
 upstream_recursive_servers:
   - address_data: ${LOOPBACK}
