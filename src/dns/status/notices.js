@@ -56,7 +56,7 @@ const unreachable = (title, message) => context => notice(title, `${message} ${w
 function portBlocked(context) {
     if (context.facts.alternative?.usable)
         return notice('Another route works', wayAround(context), 'otherProtocol', 'pause');
-    const title = context.os.setupDone ? 'Pause to get online' : 'Set Private DNS to Automatic to get online';
+    const title = context.os.setupDone ? 'Pause to get online' : 'To get online, set Private DNS to Automatic';
     return notice(title, `This phone has no other private route to ${context.name}.`, 'pause');
 }
 
