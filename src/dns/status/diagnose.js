@@ -114,8 +114,9 @@ export async function diagnose(subject, { lookupWorks, timeLeft }) {
     return { probe, certificate, alternative };
 }
 
+/** A certificate is null if it was asked for and not shown. The diagnosis asks again. */
 const needsDiagnosis = ({ lookup, probe, certificate }) =>
-    lookup !== 'plain' && (isUnanswered(lookup) || !probe.ok || Boolean(certificate?.userRoot));
+    lookup !== 'plain' && (isUnanswered(lookup) || !probe.ok || certificate === null || Boolean(certificate?.userRoot));
 
 /**
  * Resolves with the facts, and with a diagnosis if they call for one. So that both fit in the probe's time, the diagnosis

@@ -55,7 +55,7 @@ export function gatherFacts(subject, systemLookup, timeLeft) {
     const inTime = Promise.all([
         systemLookup,
         resultWithin(PROBE_TIMEOUT_MS, probing),
-        started.certificate ?? (mayBeInspected(subject) ? readCertificate(subject, endpoint, timeLeft()) : null),
+        started.certificate ?? (mayBeInspected(subject) ? readCertificate(subject, endpoint, timeLeft()) : undefined),
     ]).then(([lookupFact, probed = { ...TOO_SLOW, pending: true }, certificate]) => ({
         ...lookupFact,
         probe: probed,

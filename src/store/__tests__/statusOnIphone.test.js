@@ -1,3 +1,4 @@
+import { Failure } from '~/dns/failure';
 import { PRESETS } from '~/dns/presets';
 import { CHECK_NAMES } from '~/dns/status/systemLookup';
 
@@ -142,6 +143,15 @@ test.each([
     await run(chooseCustom({ protocol: 'doh', url: 'https://dns.nextdns.io/ab12cd' }), ON, pauseAndSignIn());
     expect(traffic).not.toHaveLength(0);
     expect(JSON.stringify(traffic)).not.toContain('ab12cd');
+});
+
+test.each([
+    ['wifi', 'connected'],
+    ['inspected', 'inspected'],
+])('a certificate that could not be read at first is read again (%s)', async (network, cause) => {
+    const { run, phone } = await openApp({ network });
+    jest.spyOn(phone.services.transport, 'inspect').mockRejectedValueOnce(new Failure('refused'));
+    expect(await run(ON)).toMatchObject({ cause });
 });
 
 test('being deselected is told from first set-up', async () => {
