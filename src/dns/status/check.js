@@ -48,6 +48,7 @@ const contextOf = ({ inputs, resolver, clock, builtAt, anotherWorked, lastCause 
 
 async function checkWithTraffic(subject, report) {
     const { signal } = subject;
+    const context = contextOf(subject);
     const timeLeft = countDown({ timeoutMs: PROBE_TIMEOUT_MS, signal });
     const systemLookup = lookUpThroughSystem(subject);
     const lookupWithin = async ms => (await resultWithin(ms, systemLookup)) ?? { lookup: 'pending' };
@@ -58,7 +59,7 @@ async function checkWithTraffic(subject, report) {
     }
 
     function judge(facts, flags) {
-        if (!signal.aborted) report({ ...judgeTraffic(contextOf(subject), facts), ...flags });
+        if (!signal.aborted) report({ ...judgeTraffic(context, facts), ...flags });
     }
 
     const { inTime, probing } = gatherFacts(subject, lookupWithin(PROBE_TIMEOUT_MS), timeLeft);
@@ -72,7 +73,7 @@ async function checkWithTraffic(subject, report) {
     // A remembered result says nothing about a resolver that has stopped answering since. It is renewed only when the status
     // changes, because a probe that fails at every check would soon use up the names.
     const factsWith = lookup => withDiagnosis({ ...facts, ...lookup, probe }, diagnosis);
-    const hasChanged = judgeTraffic(contextOf(subject), factsWith(lookupFact)).cause !== subject.lastCause;
+    const hasChanged = judgeTraffic(context, factsWith(lookupFact)).cause !== subject.lastCause;
     const needsRenewal = lookupFact.remembered && !probe.ok && hasChanged;
     judge(factsWith(needsRenewal ? await renewLookup(subject, lookupFact) : lookupFact));
 }

@@ -53,11 +53,10 @@ function wayAround({ facts: { alternative }, os, name }) {
 
 const unreachable = (title, message) => context => notice(title, `${message} ${wayAround(context)}`, ...WAYS_AROUND);
 
-function portBlocked(context) {
-    if (context.facts.alternative?.usable)
-        return notice('Another route works', wayAround(context), 'otherProtocol', 'pause');
-    const title = context.os.setupDone ? 'Pause to get online' : 'To get online, set Private DNS to Automatic';
-    return notice(title, `This phone has no other private route to ${context.name}.`, 'pause');
+function portBlocked({ facts: { alternative }, os, name }) {
+    if (alternative?.usable) return notice('Another route works', otherRoute(name, alternative), 'otherProtocol', 'pause');
+    const title = os.setupDone ? 'Pause to get online' : 'To get online, set Private DNS to Automatic';
+    return notice(title, `This phone has no other private route to ${name}.`, 'pause');
 }
 
 function certificateError({ os, facts }) {
